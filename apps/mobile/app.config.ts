@@ -1,0 +1,55 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APP_ID = process.env.APP_ID ?? 'app.latchway';
+const MAPS_KEY = process.env.EXPO_PUBLIC_GOOGLE_MAPS_KEY;
+
+const config: ExpoConfig = {
+  name: 'Latchway',
+  slug: 'latchway',
+  scheme: 'latchway',
+  version: '0.1.0',
+  userInterfaceStyle: 'automatic',
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    // The template and libraries add these; nothing in the app uses them.
+    blockedPermissions: [
+      'android.permission.RECORD_AUDIO',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  web: { bundler: 'metro', output: 'single' },
+  plugins: [
+    ['expo-router', { asyncRoutes: { web: true, default: false }, sitemap: false }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-camera',
+      {
+        cameraPermission: 'Latchway uses the camera to scan key codes.',
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: 'Latchway uses your location to list the nearest stores.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    [
+      'react-native-nfc-manager',
+      { nfcPermission: 'Latchway reads key fobs to book keys out and in.' },
+    ],
+    ['react-native-maps', { iosGoogleMapsApiKey: MAPS_KEY, androidGoogleMapsApiKey: MAPS_KEY }],
+    'expo-localization',
+    'expo-web-browser',
+  ],
+};
+
+export default config;
