@@ -1,0 +1,54 @@
+import type { HolderType, KeyStatus } from '@latchway/shared/contracts/vocabulary';
+import { sql } from 'drizzle-orm';
+import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { orgs } from './orgs.ts';
+import { properties } from './properties.ts';
+import { createdAt, moment, primaryId, tenantAccess, tenantId } from './tenancy.ts';
+
+export const keys = pgTable(
+  'keys',
+  {
+    id: primaryId(),
+    tenantId: tenantId(),
+    /** Equal to the tenant for an office's key; null for a personal one. */
+    orgId: uuid('org_id').references(() => orgs.id),
+    propertyId: uuid('property_id')
+      .notNull()
+      .references(() => properties.id),
+    label: text('label').notNull(),
+    /** What the bunch looks like; the one thing about a key that a shop sees. */
+    description: text('description').notNull().default(''),
+    tags: text('tags')
+      .array()
+      .notNull()
+      .default(sql`'{}'`),
+    hook: text('hook'),
+    fobUid: text('fob_uid').unique('keys_fob_uid_unique'),
+    fobKind: text('fob_kind').$type<'branded' | 'standard'>(),
+    status: text('status').$type<KeyStatus>().notNull().default('in_office'),
+    holderType: text('holder_type').$type<HolderType>(),
+    holderId: uuid('holder_id'),
+    holderName: text('holder_name'),
+    dueAt: moment('due_at'),
+    /** The latest movement; an older tap changes no state. */
+    movedAt: moment('moved_at'),
+    remindersSent: integer('reminders_sent').notNull().default(0),
+    remindedAt: moment('reminded_at'),
+    flaggedAt: moment('flagged_at'),
+    ownerReference: text('owner_reference'),
+    keyCount: integer('key_count'),
+    sealedAlarmNote: text('sealed_alarm_note'),
+    createdAt: createdAt(),
+  },
+  (table) => [
+    index('keys_by_label').on(table.tenantId, table.label, table.id),
+    index('keys_by_property').on(table.propertyId),
+    index('keys_by_holder')
+      .on(table.holderId)
+      .where(sql`holder_id is not null`),
+    index('keys_to_chase')
+      .on(table.dueAt)
+      .where(sql`due_at is not null and flagged_at is null`),
+    tenantAccess(),
+  ],
+);

@@ -1,0 +1,67 @@
+import type { StoreKind, StoreStatus } from '@latchway/shared/contracts/vocabulary';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  check,
+  customType,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { createdAt, fullAccess, hasRole, isMe, primaryId, readAccess } from './tenancy.ts';
+import { users } from './users.ts';
+
+const cube = customType<{ data: string }>({ dataType: () => 'cube' });
+
+export const stores = pgTable(
+  'stores',
+  {
+    id: primaryId(),
+    name: text('name').notNull(),
+    kind: text('kind').$type<StoreKind>().notNull(),
+    status: text('status').$type<StoreStatus>().notNull().default('open'),
+    address: text('address').notNull(),
+    country: text('country').notNull(),
+    lat: doublePrecision('lat').notNull(),
+    lng: doublePrecision('lng').notNull(),
+    /** Straight-line order between unit vectors is great-circle order, poles included. */
+    position: cube('position').generatedAlwaysAs(sql`unit_vector(lat, lng)`),
+    timezone: text('timezone').notNull(),
+    hours: jsonb('hours').notNull(),
+    open24h: boolean('open_24h').notNull(),
+    accessNotes: text('access_notes').notNull().default(''),
+    capacity: integer('capacity').notNull(),
+    used: integer('used').notNull().default(0),
+    isSample: boolean('is_sample').notNull().default(false),
+    createdAt: createdAt(),
+  },
+  (table) => [
+    index('stores_by_position').using('gist', table.position),
+    check('stores_within_capacity', sql`used between 0 and capacity`),
+    readAccess('anyone', sql`true`),
+    fullAccess('admin', hasRole('admin')),
+  ],
+);
+
+export const storePartners = pgTable(
+  'store_partners',
+  {
+    userId: uuid('user_id')
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    storeId: uuid('store_id')
+      .notNull()
+      .references(() => stores.id),
+  },
+  (table) => [
+    primaryKey({ columns: [table.userId, table.storeId] }),
+    index('store_partners_by_store').on(table.storeId),
+    readAccess('own', isMe()),
+    fullAccess('admin', hasRole('admin')),
+  ],
+);
