@@ -1,0 +1,6 @@
+import Constants from 'expo-constants';
+
+// In development the API runs on the machine that serves the bundle.
+const developmentHost = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
+
+export const serverUrl = process.env.EXPO_PUBLIC_API_URL ?? `http://${developmentHost}:3000`;

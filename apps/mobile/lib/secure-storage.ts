@@ -1,0 +1,8 @@
+import * as SecureStore from 'expo-secure-store';
+
+/** The keychain on iOS and the keystore on Android. */
+export const secureStorage = {
+  get: (key: string) => SecureStore.getItemAsync(key),
+  set: (key: string, value: string) => SecureStore.setItemAsync(key, value),
+  remove: (key: string) => SecureStore.deleteItemAsync(key),
+};
