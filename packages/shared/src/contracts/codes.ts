@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { KEY_OWNERS } from './bookings.ts';
 import { defineCall } from './call.ts';
 import { byId, email, id, instant, line, pageOf, paging } from './fields.ts';
+import { clockTime } from './hours.ts';
 import { LANGUAGES } from './vocabulary.ts';
 
 export const CODE_KINDS = ['drop', 'collection', 'return', 'retrieval'] as const;
@@ -21,8 +22,6 @@ export const storeTime = z.iso
   .datetime({ local: true, offset: true, error: 'validation:date' })
   .or(z.iso.datetime({ offset: true, precision: -1, error: 'validation:date' }))
   .refine((text) => text >= '1970' && text < '3000', 'validation:date');
-
-export const timeOfDay = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'validation:time');
 
 /** The latest message on each channel. A held or failed one says why. */
 export const codeDelivery = z.object({
@@ -59,7 +58,7 @@ export type CollectionCode = z.infer<typeof collectionCode>;
 export const codeWindow = z.object({
   validFrom: storeTime.nullish(),
   validTo: storeTime.nullish(),
-  dailyEarliest: timeOfDay.nullish(),
+  dailyEarliest: clockTime.nullish(),
 });
 export type CodeWindowInput = z.infer<typeof codeWindow>;
 
