@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { defineCall } from './call.ts';
 import { byId, done, email, id, instant, line, optionalLine, pageOf, paging } from './fields.ts';
+import { clockTime } from './hours.ts';
 
 const access = ['host', 'manager', 'staff'] as const;
 
@@ -29,8 +30,6 @@ export const STAY_STEPS = [
   'cancelled',
 ] as const;
 export type StayStep = (typeof STAY_STEPS)[number];
-
-const clockTime = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'validation:time');
 
 /** A day, a time at the property, or a moment with its offset. */
 export const stayMoment = z

@@ -1,5 +1,5 @@
-import { Temporal } from 'temporal-polyfill';
 import type { StaySettings } from '../contracts/stays.ts';
+import { DAY_MS, MINUTE_MS, atLocalTime, toInstant, wallClock } from './zone.ts';
 
 export const DEFAULT_STAY_SETTINGS: StaySettings = {
   checkInTime: '15:00',
@@ -9,31 +9,22 @@ export const DEFAULT_STAY_SETTINGS: StaySettings = {
 };
 
 /**
- * Each is a day (`2027-03-01`), a time at the property (`2027-03-01T15:00`), or a moment with an
- * offset or a zone (`2027-03-01T15:00[Europe/Paris]`). The departure day is the check-out day.
+ * Each is a day (`2027-03-01`), a time at the property (`2027-03-01T15:00`), or a moment with its
+ * offset. The departure day is the check-out day.
  */
 export interface StayDates {
   arrival: string;
   departure: string;
 }
 
-/** The day at the property, and the time if the source gave one. */
-function atProperty(moment: string, timezone: string): { day: string; time: string | null } {
-  if (!moment.includes('T')) return { day: moment, time: null };
-  const local = moment.endsWith(']')
-    ? Temporal.ZonedDateTime.from(moment).withTimeZone(timezone)
-    : /(Z|[+-]\d\d:\d\d)$/.test(moment)
-      ? Temporal.Instant.from(moment).toZonedDateTimeISO(timezone)
-      : Temporal.PlainDateTime.from(moment);
-  return {
-    day: local.toPlainDate().toString(),
-    time: local.toPlainTime().toString({ smallestUnit: 'minute' }),
-  };
-}
+const hasTime = (moment: string): boolean => moment.includes('T');
+
+const dayOf = (moment: string, timezone: string): string =>
+  hasTime(moment) ? wallClock(toInstant(moment, timezone), timezone).date : moment;
 
 export const stayDays = ({ arrival, departure }: StayDates, timezone: string): StayDates => ({
-  arrival: atProperty(arrival, timezone).day,
-  departure: atProperty(departure, timezone).day,
+  arrival: dayOf(arrival, timezone),
+  departure: dayOf(departure, timezone),
 });
 
 export interface StayWindow {
@@ -48,23 +39,21 @@ export function stayWindow(
   settings: Omit<StaySettings, 'keyId'>,
   timezone: string,
 ): StayWindow {
-  const arrival = atProperty(dates.arrival, timezone);
-  const departure = atProperty(dates.departure, timezone);
-  const moment = (day: string, time: string, disambiguation: 'compatible' | 'later') =>
-    Temporal.PlainDateTime.from(`${day}T${time}`).toZonedDateTime(timezone, { disambiguation });
-
-  const checkIn = moment(arrival.day, arrival.time ?? settings.checkInTime, 'compatible');
-  const checkOut = moment(departure.day, departure.time ?? settings.checkOutTime, 'later');
-  // A stay of no nights would end before it began, so it lasts until midnight.
-  const end =
-    checkOut.epochMilliseconds > checkIn.epochMilliseconds
-      ? checkOut
-      : checkIn.add({ days: 1 }).startOfDay();
+  const withTime = (moment: string, time: string) =>
+    hasTime(moment) ? moment : `${moment}T${time}`;
+  const checkIn = toInstant(withTime(dates.arrival, settings.checkInTime), timezone, 'start');
+  const checkOut = toInstant(withTime(dates.departure, settings.checkOutTime), timezone, 'end');
   return {
-    checkIn: new Date(checkIn.epochMilliseconds),
-    checkOut: new Date(end.epochMilliseconds),
-    tellAt: new Date(checkIn.subtract({ hours: settings.leadHours }).epochMilliseconds),
+    checkIn,
+    // A stay of no nights could end before it began, so it lasts until midnight.
+    checkOut: checkOut > checkIn ? checkOut : midnightAfter(checkIn, timezone),
+    tellAt: new Date(checkIn.getTime() - settings.leadHours * 60 * MINUTE_MS),
   };
+}
+
+function midnightAfter(at: Date, timezone: string): Date {
+  const nextNoon = new Date(atLocalTime(at, '12:00', timezone).getTime() + DAY_MS);
+  return atLocalTime(nextNoon, '00:00', timezone);
 }
 
 export function datesInOrder(dates: StayDates, timezone: string): boolean {

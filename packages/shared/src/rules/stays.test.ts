@@ -103,8 +103,8 @@ describe('a stay’s window', () => {
     });
   });
 
-  it('reads offsets and zones as days at the property', () => {
-    const dates = { arrival: '2027-03-10T23:30:00Z', departure: '2027-03-12T20:00[Europe/Paris]' };
+  it('reads offsets as days at the property', () => {
+    const dates = { arrival: '2027-03-10T23:30:00Z', departure: '2027-03-12T20:00:00+01:00' };
     expect(stayDays(dates, 'Asia/Tokyo')).toEqual({
       arrival: '2027-03-11',
       departure: '2027-03-13',
