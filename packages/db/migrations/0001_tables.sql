@@ -56,6 +56,17 @@ CREATE TABLE "store_codes" (
 );
 --> statement-breakpoint
 ALTER TABLE "store_codes" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "contacts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"tenant_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"kind" text NOT NULL,
+	"phone" text,
+	"email" text,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "contacts" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "locker_devices" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"store_id" uuid NOT NULL,
@@ -104,6 +115,18 @@ CREATE TABLE "key_events" (
 );
 --> statement-breakpoint
 ALTER TABLE "key_events" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "imports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"tenant_id" uuid NOT NULL,
+	"file_name" text,
+	"key_ids" uuid[] NOT NULL,
+	"property_ids" uuid[] NOT NULL,
+	"keys_digest" text NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"undone_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+ALTER TABLE "imports" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "api_keys" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -243,8 +266,11 @@ CREATE TABLE "orgs" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
 	"is_pro" boolean DEFAULT true NOT NULL,
+	"country" text,
+	"timezone" text DEFAULT 'UTC' NOT NULL,
 	"chase_template" text,
 	"reminder_hours" integer DEFAULT 24 NOT NULL,
+	"quiet_hours" jsonb,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
@@ -538,12 +564,14 @@ CREATE INDEX "bookings_to_lapse" ON "bookings" USING btree (least(case when stat
 CREATE UNIQUE INDEX "store_codes_unique_digits" ON "store_codes" USING btree ("store_id","code") WHERE holds_digits;--> statement-breakpoint
 CREATE INDEX "store_codes_by_booking" ON "store_codes" USING btree ("booking_id","kind","created_at");--> statement-breakpoint
 CREATE INDEX "store_codes_resting" ON "store_codes" USING btree ("retired_at") WHERE holds_digits and retired_at is not null;--> statement-breakpoint
+CREATE INDEX "contacts_by_name" ON "contacts" USING btree ("tenant_id",lower(name),"id");--> statement-breakpoint
 CREATE INDEX "locker_devices_by_store" ON "locker_devices" USING btree ("store_id");--> statement-breakpoint
 CREATE INDEX "refusals_by_tenant" ON "refusals" USING btree ("tenant_id","at");--> statement-breakpoint
 CREATE INDEX "refusals_by_booking" ON "refusals" USING btree ("booking_id");--> statement-breakpoint
 CREATE INDEX "key_events_by_tenant" ON "key_events" USING btree ("tenant_id","at","sequence");--> statement-breakpoint
 CREATE INDEX "key_events_by_key" ON "key_events" USING btree ("key_id","at","sequence");--> statement-breakpoint
 CREATE INDEX "key_events_by_booking" ON "key_events" USING btree ("booking_id") WHERE booking_id is not null;--> statement-breakpoint
+CREATE INDEX "imports_by_time" ON "imports" USING btree ("tenant_id","created_at");--> statement-breakpoint
 CREATE INDEX "api_keys_by_user" ON "api_keys" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "channels_by_user" ON "channels" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "webhook_deliveries_by_endpoint" ON "webhook_deliveries" USING btree ("endpoint_id","sequence");--> statement-breakpoint
@@ -576,10 +604,12 @@ CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statem
 CREATE INDEX "users_by_org" ON "users" USING btree ("org_id");--> statement-breakpoint
 CREATE POLICY "tenant" ON "bookings" AS PERMISSIVE FOR ALL TO public USING (tenant_id = any ((select app_tenants())::uuid[])) WITH CHECK (tenant_id = any ((select app_tenants())::uuid[]));--> statement-breakpoint
 CREATE POLICY "tenant" ON "store_codes" AS PERMISSIVE FOR ALL TO public USING (tenant_id = any ((select app_tenants())::uuid[])) WITH CHECK (tenant_id = any ((select app_tenants())::uuid[]));--> statement-breakpoint
+CREATE POLICY "tenant" ON "contacts" AS PERMISSIVE FOR ALL TO public USING (tenant_id = any ((select app_tenants())::uuid[])) WITH CHECK (tenant_id = any ((select app_tenants())::uuid[]));--> statement-breakpoint
 CREATE POLICY "admin" ON "locker_devices" AS PERMISSIVE FOR ALL TO public USING ((select 'admin' = any (app_roles()))) WITH CHECK ((select 'admin' = any (app_roles())));--> statement-breakpoint
 CREATE POLICY "tenant" ON "refusals" AS PERMISSIVE FOR ALL TO public USING (tenant_id = any ((select app_tenants())::uuid[])) WITH CHECK (tenant_id = any ((select app_tenants())::uuid[]));--> statement-breakpoint
 CREATE POLICY "tenant_reads" ON "key_events" AS PERMISSIVE FOR SELECT TO public USING (tenant_id = any ((select app_tenants())::uuid[]));--> statement-breakpoint
 CREATE POLICY "tenant_appends" ON "key_events" AS PERMISSIVE FOR INSERT TO public WITH CHECK (tenant_id = any ((select app_tenants())::uuid[]));--> statement-breakpoint
+CREATE POLICY "tenant" ON "imports" AS PERMISSIVE FOR ALL TO public USING (tenant_id = any ((select app_tenants())::uuid[])) WITH CHECK (tenant_id = any ((select app_tenants())::uuid[]));--> statement-breakpoint
 CREATE POLICY "own" ON "api_keys" AS PERMISSIVE FOR ALL TO public USING (user_id = (select app_user())) WITH CHECK (user_id = (select app_user()));--> statement-breakpoint
 CREATE POLICY "own" ON "channel_listings" AS PERMISSIVE FOR ALL TO public USING (channel_id in (select id from channels)) WITH CHECK (channel_id in (select id from channels));--> statement-breakpoint
 CREATE POLICY "own" ON "channels" AS PERMISSIVE FOR ALL TO public USING (user_id = (select app_user())) WITH CHECK (user_id = (select app_user()));--> statement-breakpoint

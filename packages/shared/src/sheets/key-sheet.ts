@@ -1,0 +1,62 @@
+import { MAX_IMPORT_ROWS, type ImportRow, type RowError } from '../contracts/imports.ts';
+import type { Translate } from '../contracts/validation.ts';
+import { checkImportRows, type KeyRow } from '../rules/import-rows.ts';
+import { guessLayout, guessSheet, recordsOf, type SheetRecord } from './columns.ts';
+import { KEY_COLUMNS, type KeyColumn } from './key-columns.ts';
+import { SheetError, type Sheet } from './sheet.ts';
+
+export type KeyRecord = SheetRecord<KeyColumn>;
+export interface CheckedKeys {
+  keys: KeyRow[];
+  errors: RowError[];
+}
+
+/** A 4- or 7-byte UID made only of digits, one short because it was saved as a number. */
+const LOST_LEADING_ZERO = /^(\d{7}|\d{13})$/;
+
+/** The rules for any import, after the faults that only a spreadsheet can have. */
+export function checkKeyRecords(records: KeyRecord[], t: Translate): CheckedKeys {
+  const sound: ImportRow[] = [];
+  const faults: RowError[] = [];
+  for (const record of records) {
+    const { row, values, overflows } = record;
+    if (overflows) faults.push({ row, field: 'address', reason: t('sheets:row.overflows') });
+    else if (LOST_LEADING_ZERO.test(values.fobUid))
+      faults.push({ row, field: 'fobUid', reason: t('sheets:row.lostZero') });
+    else sound.push(toImportRow(record));
+  }
+  const { keys, errors } = checkImportRows(sound, t);
+  return { keys, errors: [...faults, ...errors].sort((a, b) => a.row - b.row) };
+}
+
+function toImportRow({ row, values }: KeyRecord): ImportRow {
+  const { address, addressLine2, town, postcode, ...rest } = values;
+  const lines = [address, addressLine2].filter(Boolean);
+  // Some offices fill in both a full address and its parts.
+  const parts = [town, postcode].filter((part) => part && !followsStreet(lines, part));
+  return { ...rest, row, address: [...lines, ...parts].join(', ').replace(/,? *\n+ */g, ', ') };
+}
+
+/** Whether the part is already there after the street. "Bath Road" doesn't say that the town is Bath. */
+const followsStreet = (lines: string[], part: string): boolean =>
+  lines.join(',').split(/[,\n]/).slice(1).join().toLowerCase().includes(part.toLowerCase());
+
+export function refuseTooManyRows(records: unknown[]): void {
+  if (records.length > MAX_IMPORT_ROWS) {
+    throw new SheetError('too_many_rows', { rows: records.length, limit: MAX_IMPORT_ROWS });
+  }
+}
+
+/**
+ * What the Import screen shows before anyone changes its guesses.
+ *
+ * @throws SheetError
+ */
+export function previewKeys(sheets: Sheet[], t: Translate): CheckedKeys {
+  const sheet = sheets[guessSheet(sheets, KEY_COLUMNS)]!;
+  const layout = guessLayout(sheet, KEY_COLUMNS);
+  if (layout.columns.label === undefined) throw new SheetError('no_label_column');
+  const records = recordsOf(sheet, layout, KEY_COLUMNS);
+  refuseTooManyRows(records);
+  return checkKeyRecords(records, t);
+}
