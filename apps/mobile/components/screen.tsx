@@ -1,0 +1,99 @@
+import { useEffect, type ReactNode } from 'react';
+import { Platform, ScrollView, View } from 'react-native';
+import { BackButton, type Back } from './back-button';
+import { Row, Stack } from './layout';
+import { Text } from './text';
+import { makeStyles, space, useIsDesk } from './theme';
+
+interface ScreenProps {
+  title: string;
+  subtitle?: string | null;
+  /** Shows a back button. A route is where it leads when there is no screen to go back to. */
+  back?: Back | false;
+  /** Makes going back ask first. */
+  unsaved?: boolean;
+  /** Icon buttons or compact buttons, beside the title. */
+  actions?: ReactNode;
+  /** The main button and a text button under it: pinned on a phone, after the content at a desk. */
+  footer?: ReactNode;
+  /** Turn off when the content is a `PagedList` or `Table`, which scroll by themselves. */
+  scroll?: boolean;
+  /** Uses the whole desk, where the default is a column suited to forms. */
+  wide?: boolean;
+  children?: ReactNode;
+}
+
+export const GUTTER = space.xl;
+
+export function Screen(props: ScreenProps) {
+  const { title, subtitle, back, unsaved, actions, footer, scroll = true, wide, children } = props;
+  const styles = useStyles();
+  const isDesk = useIsDesk();
+
+  useEffect(() => {
+    if (Platform.OS === 'web') document.title = `${title} · Latchway`;
+  }, [title]);
+
+  const backButton = back && <BackButton back={back} unsaved={unsaved} />;
+  const actionRow = actions && <Row gap="sm">{actions}</Row>;
+  // A phone gives the back button a bar of its own, which stays put while the title scrolls away.
+  const hasBar = Boolean(back) && !isDesk;
+  const footerFollows = isDesk && scroll;
+  const column = [styles.column, wide && styles.wide, isDesk && styles.deskColumn];
+
+  const body = (
+    <Stack gap={scroll ? 'xl' : 'lg'} fill={!scroll} style={[column, hasBar ? styles.underBar : isDesk ? styles.deskTop : styles.top]}>
+      <Row gap="lg">
+        {!hasBar && backButton}
+        <Stack gap="xs" fill>
+          <Text variant={title.length > 28 && !isDesk ? 'heading' : 'title'} level={1}>
+            {title}
+          </Text>
+          {subtitle ? <Text tone="muted">{subtitle}</Text> : null}
+        </Stack>
+        {!hasBar && actionRow}
+      </Row>
+      {children}
+      {footer && footerFollows && <Stack gap="xs" style={wide && styles.deskFooter}>{footer}</Stack>}
+    </Stack>
+  );
+
+  return (
+    <View style={[styles.screen, isDesk && styles.desk]}>
+      {hasBar && (
+        <Row justify="space-between" style={[column, styles.bar]}>
+          {backButton}
+          {actionRow}
+        </Row>
+      )}
+      {scroll ? (
+        <ScrollView tabIndex={Platform.OS === 'web' ? 0 : undefined} keyboardShouldPersistTaps="handled" style={styles.scroller} contentContainerStyle={styles.scrolled}>
+          {body}
+        </ScrollView>
+      ) : (
+        body
+      )}
+      {footer && !footerFollows && (
+        <Stack gap="xs" style={[column, styles.footer]}>
+          {footer}
+        </Stack>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  desk: { backgroundColor: colors.canvas },
+  column: { width: '100%', maxWidth: 660, alignSelf: 'center', paddingHorizontal: GUTTER },
+  wide: { maxWidth: 1280 },
+  deskColumn: { paddingHorizontal: space.xxl },
+  bar: { paddingTop: space.md, paddingBottom: space.sm },
+  top: { paddingTop: space.xl },
+  deskTop: { paddingTop: space.xxl },
+  underBar: { paddingTop: space.sm },
+  scroller: { outlineOffset: -2 },
+  scrolled: { flexGrow: 1, paddingBottom: space.xxl },
+  footer: { paddingTop: space.sm, paddingBottom: space.lg },
+  deskFooter: { width: 380 },
+}));
