@@ -1,26 +1,28 @@
 import { legacyHookDecode, normalizeEncoding } from '@exodus/bytes/encoding-browser.js';
-import { detect } from 'chardet';
+import { analyse } from 'chardet';
 import Papa from 'papaparse';
 import { unguardFormula } from './formulas.ts';
 import { isFilled, MAX_COLUMNS, SheetError, tidyCell, type Sheet } from './sheet.ts';
 
-/** The last two are typed by hand; with them a quote after the space still opens a cell. */
-const SEPARATORS = [',', ';', '\t', '|', ', ', '; '];
+/**
+ * A tie goes to the first, as the least likely to be part of a value. The last two are typed by
+ * hand; with them a quote after the space still opens a cell.
+ */
+const SEPARATORS = ['\t', ';', '|', ',', '; ', ', '];
 /** Excel's hint. It isn't shown as a row. */
 const SEPARATOR_HINT = /^"?sep=(.)"?\n/i;
-/** Bytes that no text file has, or the opening of a PDF, RTF, HTML, XML or JSON document. */
-const NOT_A_TABLE =
-  /[^\P{Cc}\t\n\r\v\f\x1a\x7f-\x9f]|^\s*(%PDF-|\{\\rtf|<[!?a-z]|\[\s*\{|\{\s*")/iu; // eslint-disable-line no-control-regex
+/** The opening of a PDF, RTF, HTML, XML or JSON document. */
+const OTHER_DOCUMENT = /^\s*(%PDF-|\{\\rtf|<[!?]|<(html|table|svg)\b|\[\s*\{|\{\s*")/i;
+/** In a short list chardet can't tell these from Western European, which is what our languages use. */
+const LOOKALIKE_ENCODINGS = /^(ISO-8859-[29]|windows-125[0478])$/;
 const SAMPLE_ROWS = 60;
 
 export function readDelimited(bytes: Uint8Array, encoding?: string): Sheet {
-  const decoded = legacyHookDecode(
-    bytes,
-    encoding ?? normalizeEncoding(detect(bytes) ?? '') ?? 'utf-8',
-  );
-  if (NOT_A_TABLE.test(decoded.slice(0, 2000))) throw new SheetError('not_spreadsheet');
+  const detected = analyse(bytes).find(({ name }) => !LOOKALIKE_ENCODINGS.test(name))?.name;
+  const decoded = legacyHookDecode(bytes, normalizeEncoding(encoding ?? detected ?? '') ?? 'utf-8');
+  if (!looksLikeTable(decoded.slice(0, 2000))) throw new SheetError('not_spreadsheet');
 
-  const whole = decoded.replace(/\r+\n|\r/g, '\n').replace(/\x1a\s*$/, ''); // eslint-disable-line no-control-regex
+  const whole = decoded.replace(/\r+\n|\r/g, '\n');
   const text = whole.replace(SEPARATOR_HINT, '');
   const delimiter = SEPARATOR_HINT.exec(whole)?.[1] ?? chooseSeparator(text);
   const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
@@ -32,6 +34,12 @@ export function readDelimited(bytes: Uint8Array, encoding?: string): Sheet {
     cells: cells.slice(0, MAX_COLUMNS).map((cell) => unguardFormula(tidyCell(cell))),
   }));
   return { name: '', rows: rows.filter(isFilled) };
+}
+
+/** A stray unprintable character is forgiven; in pictures and programs they are one in ten. */
+function looksLikeTable(opening: string): boolean {
+  const unprintable = opening.match(/[^\P{Cc}\s]|[\ue000-\uf8ff]/gu)?.length ?? 0;
+  return unprintable <= 2 + opening.length / 50 && !OTHER_DOCUMENT.test(opening);
 }
 
 /**

@@ -1,4 +1,4 @@
-import { unzipSync, zipSync } from 'fflate';
+import { strFromU8, unzipSync, zipSync } from 'fflate';
 import { read, type CellObject, type WorkBook, type WorkSheet } from 'xlsx';
 import { isFilled, MAX_COLUMNS, SheetError, tidyCell, type Sheet, type SheetRow } from './sheet.ts';
 
@@ -29,8 +29,14 @@ export function repack(bytes: Uint8Array): Uint8Array {
   );
   if (!Object.keys(parts).some((name) => WORKBOOK_PART.test(name)))
     throw new SheetError('not_spreadsheet');
+  if (Object.entries(parts).some(isCutShort)) throw new SheetError('damaged');
   return zipSync(parts, { level: 0 });
 }
+
+/** SheetJS would read such a sheet as an empty one. */
+const isCutShort = ([name, xml]: [string, Uint8Array]): boolean =>
+  /^xl\/worksheets\/[^/]+\.xml$/i.test(name) &&
+  !strFromU8(xml.subarray(-200), true).includes('worksheet>');
 
 export function readWorkbook(bytes: Uint8Array): Sheet[] {
   const book = orDamaged(() =>

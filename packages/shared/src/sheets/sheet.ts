@@ -46,7 +46,7 @@ export function refuseOversized(byteLength: number): void {
 /** Pasted text brings invisible marks with it, and macOS splits accents from their letters. */
 export const tidyCell = (text: string): string =>
   text
-    .replace(/[\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g, '')
+    .replace(/[^\P{Cc}\s]|[\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/gu, '')
     .replace(/[\u00a0\u202f]/g, ' ')
     .trim()
     .normalize('NFC');

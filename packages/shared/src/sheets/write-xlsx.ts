@@ -17,7 +17,9 @@ export function writeXlsx(sheetName: string, table: string[][]): Uint8Array {
   }));
   sheet['!autofilter'] = { ref: sheet['!ref'] ?? 'A1' };
   const book = utils.book_new(sheet, sheetName);
-  return new Uint8Array(write(book, { type: 'array', bookType: 'xlsx', compression: true }));
+  return new Uint8Array(
+    write(book, { type: 'array', bookType: 'xlsx', bookSST: true, compression: true }),
+  );
 }
 
 /** The format reads `_x0041_` as an escape, and SheetJS doesn't protect text that looks like one. */
