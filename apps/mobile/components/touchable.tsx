@@ -13,6 +13,7 @@ export interface Pressing {
 export interface TouchableProps extends Pressing, Omit<ViewProps, 'hitSlop'> {
   /** Returns to `href` if it is already open, instead of stacking another copy. */
   dismissTo?: boolean;
+  rippleColor?: string;
   children: ReactNode;
 }
 
@@ -44,7 +45,13 @@ export function Touchable({ onPress, href, dismissTo, role, children, ...rest }:
   };
 
   return (
-    <TouchableRipple borderless role={role ?? (href ? 'link' : 'button')} onPress={press} {...webProps} {...rest}>
+    <TouchableRipple
+      borderless
+      role={role ?? (href ? 'link' : 'button')}
+      onPress={press}
+      {...webProps}
+      {...rest}
+    >
       <>{children}</>
     </TouchableRipple>
   );
