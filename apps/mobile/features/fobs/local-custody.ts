@@ -1,0 +1,97 @@
+import type { FobKey } from '@latchway/shared/contracts/fobs';
+import { applyTap, type Custody, type Holder, type Tap } from '@latchway/shared/rules/custody';
+import { useMemo } from 'react';
+import { useSession } from '@/lib/session';
+import { serverNow, useFobMap } from './fob-map';
+import { isUnsynced, useTaps, type Loan, type QueuedTap } from './tap-queue';
+
+const DEFAULT_REMINDER_HOURS = 24;
+
+type Held = Pick<
+  FobKey,
+  'id' | 'status' | 'holderType' | 'holderId' | 'holderName' | 'dueAt' | 'movedAt'
+>;
+
+const toMs = (text: string | null) => (text === null ? null : Date.parse(text));
+const toIso = (ms: number | null) => (ms === null ? null : new Date(ms).toISOString());
+
+export function holderFor(loan?: Loan): Holder {
+  if (loan) return { type: 'contact', id: loan.contactId, name: loan.contactName };
+  const user = useSession.getState().user;
+  return { type: 'user', id: user?.id ?? '', name: user?.name ?? '' };
+}
+
+/** The server's own rule, on the phone's copy of a key. */
+export function predictTap(key: Held, tap: Tap) {
+  const custody: Custody = { ...key, dueAt: toMs(key.dueAt), movedAt: toMs(key.movedAt) };
+  return applyTap(custody, tap, {
+    now: serverNow(),
+    reminderHours: useFobMap.getState().terms?.reminderHours ?? DEFAULT_REMINDER_HOURS,
+    reserved: key.status === 'reserved',
+  });
+}
+
+/** A key as it will be once this phone's unsent taps have synced. */
+export function withUnsentTaps<Key extends Held>(key: Key, taps: QueuedTap[]): Key {
+  return taps
+    .filter((tap) => tap.keyId === key.id && isUnsynced(tap))
+    .reduce((current, { loan, intent, at }) => {
+      const dueAt = loan && Date.parse(loan.dueAt);
+      const tap = { holder: holderFor(loan), intent, at: Date.parse(at), dueAt };
+      const result = predictTap(current, tap);
+      if ('refusal' in result) return current;
+      const { custody } = result;
+      return {
+        ...current,
+        ...custody,
+        dueAt: toIso(custody.dueAt),
+        movedAt: toIso(custody.movedAt),
+      };
+    }, key);
+}
+
+const collator = new Intl.Collator(undefined, { numeric: true, sensitivity: 'base' });
+
+/** The order of the cabinet: by hook, then keys with no hook by property and label. */
+const cabinetOrder = (a: FobKey, b: FobKey): number =>
+  Number(!a.hook) - Number(!b.hook) ||
+  collator.compare(a.hook ?? '', b.hook ?? '') ||
+  collator.compare(a.propertyName, b.propertyName) ||
+  collator.compare(a.label, b.label);
+
+export const sortedAsInCabinet = (keys: FobKey[]): FobKey[] => [...keys].sort(cabinetOrder);
+
+/** Every cached key, in no order, with unsent taps applied. */
+export function useLocalKeys(): FobKey[] {
+  const byId = useFobMap((map) => map.byId);
+  const taps = useTaps((state) => state.taps);
+  return useMemo(() => {
+    const tapped = new Set(taps.map((tap) => tap.keyId));
+    return Array.from(byId.values(), (key) =>
+      tapped.has(key.id) ? withUnsentTaps(key, taps) : key,
+    );
+  }, [byId, taps]);
+}
+
+const fold = (text: string) =>
+  text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+
+const searchTexts = new WeakMap<FobKey, string>();
+
+function searchText(key: FobKey): string {
+  const { label, propertyName, hook, holderName, fobUid, tags } = key;
+  const text =
+    searchTexts.get(key) ??
+    fold([label, propertyName, hook, holderName, fobUid, ...tags].join(' '));
+  searchTexts.set(key, text);
+  return text;
+}
+
+/** Keys that match every word, whatever its case and accents. */
+export function searchKeys(keys: FobKey[], query: string): FobKey[] {
+  const words = fold(query).split(/\s+/).filter(Boolean);
+  return keys.filter((key) => words.every((word) => searchText(key).includes(word)));
+}
