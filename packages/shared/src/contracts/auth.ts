@@ -22,6 +22,7 @@ export const session = z.object({ token: z.string(), user });
 export type Session = z.infer<typeof session>;
 
 export const MODES = ['host', 'office', 'both'] as const;
+export type Mode = (typeof MODES)[number];
 
 export const requestSignInCode = defineCall({
   method: 'POST',
@@ -65,6 +66,14 @@ export const chooseMode = defineCall({
   path: '/me/mode',
   summary: 'Work as a host, as an office, or as both',
   access: 'account',
-  input: z.object({ mode: z.enum(MODES) }),
+  input: z.object({
+    mode: z.enum(MODES),
+    // Where a new office is.
+    country: z
+      .string()
+      .regex(/^[A-Z]{2}$/)
+      .optional(),
+    timezone: z.string().max(64).optional(),
+  }),
   output: user,
 });

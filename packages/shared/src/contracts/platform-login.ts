@@ -12,8 +12,6 @@ export const loginProvider = z.object({
   authorizationUrl: z.string(),
   clientId: z.string(),
   scopes: z.array(z.string()),
-  /** Registered with the provider. It passes the answer on to the app that asked. */
-  redirectUri: z.string(),
 });
 export type LoginProvider = z.infer<typeof loginProvider>;
 
@@ -22,6 +20,8 @@ const grant = z.object({
   code: line(4096),
   /** The PKCE code verifier (RFC 7636). */
   verifier: z.string().regex(/^[\w.~-]{43,128}$/),
+  /** As given to the provider. The web app's `/auth/callback` by default. */
+  redirectUri: line(300).optional(),
 });
 export type PlatformGrant = z.infer<typeof grant>;
 

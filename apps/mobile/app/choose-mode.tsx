@@ -1,0 +1,1 @@
+export { ChooseModeScreen as default } from '@/features/onboarding/choose-mode-screen';
