@@ -1,9 +1,10 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
+import { Divider } from 'react-native-paper';
 import { Text } from './text';
 import { space, useIsDesk, type Space } from './theme';
 
-export { Divider } from 'react-native-paper';
+export { Divider };
 
 interface BoxProps extends ViewProps {
   gap?: Space;
@@ -19,7 +20,9 @@ export function Stack({ gap = 'lg', fill, align, justify, style, ...rest }: BoxP
 }
 
 export function Row({ wrap, style, ...rest }: BoxProps & { wrap?: boolean }) {
-  return <Stack gap="md" align="center" {...rest} style={[styles.row, wrap && styles.wrap, style]} />;
+  return (
+    <Stack gap="md" align="center" {...rest} style={[styles.row, wrap && styles.wrap, style]} />
+  );
 }
 
 interface ColumnsProps {

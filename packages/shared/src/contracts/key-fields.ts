@@ -13,3 +13,6 @@ export const keyFields = {
 };
 
 export const propertyFields = { name: line(120), address: optionalLine(300) };
+
+/** Everyone who can have properties and keys. */
+export const KEY_HOLDER_ROLES = ['host', 'manager', 'staff'] as const;
