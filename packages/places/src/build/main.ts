@@ -1,0 +1,3 @@
+import { writeIndex } from './compile.ts';
+
+writeIndex();

@@ -1,0 +1,151 @@
+import type { Precision } from '@latchway/shared/contracts/vocabulary';
+import { distanceBetween, type Point } from '@latchway/shared/rules/distance';
+import zoneOfPoint from '@photostructure/tz-lookup';
+import { parseAddress, type Address } from './address.ts';
+import { decodePlusCode, findPlusCode, isLink, readCoordinates } from './coordinates.ts';
+import { Gazetteer, type Town } from './gazetteer.ts';
+import { findPhrases, misspeltPhrases, unfinishedPhrases } from './phrases.ts';
+import type { KnownPostcode } from './postcodes.ts';
+import { rankPostcodes, type RankedPostcode } from './rank-postcodes.ts';
+import { rankTowns, reachOf, WEIGHT, type RankedTown } from './rank-towns.ts';
+import { possibleAddressKeys, type KnownAddress } from './streets.ts';
+
+export interface Match extends Point {
+  /** From the narrowest to the widest, without the country. */
+  names: string[];
+  /** Null far out at sea. */
+  country: string | null;
+  timezone: string;
+  precision: Precision;
+}
+
+export interface SearchOptions {
+  /** Points known beyond the bundled ones, for the keys that `lookupKeys` gave. */
+  postcodes?: KnownPostcode[];
+  addresses?: KnownAddress[];
+  /** Read the last word as one that is still being typed. */
+  suggest?: boolean;
+  /** Of two equal readings, prefer the one near here. */
+  near?: Point;
+  limit?: number;
+}
+
+type Candidate = Omit<Match, 'timezone'> & { score: number; timezone?: string };
+
+/** Readings further behind the best than this are not offered as choices. */
+const CLOSE_SCORE = 3;
+const NEAR_BONUS = 2.5;
+const NEAR_M = 150_000;
+const SAME_PLACE_M = 2000;
+const STREET_REACH_M = 20_000;
+const TOWN_ZONE_M = 20_000;
+const OFFSHORE_M = 300_000;
+
+/** The postcodes and street addresses whose points would sharpen a search for this text. */
+export function lookupKeys(text: string): { postcodes: string[]; addresses: string[] } {
+  const { postcodes, words } = parseAddress(text);
+  return {
+    postcodes: postcodes.flatMap(({ codes }) => codes),
+    addresses: possibleAddressKeys(words.map((word) => word.text)),
+  };
+}
+
+function atPostcode(postcode: KnownPostcode, score: number, town?: Town): Candidate {
+  const { code, place, lat, lng, country, precision } = postcode;
+  const names = [/\d/.test(code) ? code : '', town?.name ?? place, town?.regionName ?? ''];
+  return { names, lat, lng, country, precision, score };
+}
+
+/** The town's centre, or the point of a postcode that lies in it and says more. */
+function atTown({ town, score, within }: RankedTown, postcodes: RankedPostcode[]): Candidate {
+  const inside = postcodes
+    .map(({ postcode }) => postcode)
+    .filter((postcode) => postcode.country === town.country && distanceBetween(postcode, town) < reachOf(town));
+  const sharper = inside.find(({ precision }) => precision !== 'town');
+  const total = score + (inside.length ? WEIGHT.postcodeNearby : 0);
+  if (sharper) return atPostcode(sharper, total, town);
+  const { name, regionName, lat, lng, country, timezone, isDistrict } = town;
+  const precision = isDistrict || within ? 'district' : 'town';
+  return { names: [name, within?.name ?? '', regionName], lat, lng, country, timezone, precision, score: total };
+}
+
+function atStreetAddress(area: Candidate, keys: string[], addresses: KnownAddress[]): Candidate {
+  const nearby = addresses.filter((known) => keys.includes(known.key) && distanceBetween(known, area) < STREET_REACH_M);
+  const [best] = nearby.sort((a, b) => distanceBetween(a, area) - distanceBetween(b, area));
+  if (!best) return area;
+  return { ...area, names: [best.line, ...area.names], lat: best.lat, lng: best.lng, precision: 'address' };
+}
+
+/** Turns what people type into points, with no network. */
+export class Geocoder {
+  private constructor(private readonly gazetteer: Gazetteer) {}
+
+  static async open(): Promise<Geocoder> {
+    return new Geocoder(await Gazetteer.open());
+  }
+
+  /** Best first. An ambiguous name gives several, and nonsense none. */
+  search(text: string, options: SearchOptions = {}): Match[] {
+    const point = readCoordinates(text);
+    if (point) return [this.describe(point)];
+    const plusCode = findPlusCode(text);
+    if (!plusCode) return isLink(text.trim()) ? [] : this.searchAddress(parseAddress(text), options);
+    const references = plusCode.isFull ? [undefined] : this.searchAddress(parseAddress(plusCode.rest), options).slice(0, 1);
+    return references.flatMap((near) => decodePlusCode(plusCode.code, near) ?? []).map((at) => this.describe(at));
+  }
+
+  /** An exact point, named after the nearest town. */
+  describe({ lat, lng }: Point): Match {
+    const town = this.gazetteer.nearest({ lat, lng }, OFFSHORE_M);
+    const names = [`${lat.toFixed(5)}, ${lng.toFixed(5)}`, ...(town ? [town.name] : [])];
+    return { names, lat, lng, country: town?.country ?? null, timezone: this.zoneAt({ lat, lng }), precision: 'exact' };
+  }
+
+  /** A nearby town's zone is surer than the compressed zone map, which blurs borders. */
+  zoneAt(point: Point, country?: string | null): string {
+    const hasZone = (town: Town) => town.timezone !== '' && (!country || town.country === country);
+    return this.gazetteer.nearest(point, TOWN_ZONE_M, hasZone)?.timezone ?? zoneOfPoint(point.lat, point.lng);
+  }
+
+  /** The nearest sizeable town, which names the area that a point is in. */
+  townAround(point: Point): Town | null {
+    return (
+      this.gazetteer.nearest(point, 25_000, (town) => town.population >= 500_000 && !town.isDistrict) ??
+      this.gazetteer.nearest(point, 25_000, (town) => town.population >= 20_000 && !town.isDistrict) ??
+      this.gazetteer.nearest(point, OFFSHORE_M)
+    );
+  }
+
+  private searchAddress(address: Address, options: SearchOptions): Match[] {
+    const { addresses = [], limit = 5 } = options;
+    const ranked = this.candidates(address, options).sort((a, b) => b.score - a.score);
+    const chosen: Candidate[] = [];
+    for (const candidate of ranked) {
+      if (chosen.length === limit || candidate.score < ranked[0]!.score - CLOSE_SCORE) break;
+      if (chosen.every((other) => distanceBetween(other, candidate) > SAME_PLACE_M)) chosen.push(candidate);
+    }
+    const keys = addresses.length ? possibleAddressKeys(address.words.map(({ text }) => text)) : [];
+    return chosen.map((area) => {
+      const { score, names, timezone, ...match } = atStreetAddress(area, keys, addresses);
+      return { ...match, names: [...new Set(names.filter(Boolean))], timezone: timezone || this.zoneAt(match, match.country) };
+    });
+  }
+
+  private candidates(address: Address, { postcodes: extra = [], suggest, near }: SearchOptions): Candidate[] {
+    const { gazetteer } = this;
+    const phrases = findPhrases(gazetteer, address);
+    if (suggest) phrases.push(...unfinishedPhrases(gazetteer, address));
+    const postcodes = rankPostcodes(address, phrases, (code) => [
+      ...gazetteer.postcode(code),
+      ...extra.filter((known) => known.code === code),
+    ]);
+    let towns = rankTowns(address, phrases);
+    if (!towns.length) towns = rankTowns(address, [...phrases, ...misspeltPhrases(gazetteer, address, phrases)]);
+    return [
+      ...towns.map((town) => atTown(town, postcodes)),
+      ...postcodes.flatMap(({ postcode, score }) => (score === null ? [] : [atPostcode(postcode, score)])),
+    ].map((candidate) =>
+      near && distanceBetween(near, candidate) < NEAR_M ? { ...candidate, score: candidate.score + NEAR_BONUS } : candidate,
+    );
+  }
+}

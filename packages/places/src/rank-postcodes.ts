@@ -1,0 +1,65 @@
+import { distanceBetween, type Point } from '@latchway/shared/rules/distance';
+import type { Address } from './address.ts';
+import type { Phrase } from './phrases.ts';
+import type { KnownPostcode } from './postcodes.ts';
+import { namedCountries, WEIGHT } from './rank-towns.ts';
+import { nameKey, shortForm } from './text.ts';
+
+export interface RankedPostcode {
+  postcode: KnownPostcode;
+  /** Null when the number is believable only beside a town that agrees with it. */
+  score: number | null;
+}
+
+const BASE_SCORE = 5;
+const PLACE_NAMED = 8;
+
+/** Of the places that share a code, the one in their middle. */
+function mostCentral(places: KnownPostcode[]): KnownPostcode {
+  const spread = (from: Point) => places.reduce((sum, to) => sum + distanceBetween(from, to), 0);
+  return places.map((place) => ({ place, spread: spread(place) })).sort((a, b) => a.spread - b.spread)[0]!.place;
+}
+
+function namesPlace({ words }: Address, place: string): boolean {
+  const key = nameKey(place);
+  const texts = words.map(({ text, inStreet }) => (inStreet ? ' ' : shortForm(text)));
+  return texts.some((_, from) => {
+    let run = '';
+    for (let at = from; at < texts.length && run.length < key.length; at += 1) run += texts[at];
+    return run !== '' && run === key;
+  });
+}
+
+/** For each postcode in the address and each country that has it, the best known point. */
+export function rankPostcodes(
+  address: Address,
+  phrases: Phrase[],
+  lookUp: (code: string) => KnownPostcode[],
+): RankedPostcode[] {
+  const countries = namedCountries(address, phrases);
+  const isAllThereIs = address.words.every(
+    (word, at) => word.inPostcode || countries.some(({ from, to }) => from <= at && at < to),
+  );
+  return address.postcodes.flatMap(({ codes, countries: using, isDistinctive }) => {
+    const isPlainNumber = /^\d+$/.test(codes[0]!) && !isDistinctive;
+    const known = codes.flatMap(lookUp).filter(({ country }) => isPlainNumber || using.includes(country));
+    return Array.from(new Set(known.map(({ country }) => country)), (country) => {
+      const inCountry = known.filter((place) => place.country === country);
+      const best = inCountry.find(({ precision }) => precision !== 'town') ?? inCountry[0]!;
+      const places = inCountry.filter(({ code, precision }) => code === best.code && precision === best.precision);
+      const named = places.filter(({ place }) => namesPlace(address, place));
+      const inNamedCountry = countries.some(({ areas }) => areas.includes(country));
+      const isVouchedFor = named.length > 0 || isDistinctive || isAllThereIs || (inNamedCountry && isPlainNumber);
+      const inOtherCountry = countries.length > 0 && !inNamedCountry && !named.length && !isDistinctive;
+      const score =
+        BASE_SCORE +
+        (named.length && best.precision !== 'town' ? PLACE_NAMED : 0) +
+        (isDistinctive ? WEIGHT.distinctivePostcode : 0) +
+        (inNamedCountry ? WEIGHT.country : 0);
+      return {
+        postcode: mostCentral(named.length ? named : places),
+        score: isVouchedFor && !inOtherCountry ? score : null,
+      };
+    });
+  });
+}

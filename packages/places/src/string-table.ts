@@ -1,0 +1,38 @@
+/** Many strings in one buffer: a fraction of the memory of an array, and nothing to parse. */
+export interface StringTable {
+  bytes: Buffer;
+  offsets: Uint32Array;
+}
+
+export function packStrings(strings: string[]): StringTable {
+  const offsets = new Uint32Array(strings.length + 1);
+  strings.forEach((text, index) => {
+    offsets[index + 1] = offsets[index]! + Buffer.byteLength(text);
+  });
+  return { bytes: Buffer.from(strings.join('')), offsets };
+}
+
+export const stringAt = ({ bytes, offsets }: StringTable, index: number): string =>
+  bytes.toString('utf8', offsets[index], offsets[index + 1]);
+
+/** The first index below `length` that is not `before`, which must hold for a leading run. */
+export function firstIndexPast(length: number, before: (index: number) => boolean): number {
+  let [low, high] = [0, length];
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (before(middle)) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/** The entries of a sorted table that start with `prefix`, each with its index. */
+export function* entriesStarting(table: StringTable, prefix: string): Generator<[string, number]> {
+  const length = table.offsets.length - 1;
+  const first = firstIndexPast(length, (index) => stringAt(table, index) < prefix);
+  for (let index = first; index < length; index += 1) {
+    const entry = stringAt(table, index);
+    if (!entry.startsWith(prefix)) return;
+    yield [entry, index];
+  }
+}
