@@ -6,9 +6,11 @@ import { decodePlusCode, findPlusCode, isLink, readCoordinates } from './coordin
 import { Gazetteer, type Town } from './gazetteer.ts';
 import { findPhrases, misspeltPhrases, unfinishedPhrases } from './phrases.ts';
 import type { KnownPostcode } from './postcodes.ts';
-import { rankPostcodes, type RankedPostcode } from './rank-postcodes.ts';
-import { rankTowns, reachOf, WEIGHT, type RankedTown } from './rank-towns.ts';
+import { postcodeEvidence, rankPostcodes, type RankedPostcode } from './rank-postcodes.ts';
+import { rankTowns, reachOf, type RankedTown } from './rank-towns.ts';
 import { possibleAddressKeys, type KnownAddress } from './streets.ts';
+import { TERRITORIES } from './territories.ts';
+import { nameKey } from './text.ts';
 
 export interface Match extends Point {
   /** From the narrowest to the widest, without the country. */
@@ -52,17 +54,16 @@ export function lookupKeys(text: string): { postcodes: string[]; addresses: stri
 
 function atPostcode(postcode: KnownPostcode, score: number, town?: Town): Candidate {
   const { code, place, lat, lng, country, precision } = postcode;
-  const names = [/\d/.test(code) ? code : '', town?.name ?? place, town?.regionName ?? ''];
+  const names = [/\d/.test(code) && !code.endsWith('*') ? code : '', town?.name ?? place, town?.regionName ?? ''];
   return { names, lat, lng, country, precision, score };
 }
 
 /** The town's centre, or the point of a postcode that lies in it and says more. */
 function atTown({ town, score, within }: RankedTown, postcodes: RankedPostcode[]): Candidate {
-  const inside = postcodes
-    .map(({ postcode }) => postcode)
-    .filter((postcode) => postcode.country === town.country && distanceBetween(postcode, town) < reachOf(town));
+  const inCountry = postcodes.map(({ postcode }) => postcode).filter(({ country }) => country === town.country);
+  const inside = inCountry.filter((postcode) => distanceBetween(postcode, town) < reachOf(town));
   const sharper = inside.find(({ precision }) => precision !== 'town');
-  const total = score + (inside.length ? WEIGHT.postcodeNearby : 0);
+  const total = score + postcodeEvidence(town, inCountry);
   if (sharper) return atPostcode(sharper, total, town);
   const { name, regionName, lat, lng, country, timezone, isDistrict } = town;
   const precision = isDistrict || within ? 'district' : 'town';
@@ -105,6 +106,13 @@ export class Geocoder {
   zoneAt(point: Point, country?: string | null): string {
     const hasZone = (town: Town) => town.timezone !== '' && (!country || town.country === country);
     return this.gazetteer.nearest(point, TOWN_ZONE_M, hasZone)?.timezone ?? zoneOfPoint(point.lat, point.lng);
+  }
+
+  /** The ISO code of a country given by its code, or by its name in any common language. */
+  countryCode(name: string): string | null {
+    const codes = this.gazetteer.areasNamed(nameKey(name))?.filter((code) => code.length === 2) ?? [];
+    // Overseas territories answer to their mother country's name too.
+    return codes.find((code) => !Object.hasOwn(TERRITORIES, code)) ?? codes[0] ?? null;
   }
 
   /** The nearest sizeable town, which names the area that a point is in. */

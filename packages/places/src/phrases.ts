@@ -29,7 +29,7 @@ function canBeArea(words: Word[], to: number, key: string): boolean {
 export function findPhrases(gazetteer: Gazetteer, { words }: Address): Phrase[] {
   const phrases: Phrase[] = [];
   for (const [from, first] of words.entries()) {
-    if (first.isNumber) continue;
+    if (!first.canBeName) continue;
     for (let to = from + 1; to <= from + LONGEST_NAME_WORDS && words[to - 1]?.part === first.part; to += 1) {
       const key = keyOf(words.slice(from, to));
       const [towns, areas] = [gazetteer.named(key), gazetteer.areasNamed(key)];
@@ -66,7 +66,7 @@ export function unfinishedPhrases(gazetteer: Gazetteer, address: Address): Phras
 
 export function misspeltPhrases(gazetteer: Gazetteer, address: Address, exact: Phrase[]): Phrase[] {
   return nameStretches(address)
-    .filter(({ key }) => key.length >= SHORTEST_MISSPELLING && !exact.some((phrase) => phrase.key === key))
+    .filter(({ key }) => key.length >= SHORTEST_MISSPELLING && !exact.some((phrase) => !phrase.guess && phrase.key === key))
     .slice(-3)
     .map((stretch) => ({ ...stretch, towns: gazetteer.resembling(stretch.key), guess: 'misspelt' }));
 }

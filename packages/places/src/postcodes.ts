@@ -50,6 +50,12 @@ const SHAPES = [
 
 export const postcodeKey = (text: string): string => text.toUpperCase().replace(/[^A-Z\d]/g, '');
 
+/** A postal district is known by the digits that its postcodes open with. */
+export const districtCode = (prefix: string): string => (/^\d/.test(prefix) ? `${prefix}*` : prefix);
+
+export const districtCodesOf = (code: string): string[] =>
+  /^\d{3}/.test(code) ? [3, 2].map((length) => districtCode(code.slice(0, length))) : [];
+
 export function findPostcodes(folded: string): PostcodeMention[] {
   const mentions = SHAPES.flatMap(({ pattern, countries, isDistinctive }) =>
     Array.from(folded.matchAll(pattern), (match) => ({

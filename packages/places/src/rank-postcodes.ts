@@ -1,8 +1,9 @@
 import { distanceBetween, type Point } from '@latchway/shared/rules/distance';
 import type { Address } from './address.ts';
+import type { Town } from './gazetteer.ts';
 import type { Phrase } from './phrases.ts';
-import type { KnownPostcode } from './postcodes.ts';
-import { namedCountries, WEIGHT } from './rank-towns.ts';
+import { districtCodesOf, type KnownPostcode } from './postcodes.ts';
+import { namedCountries, reachOf, WEIGHT } from './rank-towns.ts';
 import { nameKey, shortForm } from './text.ts';
 
 export interface RankedPostcode {
@@ -42,17 +43,26 @@ export function rankPostcodes(
   );
   return address.postcodes.flatMap(({ codes, countries: using, isDistinctive }) => {
     const isPlainNumber = /^\d+$/.test(codes[0]!) && !isDistinctive;
-    const known = codes.flatMap(lookUp).filter(({ country }) => isPlainNumber || using.includes(country));
+    const known = [
+      ...codes.flatMap(lookUp).filter(({ country }) => isPlainNumber || using.includes(country)),
+      ...districtCodesOf(codes[0]!).flatMap(lookUp).filter(({ country }) => using.includes(country)),
+    ];
     return Array.from(new Set(known.map(({ country }) => country)), (country) => {
       const inCountry = known.filter((place) => place.country === country);
       const best = inCountry.find(({ precision }) => precision !== 'town') ?? inCountry[0]!;
       const places = inCountry.filter(({ code, precision }) => code === best.code && precision === best.precision);
       const named = places.filter(({ place }) => namesPlace(address, place));
       const inNamedCountry = countries.some(({ areas }) => areas.includes(country));
-      const isVouchedFor = named.length > 0 || isDistinctive || isAllThereIs || (inNamedCountry && isPlainNumber);
+      const inNamedRegion = phrases.some(({ areas }) => areas.some((code) => code.startsWith(`${country}.`) && code.split('.').length === 2));
+      // Nearly any number falls in some district, so a district needs its country to be evident.
+      const isDistrict = best.code.endsWith('*');
+      const isVouchedFor =
+        isDistinctive ||
+        (!isDistrict && (named.length > 0 || isAllThereIs)) ||
+        ((inNamedCountry || inNamedRegion) && /^\d/.test(best.code));
       const inOtherCountry = countries.length > 0 && !inNamedCountry && !named.length && !isDistinctive;
       const score =
-        BASE_SCORE +
+        (best.precision === 'town' ? BASE_SCORE - 1 : BASE_SCORE) +
         (named.length && best.precision !== 'town' ? PLACE_NAMED : 0) +
         (isDistinctive ? WEIGHT.distinctivePostcode : 0) +
         (inNamedCountry ? WEIGHT.country : 0);
@@ -62,4 +72,19 @@ export function rankPostcodes(
       };
     });
   });
+}
+
+const DISTRICT_REACH_M = 100_000;
+/** Here a postal district can be far wider than that, so a distant head town proves nothing. */
+const SPARSE_COUNTRIES = new Set(['AU', 'CA', 'ES', 'FI', 'NZ', 'US', 'ZA']);
+
+/** What the address's postcodes, as read in the town's country, say for or against the town. */
+export function postcodeEvidence(town: Town, postcodes: KnownPostcode[]): number {
+  const verdicts = postcodes.map((postcode) => {
+    const distance = distanceBetween(postcode, town);
+    if (distance < reachOf(town) && postcode.precision !== 'town') return WEIGHT.postcodeNearby;
+    if (distance < DISTRICT_REACH_M) return WEIGHT.postalDistrictNearby - distance / DISTRICT_REACH_M;
+    return SPARSE_COUNTRIES.has(town.country) ? 0 : WEIGHT.postcodeElsewhere;
+  });
+  return verdicts.length ? Math.max(...verdicts) : 0;
 }

@@ -19,10 +19,12 @@ export const WEIGHT = {
   otherCountry: -8,
   region: 4,
   county: 3,
-  withinTown: 3,
+  withinTown: 1.5,
   distinctivePostcode: 4,
   plainPostcode: 1.5,
   postcodeNearby: 6,
+  postalDistrictNearby: 3,
+  postcodeElsewhere: -5,
   partOfLongerName: -4,
   guessedName: -2.5,
 };
@@ -87,22 +89,24 @@ function judge(
     standsAlone ||
     touchesTown ||
     (followsNumber && (endsAddress || isCorroborated)) ||
-    (isPlaced && endsAddress) ||
+    (isCorroborated && endsAddress) ||
     (isCity && (endsAddress || isCorroborated || followsNumber || UNSPACED_SCRIPT.test(phrase.key)));
   if (!isVouchedFor) return null;
   if (phrase.guess === 'misspelt' && !isCorroborated && !isCity) return null;
   if (/^[a-z]{1,3}$/.test(phrase.key) && !(standsAlone && (isMainName || isCity))) return null;
 
   const inOtherCountry = !country.length && countries.some((named) => !agreeing.some((own) => overlap(own, named)));
+  // A district named beside its city is as likely as the city, and says more.
+  const city = standsAlone || touchesTown ? within?.town : undefined;
   const score =
-    Math.log10(town.population + 100) +
+    Math.log10((city ?? town).population + 100) +
     (isMainName ? WEIGHT.mainName : 0) +
     (standsAlone ? WEIGHT.standsAlone : 0) +
     (country.length ? WEIGHT.country : 0) +
     (inOtherCountry ? WEIGHT.otherCountry : 0) +
     (region.length ? WEIGHT.region : 0) +
     (county.length ? WEIGHT.county : 0) +
-    (within && (standsAlone || touchesTown) ? WEIGHT.withinTown : 0) +
+    (city ? WEIGHT.withinTown : 0) +
     (shapes.some(({ isDistinctive }) => isDistinctive) ? WEIGHT.distinctivePostcode : shapes.length ? WEIGHT.plainPostcode : 0) +
     (phrase.guess ? WEIGHT.guessedName : 0);
   return inOtherCountry && !isPlaced ? null : { town, score, within: within?.town ?? null };
@@ -118,6 +122,8 @@ export function rankTowns(address: Address, phrases: Phrase[]): RankedTown[] {
     const fillsLaterPart = words.every((word, at) => word.part !== part || word.inPostcode || covers(phrase, at));
     if (inStreet && !(fillsLaterPart && (phrase.from > 0 || phrase.to === words.length))) return [];
     if (words.slice(phrase.from, phrase.to).every((word) => word.inPostcode)) return [];
+
+    if (countries.some((named) => named.key !== phrase.key && covers(named, phrase.from) && covers(named, phrase.to - 1) && !phrase.guess)) return [];
 
     const isPartOfLonger = phrases.some(
       (longer) => !longer.guess && longer.key !== phrase.key && covers(longer, phrase.from) && covers(longer, phrase.to - 1),

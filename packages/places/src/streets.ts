@@ -6,15 +6,13 @@ export interface KnownAddress extends Point {
   key: string;
   /** The number and street, as written. */
   line: string;
-  place: string;
-  postcode: string;
 }
 
 const words = (list: string) => new Set(list.split(' '));
 
 /** Words that end a street's name, as in “Oxford Street”. */
 export const STREET_ENDINGS = words(
-  'street st road rd avenue ave lane ln drive dr way close crescent cres terrace tce place pl square sq court ct boulevard blvd highway hwy parade quay row mews gardens circle parkway pkwy walk building house strasse str platz weg allee gasse straat laan plein utca caddesi sokak dori',
+  'street st road rd avenue ave lane ln drive dr way close crescent cres terrace tce place pl square sq court ct boulevard blvd highway hwy parade esplanade causeway quay row mews gardens circle parkway pkwy walk building house strasse str platz weg allee gasse straat laan plein utca caddesi sokak dori',
 );
 
 /** Words that start one, as in “Rue de Lyon”. */

@@ -1,10 +1,12 @@
 import countries from 'i18n-iso-countries';
+import { TERRITORIES } from '../territories.ts';
 import { nameKey } from '../text.ts';
 import { readPackageJson, type SourceTown } from './sources.ts';
 
 /** Postal abbreviations and local names, which the English-only region list lacks. */
 const OTHER_NAMES: Record<string, string[]> = {
   GB: ['Britain', 'Great Britain'], NL: ['Holland'], US: ['America'], KR: ['Korea', '한국'], TR: ['Turkey'],
+  ...TERRITORIES,
   'AU.01': ['ACT'], 'AU.02': ['NSW'], 'AU.03': ['NT'], 'AU.04': ['QLD'], 'AU.05': ['SA'], 'AU.06': ['TAS'], 'AU.07': ['VIC'], 'AU.08': ['WA'],
   'CA.01': ['AB'], 'CA.02': ['BC', 'Colombie-Britannique'], 'CA.03': ['MB'], 'CA.04': ['NB'], 'CA.05': ['NL'], 'CA.07': ['NS'], 'CA.08': ['ON'], 'CA.09': ['PE', 'PEI'], 'CA.10': ['QC'], 'CA.11': ['SK'], 'CA.12': ['YT'], 'CA.13': ['NT'], 'CA.14': ['NU'],
   'DE.02': ['Bayern'], 'DE.05': ['Hessen'], 'DE.06': ['Niedersachsen'], 'DE.07': ['Nordrhein-Westfalen', 'NRW'], 'DE.08': ['Rheinland-Pfalz'], 'DE.13': ['Sachsen'], 'DE.14': ['Sachsen-Anhalt'], 'DE.15': ['Thüringen'],

@@ -18,6 +18,8 @@ export interface SourceTown {
   country: string;
   region: string;
   county: string;
+  /** The official code of the smallest division that holds it. */
+  municipality: string;
   population: number;
   isDistrict: boolean;
   isRegionSeat: boolean;
@@ -39,6 +41,7 @@ function readGeoNames(): SourceTown[] {
       country: row[8]!,
       region: `${row[8]}.${row[10]}`,
       county: `${row[8]}.${row[10]}.${row[11]}`,
+      municipality: row[13] || row[12]!,
       population: Number(row[14]),
       isDistrict: row[7] === 'PPLX',
       isRegionSeat: row[7] === 'PPLA' || row[7] === 'PPLC',
@@ -81,6 +84,7 @@ export function readTowns(): SourceTown[] {
       ...divisions,
       name: newer.name,
       otherNames: [],
+      municipality: '',
       lat,
       lng,
       country: newer.country,
