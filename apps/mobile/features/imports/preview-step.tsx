@@ -1,0 +1,109 @@
+import { importKeys } from '@latchway/shared/contracts/imports';
+import { fieldsOf, type ColumnMap } from '@latchway/shared/sheets/columns';
+import { KEY_COLUMNS, type KeyColumn } from '@latchway/shared/sheets/key-columns';
+import type { KeyRecord } from '@latchway/shared/sheets/key-sheet';
+import { useState } from 'react';
+import { Banner } from '@/components/banner';
+import { Button } from '@/components/button';
+import { Chips } from '@/components/chips';
+import { Toggle } from '@/components/fields/switch-field';
+import { Screen } from '@/components/screen';
+import { Text } from '@/components/text';
+import { reasonOf, useAction } from '@/lib/api';
+import { useSession } from '@/lib/session';
+import { useTranslation } from '@/lib/text';
+import { MAIN_FIELDS } from './downloads';
+import { ResultStep } from './result-step';
+import { RowEditor } from './row-editor';
+import { RowsTable } from './rows-table';
+import { IMPORT_TIMEOUT_MS, rejectedRows, useImportDraft, type DraftRow } from './use-import-draft';
+
+interface PreviewStepProps {
+  fileName: string;
+  records: KeyRecord[];
+  columns: ColumnMap<KeyColumn>;
+  onBack: () => void;
+  onFinished: () => void;
+}
+
+const STATES = ['ready', 'rejected', 'existing'] as const;
+
+export function PreviewStep({ fileName, records, columns, onBack, onFinished }: PreviewStepProps) {
+  const { t } = useTranslation('imports');
+  const hasBothModes = useSession(({ user }) => Boolean(user?.orgId && user.roles.includes('host')));
+  const [personal, setPersonal] = useState(false);
+  const [filter, setFilter] = useState<DraftRow['state'] | 'all'>('all');
+  const [editing, setEditing] = useState<DraftRow | null>(null);
+  const draft = useImportDraft(records, personal);
+  const confirm = useAction(importKeys, { inlineError: true, timeoutMs: IMPORT_TIMEOUT_MS });
+  const fields = fieldsOf(KEY_COLUMNS).filter((field) => MAIN_FIELDS.includes(field) || field in columns);
+
+  if (confirm.data) {
+    const rejected = rejectedRows(draft.rows, confirm.data.errors);
+    return <ResultStep result={confirm.data} rejected={rejected} fields={fields} onFinished={onFinished} />;
+  }
+
+  const rowsIn = (state: typeof filter) => draft.rows.filter((row) => state === 'all' || row.state === state);
+  const filters = (['all', ...STATES] as const)
+    .map((value) => ({ value, count: rowsIn(value).length }))
+    .filter(({ value, count }) => count > 0 || value === filter)
+    .map(({ value, count }) => ({ value, label: t(`preview.filter.${value}`, { count }) }));
+  const failure = confirm.error ?? draft.checkError;
+  const count = draft.ready.length;
+
+  return (
+    <Screen
+      wide
+      scroll={false}
+      title={t('preview.title')}
+      subtitle={t('preview.subtitle')}
+      back={onBack}
+      unsaved={draft.isEdited}
+      footer={
+        <>
+          <Banner
+            tone="danger"
+            message={failure && reasonOf(failure)}
+            action={draft.checkError && <Button compact label={t('kit:retry')} onPress={draft.recheck} />}
+          />
+          <Text variant="small" tone="muted" center role="status">
+            {t(`preview.${confirm.isPending ? 'importing' : draft.isChecked || failure ? 'willCreate' : 'checking'}`, { count })}
+          </Text>
+          <Button
+            label={t('preview.confirm')}
+            disabled={!draft.isChecked || count === 0}
+            loading={confirm.isPending}
+            onPress={() => confirm.mutate({ rows: draft.ready, personal, fileName })}
+          />
+        </>
+      }
+    >
+      {draft.existingCount > 0 && (
+        <Banner
+          tone="warning"
+          message={t(draft.skipsExisting ? 'preview.existingSkipped' : 'preview.existingRepeated', { count: draft.existingCount })}
+          action={
+            <Button
+              compact
+              variant="secondary"
+              label={t(draft.skipsExisting ? 'preview.repeat' : 'preview.skip')}
+              onPress={() => draft.setSkipsExisting(!draft.skipsExisting)}
+            />
+          }
+        />
+      )}
+      {hasBothModes && <Toggle label={t('preview.personal')} value={personal} onChange={setPersonal} />}
+      <Chips scroll label={t('preview.show')} options={filters} value={filter} onChange={setFilter} />
+      <RowsTable rows={rowsIn(filter)} onRowPress={confirm.isPending ? undefined : setEditing} />
+      {editing && (
+        <RowEditor
+          row={editing}
+          fields={fields}
+          onSave={(values) => draft.correct(editing.row, values)}
+          onLeaveOut={() => draft.leaveOut(editing.row)}
+          onClose={() => setEditing(null)}
+        />
+      )}
+    </Screen>
+  );
+}
