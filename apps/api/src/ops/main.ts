@@ -1,0 +1,19 @@
+import { readdir } from 'node:fs/promises';
+import { extname } from 'node:path';
+import { program, type Command } from 'commander';
+
+// npm runs scripts from the project's root; paths on the command line mean the caller's folder.
+process.chdir(process.env['INIT_CWD'] ?? '.');
+program.name('npm run -s ops --').description('Latchway operator commands');
+
+const folder = new URL('./commands/', import.meta.url);
+for (const file of await readdir(folder)) {
+  if (extname(file) !== '.js') continue;
+  const { command }: { command: Command } = await import(new URL(file, folder).href);
+  program.addCommand(command);
+}
+
+await program.parseAsync().catch((error: Error) => {
+  console.error((error.cause as Error | undefined)?.message ?? error.message);
+  process.exitCode = 1;
+});
