@@ -31,3 +31,7 @@ CREATE FUNCTION app_roles() RETURNS text[] LANGUAGE sql STABLE
 CREATE FUNCTION unit_vector(lat double precision, lng double precision) RETURNS cube
   LANGUAGE sql IMMUTABLE PARALLEL SAFE
   RETURN cube(ARRAY[cosd(lat) * cosd(lng), cosd(lat) * sind(lng), sind(lat)]);
+
+-- Lower case with no accents, so that "cafe" finds "Café".
+CREATE FUNCTION search_fold(words text) RETURNS text LANGUAGE sql IMMUTABLE PARALLEL SAFE
+  RETURN lower(regexp_replace(normalize(words, NFKD), '[\u0300-\u036f]', '', 'g'));

@@ -204,6 +204,17 @@ CREATE TABLE "webhook_endpoints" (
 );
 --> statement-breakpoint
 ALTER TABLE "webhook_endpoints" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "key_counts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"tenant_id" uuid NOT NULL,
+	"in_office" integer DEFAULT 0 NOT NULL,
+	"out" integer DEFAULT 0 NOT NULL,
+	"in_store" integer DEFAULT 0 NOT NULL,
+	"reserved" integer DEFAULT 0 NOT NULL,
+	"lost" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "key_counts" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "keys" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"tenant_id" uuid NOT NULL,
@@ -228,6 +239,8 @@ CREATE TABLE "keys" (
 	"key_count" integer,
 	"sealed_alarm_note" text,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"sort_label" text DEFAULT '' NOT NULL,
+	"search_text" text DEFAULT '' NOT NULL,
 	CONSTRAINT "keys_fob_uid_unique" UNIQUE("fob_uid")
 );
 --> statement-breakpoint
@@ -570,6 +583,9 @@ CREATE INDEX "refusals_by_tenant" ON "refusals" USING btree ("tenant_id","at");-
 CREATE INDEX "refusals_by_booking" ON "refusals" USING btree ("booking_id");--> statement-breakpoint
 CREATE INDEX "key_events_by_tenant" ON "key_events" USING btree ("tenant_id","at","sequence");--> statement-breakpoint
 CREATE INDEX "key_events_by_key" ON "key_events" USING btree ("key_id","at","sequence");--> statement-breakpoint
+CREATE INDEX "key_events_by_type" ON "key_events" USING btree ("tenant_id","type","at","sequence");--> statement-breakpoint
+CREATE INDEX "key_events_by_actor" ON "key_events" USING btree ("actor_id","tenant_id","at","sequence") WHERE actor_id is not null;--> statement-breakpoint
+CREATE INDEX "key_events_by_party" ON "key_events" USING btree ("party_id","tenant_id","at","sequence") WHERE party_id is not null;--> statement-breakpoint
 CREATE INDEX "key_events_by_booking" ON "key_events" USING btree ("booking_id") WHERE booking_id is not null;--> statement-breakpoint
 CREATE INDEX "imports_by_time" ON "imports" USING btree ("tenant_id","created_at");--> statement-breakpoint
 CREATE INDEX "api_keys_by_user" ON "api_keys" USING btree ("user_id");--> statement-breakpoint
@@ -577,7 +593,13 @@ CREATE INDEX "channels_by_user" ON "channels" USING btree ("user_id");--> statem
 CREATE INDEX "webhook_deliveries_by_endpoint" ON "webhook_deliveries" USING btree ("endpoint_id","sequence");--> statement-breakpoint
 CREATE INDEX "webhook_deliveries_due" ON "webhook_deliveries" USING btree ("next_attempt_at") WHERE status = 'pending';--> statement-breakpoint
 CREATE INDEX "webhook_endpoints_by_user" ON "webhook_endpoints" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "keys_by_label" ON "keys" USING btree ("tenant_id","label","id");--> statement-breakpoint
+CREATE INDEX "key_counts_by_tenant" ON "key_counts" USING btree ("tenant_id");--> statement-breakpoint
+CREATE INDEX "keys_by_label" ON "keys" USING btree ("tenant_id","sort_label","id");--> statement-breakpoint
+CREATE INDEX "keys_by_status" ON "keys" USING btree ("tenant_id","status",coalesce(due_at, 'infinity'),"sort_label","id");--> statement-breakpoint
+CREATE INDEX "keys_by_urgency" ON "keys" USING btree ("tenant_id",coalesce(due_at, 'infinity'),"sort_label","id");--> statement-breakpoint
+CREATE INDEX "keys_by_move" ON "keys" USING btree ("tenant_id",coalesce(moved_at, '-infinity'),"id");--> statement-breakpoint
+CREATE INDEX "keys_by_due" ON "keys" USING btree ("tenant_id","due_at") WHERE due_at is not null;--> statement-breakpoint
+CREATE INDEX "keys_search" ON "keys" USING gin ("tenant_id","search_text" gin_trgm_ops) WITH (gin_pending_list_limit=128);--> statement-breakpoint
 CREATE INDEX "keys_by_property" ON "keys" USING btree ("property_id");--> statement-breakpoint
 CREATE INDEX "keys_by_holder" ON "keys" USING btree ("holder_id") WHERE holder_id is not null;--> statement-breakpoint
 CREATE INDEX "keys_to_chase" ON "keys" USING btree ("due_at") WHERE due_at is not null and flagged_at is null;--> statement-breakpoint
@@ -589,6 +611,7 @@ CREATE INDEX "payments_by_user" ON "payments" USING btree ("user_id","created_at
 CREATE INDEX "payments_in_credit" ON "payments" USING btree ("user_id","plan") WHERE spent_at is null;--> statement-breakpoint
 CREATE INDEX "subscriptions_running" ON "subscriptions" USING btree ("period_end") WHERE status <> 'cancelled';--> statement-breakpoint
 CREATE INDEX "properties_by_name" ON "properties" USING btree ("tenant_id","name","id");--> statement-breakpoint
+CREATE INDEX "properties_search" ON "properties" USING gin ("tenant_id",search_fold(' ' || name || ' ' || address) gin_trgm_ops) WITH (gin_pending_list_limit=128);--> statement-breakpoint
 CREATE INDEX "calendars_to_poll" ON "calendars" USING btree ("next_poll_at");--> statement-breakpoint
 CREATE INDEX "reservations_by_stay" ON "reservations" USING btree ("stay_id");--> statement-breakpoint
 CREATE INDEX "reservations_by_property" ON "reservations" USING btree ("property_id");--> statement-breakpoint
@@ -618,6 +641,7 @@ CREATE POLICY "tenant_reads" ON "webhook_deliveries" AS PERMISSIVE FOR SELECT TO
 CREATE POLICY "tenant_appends" ON "webhook_deliveries" AS PERMISSIVE FOR INSERT TO public WITH CHECK (tenant_id = any ((select app_tenants())::uuid[]));--> statement-breakpoint
 CREATE POLICY "own" ON "webhook_endpoints" AS PERMISSIVE FOR ALL TO public USING (user_id = (select app_user())) WITH CHECK (user_id = (select app_user()));--> statement-breakpoint
 CREATE POLICY "colleagues" ON "webhook_endpoints" AS PERMISSIVE FOR SELECT TO public USING (user_id in (select id from users));--> statement-breakpoint
+CREATE POLICY "tenant" ON "key_counts" AS PERMISSIVE FOR ALL TO public USING (tenant_id = any ((select app_tenants())::uuid[])) WITH CHECK (tenant_id = any ((select app_tenants())::uuid[]));--> statement-breakpoint
 CREATE POLICY "tenant" ON "keys" AS PERMISSIVE FOR ALL TO public USING (tenant_id = any ((select app_tenants())::uuid[])) WITH CHECK (tenant_id = any ((select app_tenants())::uuid[]));--> statement-breakpoint
 CREATE POLICY "sender" ON "messages" AS PERMISSIVE FOR SELECT TO public USING (tenant_id = any ((select app_tenants())::uuid[]));--> statement-breakpoint
 CREATE POLICY "own" ON "notices" AS PERMISSIVE FOR ALL TO public USING (user_id = (select app_user())) WITH CHECK (user_id = (select app_user()));--> statement-breakpoint

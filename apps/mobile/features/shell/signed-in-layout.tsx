@@ -1,10 +1,18 @@
-import { Redirect } from 'expo-router';
+import { Redirect, useUnstableGlobalHref } from 'expo-router';
+import { useState } from 'react';
+import { TapSync } from '@/features/fobs/tap-sync';
 import { useSession } from '@/lib/session';
 import { Screens } from './screens';
 
 export function SignedInLayout() {
   const user = useSession((session) => session.user);
-  if (!user) return <Redirect href="/welcome" />;
+  if (!user) return <SignInFirst />;
   if (user.roles.length === 0) return <Redirect href="/choose-mode" />;
-  return <Screens />;
+  return <><TapSync /><Screens /></>;
+}
+
+function SignInFirst() {
+  // Read once: the address changes as soon as the redirect starts.
+  const [next] = useState(useUnstableGlobalHref());
+  return <Redirect href={{ pathname: '/sign-in', params: { next } }} />;
 }

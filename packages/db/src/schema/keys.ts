@@ -5,6 +5,10 @@ import { orgs } from './orgs.ts';
 import { properties } from './properties.ts';
 import { createdAt, moment, primaryId, tenantAccess, tenantId } from './tenancy.ts';
 
+// A query must sort by these very expressions to use their indexes.
+export const DUE_ORDER = sql`coalesce(due_at, 'infinity')`;
+export const MOVE_ORDER = sql`coalesce(moved_at, '-infinity')`;
+
 export const keys = pgTable(
   'keys',
   {
@@ -39,9 +43,18 @@ export const keys = pgTable(
     keyCount: integer('key_count'),
     sealedAlarmNote: text('sealed_alarm_note'),
     createdAt: createdAt(),
+    // A trigger keeps these two: the label in natural order, and every searchable word.
+    sortLabel: text('sort_label').notNull().default(''),
+    searchText: text('search_text').notNull().default(''),
   },
   (table) => [
-    index('keys_by_label').on(table.tenantId, table.label, table.id),
+    index('keys_by_label').on(table.tenantId, table.sortLabel, table.id),
+    index('keys_by_status').on(table.tenantId, table.status, DUE_ORDER, table.sortLabel, table.id),
+    index('keys_by_urgency').on(table.tenantId, DUE_ORDER, table.sortLabel, table.id),
+    index('keys_by_move').on(table.tenantId, MOVE_ORDER, table.id),
+    index('keys_by_due').on(table.tenantId, table.dueAt).where(sql`due_at is not null`),
+    // Every search reads the whole pending list, so it is kept short.
+    index('keys_search').using('gin', table.tenantId, table.searchText.op('gin_trgm_ops')).with({ gin_pending_list_limit: 128 }),
     index('keys_by_property').on(table.propertyId),
     index('keys_by_holder')
       .on(table.holderId)
@@ -51,4 +64,24 @@ export const keys = pgTable(
       .where(sql`due_at is not null and flagged_at is null`),
     tenantAccess(),
   ],
+);
+
+const tally = (name: string) => integer(name).notNull().default(0);
+
+/**
+ * Kept by a trigger on `keys`. A tenant's counts are the sum of its rows: a writer that finds them
+ * all locked adds another, so that taps in one office never wait for each other.
+ */
+export const keyCounts = pgTable(
+  'key_counts',
+  {
+    id: primaryId(),
+    tenantId: tenantId(),
+    inOffice: tally('in_office'),
+    out: tally('out'),
+    inStore: tally('in_store'),
+    reserved: tally('reserved'),
+    lost: tally('lost'),
+  },
+  (table) => [index('key_counts_by_tenant').on(table.tenantId), tenantAccess()],
 );

@@ -1,6 +1,10 @@
 import type { Precision } from '@latchway/shared/contracts/vocabulary';
+import { sql } from 'drizzle-orm';
 import { doublePrecision, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { createdAt, primaryId, tenantAccess, tenantId } from './tenancy.ts';
+
+/** A search must match against this very expression to use its index. */
+export const PROPERTY_WORDS = sql`search_fold(' ' || name || ' ' || address)`;
 
 export const properties = pgTable(
   'properties',
@@ -19,5 +23,5 @@ export const properties = pgTable(
     precision: text('precision').$type<Precision>(),
     createdAt: createdAt(),
   },
-  (table) => [index('properties_by_name').on(table.tenantId, table.name, table.id), tenantAccess()],
+  (table) => [index('properties_by_name').on(table.tenantId, table.name, table.id), index('properties_search').using('gin', table.tenantId, sql`${PROPERTY_WORDS} gin_trgm_ops`).with({ gin_pending_list_limit: 128 }), tenantAccess()],
 );

@@ -11,6 +11,9 @@ export const DONE = { ok: true } as const;
 /** PostgreSQL stores neither NUL nor half a surrogate pair. */
 const isStorable = (text: string): boolean => !text.includes('\0') && !/\p{Surrogate}/u.test(text);
 
+/** Text exactly as given, as in a cursor. */
+export const storableText = z.string().refine(isStorable);
+
 /** Free text that may span lines. */
 export const paragraph = (max: number) =>
   z.string().trim().max(max).refine(isStorable, 'validation:characters');

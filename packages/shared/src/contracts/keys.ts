@@ -104,10 +104,14 @@ export const getKey = defineCall({
 export const createKey = defineCall({
   method: 'POST',
   path: '/keys',
-  summary: 'Add a key. Like its property, it is the office’s or personal.',
+  summary: 'Add a key. It is the office’s or personal like its property, unless `personal` says.',
   access,
   apiKeys: true,
-  input: editable.extend({ fobUid: fobUid.nullish() }),
+  input: editable.extend({
+    fobUid: fobUid.nullish(),
+    /** Where this differs from the property, the key goes to a copy of it on the other side. */
+    personal: z.boolean().optional(),
+  }),
   output: key,
 });
 

@@ -1,0 +1,64 @@
+import { keyEvents } from '@latchway/db/schema/events';
+import type { EventFilters, KeyEvent } from '@latchway/shared/contracts/events';
+import { instant } from '@latchway/shared/contracts/fields';
+import { and, desc, eq, gte, lt, sql, type Placeholder, type SQL } from 'drizzle-orm';
+import { z } from 'zod';
+import type { Database } from '../../infra/database/database.ts';
+import { firstOfEach } from '../../infra/database/listing.ts';
+
+export type EventRow = typeof keyEvents.$inferSelect;
+
+export const toEvent = (row: EventRow): KeyEvent => ({ ...row, at: row.at.toISOString() });
+
+export const eventCursor = z.tuple([instant, z.int()]);
+export const cursorOf = ({ at, sequence }: EventRow) => [at, sequence];
+
+const NEWEST_FIRST = [desc(keyEvents.at), desc(keyEvents.sequence)];
+
+export function selectEvents(
+  { orm }: Database,
+  tenantIds: readonly (string | Placeholder)[],
+  { keyId, bookingId, personId, type, from, to }: EventFilters,
+  limit: number,
+  after?: z.infer<typeof eventCursor>,
+) {
+  const filters: (SQL | undefined)[] = [
+    keyId ? eq(keyEvents.keyId, keyId) : undefined,
+    bookingId ? eq(keyEvents.bookingId, bookingId) : undefined,
+    type && eq(keyEvents.type, type),
+    from ? gte(keyEvents.at, new Date(from)) : undefined,
+    to ? lt(keyEvents.at, new Date(to)) : undefined,
+    after && sql`(${keyEvents.at}, ${keyEvents.sequence}) < (${new Date(after[0]).toISOString()}, ${after[1]})`,
+  ];
+  const sides = personId ? [eq(keyEvents.actorId, personId), eq(keyEvents.partyId, personId)] : [undefined];
+  const branches = tenantIds.flatMap((tenantId) => sides.map((side) => and(eq(keyEvents.tenantId, tenantId), side, ...filters)));
+  return orm
+    .select()
+    .from(keyEvents)
+    .where(sql`${keyEvents.id} = any (${firstOfEach(keyEvents, branches, NEWEST_FIRST, limit)})`)
+    .orderBy(...NEWEST_FIRST)
+    .limit(limit);
+}
+
+export interface DayCount {
+  /** From 1. */
+  day: number;
+  series: 'out' | 'in' | 'overdue';
+  count: number;
+}
+
+/** Takes the tenants, the moment at which each day starts, and now. Reads only indexes. */
+export const COUNT_BY_DAY = {
+  text: `
+    select width_bucket(at, $2::timestamptz[]) as day, count(*)::int,
+      case when type in ('out', 'collect', 'retrieve') then 'out' else 'in' end as series
+    from key_events
+    where tenant_id = any ($1) and at >= ($2::timestamptz[])[1]
+      and type in ('out', 'collect', 'retrieve', 'in', 'drop_off', 'return')
+    group by day, series
+    union all
+    select width_bucket(due_at, $2::timestamptz[]) as day, count(*)::int, 'overdue'
+    from keys
+    where tenant_id = any ($1) and due_at >= ($2::timestamptz[])[1] and due_at < $3
+    group by day`,
+};
