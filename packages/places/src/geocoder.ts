@@ -29,6 +29,8 @@ export interface SearchOptions {
   suggest?: boolean;
   /** Of two equal readings, prefer the one near here. */
   near?: Point;
+  /** Or the one in this country. */
+  country?: string | null;
   limit?: number;
 }
 
@@ -139,7 +141,7 @@ export class Geocoder {
     });
   }
 
-  private candidates(address: Address, { postcodes: extra = [], suggest, near }: SearchOptions): Candidate[] {
+  private candidates(address: Address, { postcodes: extra = [], suggest, near, country }: SearchOptions): Candidate[] {
     const { gazetteer } = this;
     const phrases = findPhrases(gazetteer, address);
     if (suggest) phrases.push(...unfinishedPhrases(gazetteer, address));
@@ -153,7 +155,7 @@ export class Geocoder {
       ...towns.map((town) => atTown(town, postcodes)),
       ...postcodes.flatMap(({ postcode, score }) => (score === null ? [] : [atPostcode(postcode, score)])),
     ].map((candidate) =>
-      near && distanceBetween(near, candidate) < NEAR_M ? { ...candidate, score: candidate.score + NEAR_BONUS } : candidate,
+      candidate.country === country || (near && distanceBetween(near, candidate) < NEAR_M) ? { ...candidate, score: candidate.score + NEAR_BONUS } : candidate,
     );
   }
 }

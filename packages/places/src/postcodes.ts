@@ -14,6 +14,7 @@ export interface KnownPostcode extends Point {
 export interface PostcodeMention {
   /** The whole code first, then the wider areas that hold it. */
   codes: string[];
+  written: string;
   countries: string[];
   /** The shape alone says which country it is, and that it is no house number. */
   isDistinctive: boolean;
@@ -60,6 +61,7 @@ export function findPostcodes(folded: string): PostcodeMention[] {
   const mentions = SHAPES.flatMap(({ pattern, countries, isDistinctive }) =>
     Array.from(folded.matchAll(pattern), (match) => ({
       codes: Array.from(match, postcodeKey),
+      written: match[0].toUpperCase(),
       countries,
       isDistinctive,
       from: match.index,

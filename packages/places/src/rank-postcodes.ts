@@ -41,7 +41,7 @@ export function rankPostcodes(
   const isAllThereIs = address.words.every(
     (word, at) => word.inPostcode || countries.some(({ from, to }) => from <= at && at < to),
   );
-  return address.postcodes.flatMap(({ codes, countries: using, isDistinctive }) => {
+  return address.postcodes.flatMap(({ codes, written, countries: using, isDistinctive }) => {
     const isPlainNumber = /^\d+$/.test(codes[0]!) && !isDistinctive;
     const known = [
       ...codes.flatMap(lookUp).filter(({ country }) => isPlainNumber || using.includes(country)),
@@ -67,7 +67,7 @@ export function rankPostcodes(
         (isDistinctive ? WEIGHT.distinctivePostcode : 0) +
         (inNamedCountry ? WEIGHT.country : 0);
       return {
-        postcode: mostCentral(named.length ? named : places),
+        postcode: { ...mostCentral(named.length ? named : places), ...(best.code === codes[0] && { code: written }) },
         score: isVouchedFor && !inOtherCountry ? score : null,
       };
     });

@@ -1,3 +1,4 @@
+import type { OpeningHours } from '@latchway/shared/contracts/hours';
 import type { StoreKind, StoreStatus } from '@latchway/shared/contracts/vocabulary';
 import { sql } from 'drizzle-orm';
 import {
@@ -32,8 +33,11 @@ export const stores = pgTable(
     /** Straight-line order between unit vectors is great-circle order, poles included. */
     position: cube('position').generatedAlwaysAs(sql`unit_vector(lat, lng)`),
     timezone: text('timezone').notNull(),
-    hours: jsonb('hours').notNull(),
+    hours: jsonb('hours').$type<OpeningHours>().notNull(),
     open24h: boolean('open_24h').notNull(),
+    outdoors: boolean('outdoors').notNull().default(false),
+    /** The postcode in its address, and the wider ones that hold it. They sharpen address search. */
+    postcodes: text('postcodes').array().notNull().default(sql`'{}'`),
     accessNotes: text('access_notes').notNull().default(''),
     capacity: integer('capacity').notNull(),
     used: integer('used').notNull().default(0),
@@ -42,6 +46,8 @@ export const stores = pgTable(
   },
   (table) => [
     index('stores_by_position').using('gist', table.position),
+    index('stores_by_postcode').using('gin', table.postcodes),
+    index('stores_by_name').on(table.name, table.id),
     check('stores_within_capacity', sql`used between 0 and capacity`),
     readAccess('anyone', sql`true`),
     fullAccess('admin', hasRole('admin')),
