@@ -288,6 +288,27 @@ CREATE TABLE "orgs" (
 );
 --> statement-breakpoint
 ALTER TABLE "orgs" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "postcodes" (
+	"code" text NOT NULL,
+	"country" text NOT NULL,
+	"place" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"precision" text NOT NULL,
+	CONSTRAINT "postcodes_code_country_place_pk" PRIMARY KEY("code","country","place")
+);
+--> statement-breakpoint
+ALTER TABLE "postcodes" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "street_addresses" (
+	"key" text NOT NULL,
+	"cell" integer NOT NULL,
+	"line" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	CONSTRAINT "street_addresses_key_cell_pk" PRIMARY KEY("key","cell")
+);
+--> statement-breakpoint
+ALTER TABLE "street_addresses" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "payments" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid,
@@ -315,6 +336,13 @@ CREATE TABLE "subscriptions" (
 );
 --> statement-breakpoint
 ALTER TABLE "subscriptions" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "prices" (
+	"currency" text PRIMARY KEY NOT NULL,
+	"weekly" integer NOT NULL,
+	"single" integer NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "prices" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "properties" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"tenant_id" uuid NOT NULL,
@@ -397,6 +425,22 @@ CREATE TABLE "stays" (
 );
 --> statement-breakpoint
 ALTER TABLE "stays" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "store_requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"address" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"area" text NOT NULL,
+	"country" text,
+	"expected_volume" integer NOT NULL,
+	"status" text DEFAULT 'open' NOT NULL,
+	"note" text DEFAULT '' NOT NULL,
+	"store_id" uuid,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "store_requests" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "store_partners" (
 	"user_id" uuid NOT NULL,
 	"store_id" uuid NOT NULL,
@@ -417,6 +461,8 @@ CREATE TABLE "stores" (
 	"timezone" text NOT NULL,
 	"hours" jsonb NOT NULL,
 	"open_24h" boolean NOT NULL,
+	"outdoors" boolean DEFAULT false NOT NULL,
+	"postcodes" text[] DEFAULT '{}' NOT NULL,
 	"access_notes" text DEFAULT '' NOT NULL,
 	"capacity" integer NOT NULL,
 	"used" integer DEFAULT 0 NOT NULL,
@@ -561,6 +607,8 @@ ALTER TABLE "reservations" ADD CONSTRAINT "reservations_stay_id_stays_id_fk" FOR
 ALTER TABLE "stay_settings" ADD CONSTRAINT "stay_settings_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stay_settings" ADD CONSTRAINT "stay_settings_key_id_keys_id_fk" FOREIGN KEY ("key_id") REFERENCES "public"."keys"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stays" ADD CONSTRAINT "stays_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "store_requests" ADD CONSTRAINT "store_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "store_requests" ADD CONSTRAINT "store_requests_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "store_partners" ADD CONSTRAINT "store_partners_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "store_partners" ADD CONSTRAINT "store_partners_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "support_messages" ADD CONSTRAINT "support_messages_thread_id_support_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."support_threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -618,8 +666,12 @@ CREATE INDEX "reservations_by_property" ON "reservations" USING btree ("property
 CREATE INDEX "stays_by_property" ON "stays" USING btree ("property_id","check_out");--> statement-breakpoint
 CREATE INDEX "stays_by_tenant" ON "stays" USING btree ("tenant_id","check_out");--> statement-breakpoint
 CREATE INDEX "stays_to_tell" ON "stays" USING btree ("tell_at") WHERE status = 'confirmed' and told_at is null;--> statement-breakpoint
+CREATE INDEX "store_requests_by_user" ON "store_requests" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "store_requests_by_status" ON "store_requests" USING btree ("status");--> statement-breakpoint
 CREATE INDEX "store_partners_by_store" ON "store_partners" USING btree ("store_id");--> statement-breakpoint
 CREATE INDEX "stores_by_position" ON "stores" USING gist ("position");--> statement-breakpoint
+CREATE INDEX "stores_by_postcode" ON "stores" USING gin ("postcodes");--> statement-breakpoint
+CREATE INDEX "stores_by_name" ON "stores" USING btree ("name","id");--> statement-breakpoint
 CREATE INDEX "support_log_by_time" ON "support_log" USING btree ("at");--> statement-breakpoint
 CREATE INDEX "support_messages_by_thread" ON "support_messages" USING btree ("thread_id","sequence");--> statement-breakpoint
 CREATE INDEX "support_threads_inbox" ON "support_threads" USING btree ("status","updated_at","id");--> statement-breakpoint
@@ -646,13 +698,19 @@ CREATE POLICY "tenant" ON "keys" AS PERMISSIVE FOR ALL TO public USING (tenant_i
 CREATE POLICY "sender" ON "messages" AS PERMISSIVE FOR SELECT TO public USING (tenant_id = any ((select app_tenants())::uuid[]));--> statement-breakpoint
 CREATE POLICY "own" ON "notices" AS PERMISSIVE FOR ALL TO public USING (user_id = (select app_user())) WITH CHECK (user_id = (select app_user()));--> statement-breakpoint
 CREATE POLICY "members" ON "orgs" AS PERMISSIVE FOR ALL TO public USING (id = any ((select app_tenants())::uuid[])) WITH CHECK (id = any ((select app_tenants())::uuid[]));--> statement-breakpoint
+CREATE POLICY "anyone" ON "postcodes" AS PERMISSIVE FOR SELECT TO public USING (true);--> statement-breakpoint
+CREATE POLICY "anyone" ON "street_addresses" AS PERMISSIVE FOR SELECT TO public USING (true);--> statement-breakpoint
 CREATE POLICY "own" ON "payments" AS PERMISSIVE FOR SELECT TO public USING (user_id = (select app_user()));--> statement-breakpoint
 CREATE POLICY "own" ON "subscriptions" AS PERMISSIVE FOR SELECT TO public USING (user_id = (select app_user()));--> statement-breakpoint
+CREATE POLICY "anyone" ON "prices" AS PERMISSIVE FOR SELECT TO public USING (true);--> statement-breakpoint
+CREATE POLICY "admin" ON "prices" AS PERMISSIVE FOR ALL TO public USING ((select 'admin' = any (app_roles()))) WITH CHECK ((select 'admin' = any (app_roles())));--> statement-breakpoint
 CREATE POLICY "tenant" ON "properties" AS PERMISSIVE FOR ALL TO public USING (tenant_id = any ((select app_tenants())::uuid[])) WITH CHECK (tenant_id = any ((select app_tenants())::uuid[]));--> statement-breakpoint
 CREATE POLICY "tenant" ON "calendars" AS PERMISSIVE FOR ALL TO public USING (tenant_id = any ((select app_tenants())::uuid[])) WITH CHECK (tenant_id = any ((select app_tenants())::uuid[]));--> statement-breakpoint
 CREATE POLICY "tenant" ON "reservations" AS PERMISSIVE FOR ALL TO public USING (tenant_id = any ((select app_tenants())::uuid[])) WITH CHECK (tenant_id = any ((select app_tenants())::uuid[]));--> statement-breakpoint
 CREATE POLICY "tenant" ON "stay_settings" AS PERMISSIVE FOR ALL TO public USING (tenant_id = any ((select app_tenants())::uuid[])) WITH CHECK (tenant_id = any ((select app_tenants())::uuid[]));--> statement-breakpoint
 CREATE POLICY "tenant" ON "stays" AS PERMISSIVE FOR ALL TO public USING (tenant_id = any ((select app_tenants())::uuid[])) WITH CHECK (tenant_id = any ((select app_tenants())::uuid[]));--> statement-breakpoint
+CREATE POLICY "own" ON "store_requests" AS PERMISSIVE FOR ALL TO public USING (user_id = (select app_user())) WITH CHECK (user_id = (select app_user()));--> statement-breakpoint
+CREATE POLICY "admin" ON "store_requests" AS PERMISSIVE FOR ALL TO public USING ((select 'admin' = any (app_roles()))) WITH CHECK ((select 'admin' = any (app_roles())));--> statement-breakpoint
 CREATE POLICY "own" ON "store_partners" AS PERMISSIVE FOR SELECT TO public USING (user_id = (select app_user()));--> statement-breakpoint
 CREATE POLICY "admin" ON "store_partners" AS PERMISSIVE FOR ALL TO public USING ((select 'admin' = any (app_roles()))) WITH CHECK ((select 'admin' = any (app_roles())));--> statement-breakpoint
 CREATE POLICY "anyone" ON "stores" AS PERMISSIVE FOR SELECT TO public USING (true);--> statement-breakpoint
