@@ -1,0 +1,1 @@
+export { LockerScreen as default } from '@/features/lockers/locker-screen';

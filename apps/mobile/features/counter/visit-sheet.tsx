@@ -1,0 +1,107 @@
+import type { Handover } from '@latchway/shared/contracts/counter';
+import { getSupportLine } from '@latchway/shared/contracts/support';
+import { Banner } from '@/components/banner';
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { Details } from '@/components/details';
+import { Stack } from '@/components/layout';
+import { Sheet } from '@/components/sheet';
+import { Text } from '@/components/text';
+import type { Tone } from '@/components/theme';
+import { useCall, type ApiError } from '@/lib/api';
+import { useTranslation } from '@/lib/text';
+import { keysComeIn, type Visit } from './use-visit';
+
+/** Who is reading: a shopkeeper, or the visitor at an unattended locker. */
+export type Reader = 'shop' | 'locker';
+
+function SlotCard({
+  reader,
+  handover,
+  done,
+}: {
+  reader: Reader;
+  handover: Handover;
+  done: boolean;
+}) {
+  const { t } = useTranslation('counter');
+  const tone: Tone = done ? 'success' : keysComeIn(handover) ? 'info' : 'accent';
+  const { action, slot } = handover;
+  return (
+    <Card tone={tone} gap="xs">
+      <Text variant="figure" center>
+        {t(`${reader}.slot`, { slot })}
+      </Text>
+      <Text variant="strong" center aria-live="polite">
+        {t(`${reader}.${done ? 'after' : 'before'}.${action}`, { slot })}
+      </Text>
+    </Card>
+  );
+}
+
+function Refused({ reader, error }: { reader: Reader; error: ApiError }) {
+  const { t } = useTranslation('counter');
+  const phone = useCall(getSupportLine, {}, { live: false }).data?.phone;
+  return (
+    <Stack gap="md">
+      <Card tone="danger">
+        <Text variant="heading" center role="alert">
+          {error.reason}
+        </Text>
+      </Card>
+      <Text>{t(`${reader}.${error.details['hostTold'] ? 'hostTold' : 'askHost'}`)}</Text>
+      <Details rows={[{ label: t('supportLine'), value: phone }]} />
+    </Stack>
+  );
+}
+
+/** What follows a code: the question, then the outcome. One sheet, so nothing jumps under the thumb. */
+export function VisitSheet({ visit, reader }: { visit: Visit; reader: Reader }) {
+  const { t } = useTranslation('counter');
+  const { step, busy, reset } = visit;
+  if (step.name === 'entry') return null;
+
+  if (step.name === 'refused') {
+    return (
+      <Sheet visible title={t(`${reader}.refused`)} onClose={reset}>
+        <Refused reader={reader} error={step.error} />
+        <Stack gap="xs">
+          <Button label={t('checkAgain')} loading={busy} onPress={() => visit.lookUp(step.code)} />
+          <Button label={t(`${reader}.next`)} variant="text" onPress={reset} />
+        </Stack>
+      </Sheet>
+    );
+  }
+
+  const { handover } = step;
+  const done = step.name === 'done';
+  // Closing during a confirmation would hide whether the keys may change hands.
+  const close = () => !busy && reset();
+  return (
+    <Sheet
+      visible
+      title={t(`${reader}.${done ? 'done' : 'ask'}.${handover.action}`)}
+      onClose={close}
+    >
+      <SlotCard reader={reader} handover={handover} done={done} />
+      <Details
+        rows={[
+          {
+            label: t(keysComeIn(handover) ? 'takenBy' : 'collector'),
+            value: handover.collectorName,
+          },
+          { label: t('keys'), value: handover.keyDescription },
+        ]}
+      />
+      {done ? (
+        <Button label={t(`${reader}.next`)} variant="secondary" onPress={reset} />
+      ) : (
+        <Stack gap="xs">
+          <Banner tone="danger" message={step.problem} />
+          <Button label={t('confirm')} loading={busy} onPress={visit.confirm} />
+          <Button label={t('kit:cancel')} variant="text" onPress={close} />
+        </Stack>
+      )}
+    </Sheet>
+  );
+}
