@@ -2,5 +2,9 @@ import { fromSource } from '@latchway/config/vitest';
 
 export default {
   ...fromSource,
-  test: { include: ['{src,test}/**/*.test.ts'], testTimeout: 120_000, hookTimeout: 180_000 },
+  test: {
+    include: ['src/**/*.test.ts', 'test/*.test.ts'],
+    testTimeout: 120_000,
+    hookTimeout: 180_000,
+  },
 };

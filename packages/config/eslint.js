@@ -10,7 +10,17 @@ const forbidImports = (files, regex, message) => ({
 });
 
 export default typescript.config(
-  { ignores: ['**/dist', '**/dist-native', '**/.expo', '**/.cache', '**/.data', '**/expo-env.d.ts'] },
+  {
+    ignores: [
+      'release',
+      '**/dist',
+      '**/dist-native',
+      '**/.expo',
+      '**/.cache',
+      '**/.data',
+      '**/expo-env.d.ts',
+    ],
+  },
   js.configs.recommended,
   typescript.configs.recommended,
   {
