@@ -4,7 +4,8 @@ import { t } from '@/lib/text';
 import type { DraftRow } from './use-import-draft';
 
 export const MAIN_FIELDS: KeyColumn[] = ['label', 'property', 'address', 'fobUid'];
-const TEMPLATE_FIELDS: KeyColumn[] = [...MAIN_FIELDS, 'tags', 'hook', 'ownerReference', 'keyCount', 'alarmNote'];
+export const PRO_FIELDS: KeyColumn[] = ['ownerReference', 'keyCount', 'alarmNote'];
+const TEMPLATE_FIELDS: KeyColumn[] = [...MAIN_FIELDS, 'tags', 'hook', ...PRO_FIELDS];
 
 const headerFor = (fields: KeyColumn[]): string[] => fields.map((field) => t(`sheets:field.${field}`));
 

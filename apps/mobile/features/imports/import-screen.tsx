@@ -7,8 +7,9 @@ import { Screen } from '@/components/screen';
 import { ColumnMapper } from '@/features/sheets/column-mapper';
 import { FileChooser } from '@/features/sheets/file-chooser';
 import { useSpreadsheet, type Spreadsheet } from '@/features/sheets/use-spreadsheet';
+import { useSession } from '@/lib/session';
 import { useTranslation } from '@/lib/text';
-import { saveTemplate } from './downloads';
+import { PRO_FIELDS, saveTemplate } from './downloads';
 import { PastImports } from './past-imports';
 import { PreviewStep } from './preview-step';
 
@@ -55,6 +56,8 @@ function ColumnsStep({ spreadsheet, onNext }: { spreadsheet: Spreadsheet<KeyColu
     return file?.layout.columns.label === undefined ? t('columns.needLabel') : null;
   }
   const obstacle = findObstacle();
+  const isInOffice = useSession(({ user }) => Boolean(user?.orgId));
+  const dropsProFields = !isInOffice && PRO_FIELDS.some((field) => file?.layout.columns[field] !== undefined);
 
   return (
     <Screen
@@ -64,6 +67,7 @@ function ColumnsStep({ spreadsheet, onNext }: { spreadsheet: Spreadsheet<KeyColu
       footer={<Button label={t('columns.next')} disabled={obstacle !== null} onPress={onNext} />}
     >
       <Banner tone="warning" message={obstacle} />
+{dropsProFields && <Banner message={t('columns.proOnly')} />}
       <ColumnMapper spreadsheet={spreadsheet} nameOf={(field) => t(`sheets:field.${field}`)} />
     </Screen>
   );

@@ -7,6 +7,8 @@ export const imports = pgTable(
   {
     id: primaryId(),
     tenantId: tenantId(),
+    /** No foreign key, since an office's import outlives its maker. */
+    makerId: uuid('maker_id').notNull(),
     fileName: text('file_name'),
     keyIds: uuid('key_ids').array().notNull(),
     propertyIds: uuid('property_ids').array().notNull(),

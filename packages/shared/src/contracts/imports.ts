@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { defineCall } from './call.ts';
 import { byId, id, instant, nothing, optionalLine, pageOf } from './fields.ts';
+import { KEY_HOLDER_ROLES as access } from './key-fields.ts';
 
 export const MAX_IMPORT_ROWS = 5000;
 
@@ -41,7 +42,6 @@ export const pastImport = z.object({
 });
 export type PastImport = z.infer<typeof pastImport>;
 
-const access = ['host', 'manager', 'staff'] as const;
 
 export const checkImport = defineCall({
   method: 'POST',

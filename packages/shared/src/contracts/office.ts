@@ -75,6 +75,18 @@ export const updateOffice = defineCall({
   output: office,
 });
 
+export const getOfficeChoices = defineCall({
+  method: 'GET',
+  path: '/office/choices',
+  summary: 'The countries and time zones that an office can be in',
+  access: ['manager'],
+  input: nothing,
+  output: z.object({
+    countries: z.array(z.object({ code: z.string(), name: z.string() })),
+    timezones: z.array(z.string()),
+  }),
+});
+
 export const listStaff = defineCall({
   method: 'GET',
   path: '/office/staff',

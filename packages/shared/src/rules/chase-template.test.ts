@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import office from '../../locales/en/office.json' with { type: 'json' };
 import {
-  DEFAULT_CHASE_TEMPLATE,
   fillChaseTemplate,
   hasUnknownPlaceholder,
   measureSms,
@@ -21,7 +21,7 @@ test('values go in exactly as typed', () => {
 });
 
 test('a mistyped placeholder is noticed', () => {
-  expect(hasUnknownPlaceholder(DEFAULT_CHASE_TEMPLATE)).toBe(false);
+  expect(hasUnknownPlaceholder(office.defaultChaseTemplate)).toBe(false);
   expect(['{nmae}', '{{name}}', '{name'].map(hasUnknownPlaceholder)).toEqual([true, true, true]);
 });
 
@@ -36,7 +36,6 @@ test.each([
 ])('%s is a link', (template) => expect(templateContainsLink(template)).toBe(true));
 
 test.each([
-  DEFAULT_CHASE_TEMPLATE,
   'By 5 p.m. please, e.g. at 16.30',
   'Appelez le 01.23.45.67.89.',
 ])('%s has no link', (template) => expect(templateContainsLink(template)).toBe(false));

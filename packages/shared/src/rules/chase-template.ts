@@ -2,9 +2,6 @@ export const MAX_CHASE_TEMPLATE = 300;
 export const CHASE_PLACEHOLDERS = ['name', 'key', 'due'] as const;
 export type ChaseValues = Record<(typeof CHASE_PLACEHOLDERS)[number], string>;
 
-export const DEFAULT_CHASE_TEMPLATE =
-  'Hi {name}, the key {key} was due back {due}. Please return it as soon as you can.';
-
 const PLACEHOLDER = /\{\s*(name|key|due)\s*\}/gi;
 
 /** One pass, so a name that looks like a placeholder stays as it was typed. */

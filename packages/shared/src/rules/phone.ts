@@ -1,4 +1,4 @@
-import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js/max';
+import { getCountries, isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js/max';
 
 // The numbering plans are large: import this on the server only.
 
@@ -23,4 +23,4 @@ const withPlainPrefix = (text: string): string =>
     .replace(/^\(\+/, '+(')
     .replace(/^00(?!11)/, '+');
 
-export const isKnownCountry = (country: string): boolean => isSupportedCountry(country);
+export const DIALLING_COUNTRIES: readonly string[] = getCountries();

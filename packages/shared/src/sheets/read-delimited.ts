@@ -19,7 +19,7 @@ const SAMPLE_ROWS = 60;
 
 export function readDelimited(bytes: Uint8Array, encoding?: string): Sheet {
   const detected = analyse(bytes).find(({ name }) => !LOOKALIKE_ENCODINGS.test(name))?.name;
-  const decoded = legacyHookDecode(bytes, normalizeEncoding(encoding ?? detected ?? '') ?? 'utf-8');
+  const decoded = legacyHookDecode(bytes, encoding ?? normalizeEncoding(detected ?? '') ?? 'utf-8');
   if (!looksLikeTable(decoded.slice(0, 2000))) throw new SheetError('not_spreadsheet');
 
   const whole = decoded.replace(/\r+\n|\r/g, '\n');

@@ -1,0 +1,48 @@
+/** One tenant's imports and undos take turns, so that two can't each create the same property. */
+export const LOCK_TENANT = {
+  name: 'import_lock_tenant',
+  text: `select pg_advisory_xact_lock(hashtextextended('import ' || $1, 0))`,
+};
+
+export const TENANT_PROPERTIES = {
+  name: 'import_tenant_properties',
+  text: `select id, name, address from properties where tenant_id = $1 order by created_at desc`,
+};
+
+export const TENANT_KEYS = {
+  name: 'import_tenant_keys',
+  text: `select k.label, p.name as property, p.address
+    from keys k join properties p on p.id = k.property_id where k.tenant_id = $1`,
+};
+
+// Statements that take long lists have no name: they are planned for each list's real length.
+
+/** Run as the system. A label comes back only for a key of the tenants in $2. */
+export const KEYS_BY_FOB = {
+  text: `select fob_uid as "fobUid", case when tenant_id = any ($2::uuid[]) then label end as label
+    from keys where fob_uid = any ($1::text[])`,
+};
+
+/** Changes with any edit, movement or deletion of the keys. Locks them, so the answer stays true. */
+export const DIGEST_KEYS = {
+  text: `select md5(coalesce(string_agg(digest, '' order by id), '')) as digest from (
+      select id, md5(row(label, property_id, description, tags, hook, fob_uid, status,
+        owner_reference, key_count, sealed_alarm_note)::text) as digest
+      from keys where id = any ($1::uuid[]) order by id for update
+    ) as each_key`,
+};
+
+export const FIRST_USED_KEY = {
+  text: `select key_label as label from key_events where key_id = any ($1::uuid[]) limit 1`,
+};
+
+export const DELETE_KEYS = { text: `delete from keys where id = any ($1::uuid[])` };
+
+/** A property that has since gained keys, notes, a calendar, stays or a listing is kept. */
+export const DELETE_UNUSED_PROPERTIES = {
+  text: `delete from properties p where id = any ($1::uuid[]) and notes = ''
+    and not exists (select from keys where property_id = p.id)
+    and not exists (select from calendars where property_id = p.id)
+    and not exists (select from stays where property_id = p.id)
+    and not exists (select from channel_listings where property_id = p.id)`,
+};
