@@ -118,6 +118,7 @@ ALTER TABLE "key_events" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "imports" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"tenant_id" uuid NOT NULL,
+	"maker_id" uuid NOT NULL,
 	"file_name" text,
 	"key_ids" uuid[] NOT NULL,
 	"property_ids" uuid[] NOT NULL,
