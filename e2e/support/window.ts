@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import type { Session } from '@latchway/shared/contracts/auth';
+import type { Client } from '@latchway/api/test/harness';
 import axe from 'axe-core';
 import type { BrowserContextOptions, Locator, Page } from 'playwright-core';
 import { expect, onTestFinished } from 'vitest';
@@ -12,7 +12,7 @@ const SCREENSHOTS = join(import.meta.dirname, '../screenshots');
 /** Playwright's own options pass through: `locale`, `timezoneId`, `geolocation`, `colorScheme`. */
 export interface WindowOptions extends BrowserContextOptions {
   /** Who is signed in. */
-  as?: Session;
+  as?: Client;
   size?: keyof typeof SIZES;
   /** For Chromium itself, such as its fake camera. */
   browserArgs?: string[];
@@ -29,7 +29,7 @@ export async function openWindow(
 ): Promise<Page> {
   const localStorage = as
     ? [
-        { name: 'latchway.token', value: as.token },
+        { name: 'latchway.token', value: as.token! },
         { name: 'latchway.user', value: JSON.stringify(as.user) },
       ]
     : [];

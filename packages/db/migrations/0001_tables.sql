@@ -205,6 +205,19 @@ CREATE TABLE "webhook_endpoints" (
 );
 --> statement-breakpoint
 ALTER TABLE "webhook_endpoints" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "invitations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"role" text NOT NULL,
+	"org_id" uuid,
+	"store_id" uuid,
+	"inviter_id" uuid,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "invitations" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "key_counts" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"tenant_id" uuid NOT NULL,
@@ -548,21 +561,35 @@ CREATE TABLE "rate_windows" (
 );
 --> statement-breakpoint
 ALTER TABLE "rate_windows" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "platform_links" (
+	"provider" text NOT NULL,
+	"subject" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"email" text,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "platform_links_provider_subject_pk" PRIMARY KEY("provider","subject")
+);
+--> statement-breakpoint
+ALTER TABLE "platform_links" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
 	"token_hash" text NOT NULL,
+	"device_name" text,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"last_seen_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "sessions_token_hash_unique" UNIQUE("token_hash")
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "sign_in_codes" (
-	"email" text PRIMARY KEY NOT NULL,
+	"email" text NOT NULL,
+	"purpose" text NOT NULL,
 	"code_hash" text NOT NULL,
 	"tries" integer DEFAULT 0 NOT NULL,
-	"expires_at" timestamp (3) with time zone NOT NULL
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sign_in_codes_email_purpose_pk" PRIMARY KEY("email","purpose")
 );
 --> statement-breakpoint
 ALTER TABLE "sign_in_codes" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
@@ -575,6 +602,7 @@ CREATE TABLE "users" (
 	"org_id" uuid,
 	"language" text DEFAULT 'en' NOT NULL,
 	"muted_notices" text[] DEFAULT '{}' NOT NULL,
+	"hides_checklist" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
@@ -597,6 +625,9 @@ ALTER TABLE "waiting_reservations" ADD CONSTRAINT "waiting_reservations_channel_
 ALTER TABLE "webhook_deliveries" ADD CONSTRAINT "webhook_deliveries_endpoint_id_webhook_endpoints_id_fk" FOREIGN KEY ("endpoint_id") REFERENCES "public"."webhook_endpoints"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "webhook_endpoints" ADD CONSTRAINT "webhook_endpoints_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "webhook_endpoints" ADD CONSTRAINT "webhook_endpoints_api_key_id_api_keys_id_fk" FOREIGN KEY ("api_key_id") REFERENCES "public"."api_keys"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitations" ADD CONSTRAINT "invitations_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitations" ADD CONSTRAINT "invitations_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitations" ADD CONSTRAINT "invitations_inviter_id_users_id_fk" FOREIGN KEY ("inviter_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "keys" ADD CONSTRAINT "keys_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "keys" ADD CONSTRAINT "keys_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -615,6 +646,7 @@ ALTER TABLE "store_partners" ADD CONSTRAINT "store_partners_store_id_stores_id_f
 ALTER TABLE "support_messages" ADD CONSTRAINT "support_messages_thread_id_support_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."support_threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "support_threads" ADD CONSTRAINT "support_threads_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "support_threads" ADD CONSTRAINT "support_threads_code_id_store_codes_id_fk" FOREIGN KEY ("code_id") REFERENCES "public"."store_codes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "platform_links" ADD CONSTRAINT "platform_links_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_org_id_orgs_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."orgs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "bookings_one_live_a_key" ON "bookings" USING btree ("key_id") WHERE ended_at is null;--> statement-breakpoint
@@ -642,6 +674,8 @@ CREATE INDEX "channels_by_user" ON "channels" USING btree ("user_id");--> statem
 CREATE INDEX "webhook_deliveries_by_endpoint" ON "webhook_deliveries" USING btree ("endpoint_id","sequence");--> statement-breakpoint
 CREATE INDEX "webhook_deliveries_due" ON "webhook_deliveries" USING btree ("next_attempt_at") WHERE status = 'pending';--> statement-breakpoint
 CREATE INDEX "webhook_endpoints_by_user" ON "webhook_endpoints" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "invitations_by_email" ON "invitations" USING btree ("email");--> statement-breakpoint
+CREATE INDEX "invitations_by_place" ON "invitations" USING btree ("org_id","store_id");--> statement-breakpoint
 CREATE INDEX "key_counts_by_tenant" ON "key_counts" USING btree ("tenant_id");--> statement-breakpoint
 CREATE INDEX "keys_by_label" ON "keys" USING btree ("tenant_id","sort_label","id");--> statement-breakpoint
 CREATE INDEX "keys_by_status" ON "keys" USING btree ("tenant_id","status",coalesce(due_at, 'infinity'),"sort_label","id");--> statement-breakpoint
@@ -676,6 +710,7 @@ CREATE INDEX "stores_by_name" ON "stores" USING btree ("name","id");--> statemen
 CREATE INDEX "support_log_by_time" ON "support_log" USING btree ("at");--> statement-breakpoint
 CREATE INDEX "support_messages_by_thread" ON "support_messages" USING btree ("thread_id","sequence");--> statement-breakpoint
 CREATE INDEX "support_threads_inbox" ON "support_threads" USING btree ("status","updated_at","id");--> statement-breakpoint
+CREATE INDEX "platform_links_by_user" ON "platform_links" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_by_org" ON "users" USING btree ("org_id");--> statement-breakpoint
 CREATE POLICY "tenant" ON "bookings" AS PERMISSIVE FOR ALL TO public USING (tenant_id = any ((select app_tenants())::uuid[])) WITH CHECK (tenant_id = any ((select app_tenants())::uuid[]));--> statement-breakpoint
@@ -720,6 +755,7 @@ CREATE POLICY "tenant" ON "support_consents" AS PERMISSIVE FOR ALL TO public USI
 CREATE POLICY "of_visible_threads" ON "support_messages" AS PERMISSIVE FOR ALL TO public USING (exists (select from support_threads where support_threads.id = thread_id)) WITH CHECK (exists (select from support_threads where support_threads.id = thread_id));--> statement-breakpoint
 CREATE POLICY "own" ON "support_threads" AS PERMISSIVE FOR ALL TO public USING (user_id = (select app_user())) WITH CHECK (user_id = (select app_user()));--> statement-breakpoint
 CREATE POLICY "support" ON "support_threads" AS PERMISSIVE FOR ALL TO public USING ((select 'support' = any (app_roles()))) WITH CHECK ((select 'support' = any (app_roles())));--> statement-breakpoint
+CREATE POLICY "own" ON "platform_links" AS PERMISSIVE FOR ALL TO public USING (user_id = (select app_user())) WITH CHECK (user_id = (select app_user()));--> statement-breakpoint
 CREATE POLICY "own" ON "sessions" AS PERMISSIVE FOR ALL TO public USING (user_id = (select app_user())) WITH CHECK (user_id = (select app_user()));--> statement-breakpoint
 CREATE POLICY "self" ON "users" AS PERMISSIVE FOR ALL TO public USING (id = (select app_user())) WITH CHECK (id = (select app_user()));--> statement-breakpoint
 CREATE POLICY "colleagues" ON "users" AS PERMISSIVE FOR SELECT TO public USING (org_id = any ((select app_tenants())::uuid[]));

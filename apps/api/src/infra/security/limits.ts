@@ -1,6 +1,6 @@
 import { rateWindows } from '@latchway/db/schema/system';
 import { Injectable } from '@nestjs/common';
-import { lt } from 'drizzle-orm';
+import { inArray, lt } from 'drizzle-orm';
 import { Clock } from '../clock.ts';
 import { Database } from '../database/database.ts';
 import { Refusal } from '../http/refusal.ts';
@@ -57,6 +57,12 @@ export class Limits {
   async enforce(key: string, { max, windowMs }: Limit): Promise<void> {
     const [use] = await this.count([key], windowMs);
     if (use! > max) throw tooManyRequests();
+  }
+
+  async reset(keys: string[]): Promise<void> {
+    await this.db.asSystem(() =>
+      this.db.orm.delete(rateWindows).where(inArray(rateWindows.key, keys)),
+    );
   }
 }
 

@@ -9,11 +9,12 @@ import {
 } from '@latchway/shared/contracts/auth';
 import type { InputOf } from '@latchway/shared/contracts/call';
 import { DONE } from '@latchway/shared/contracts/fields';
-import type { Language } from '@latchway/shared/contracts/vocabulary';
-import { Controller, Ip } from '@nestjs/common';
+import { Controller } from '@nestjs/common';
 import { Caller } from '../../infra/http/caller.ts';
-import { RequestLanguage } from '../../infra/http/language.ts';
 import { Input, Route } from '../../infra/http/route.ts';
+import { Visitor } from '../../infra/http/visitor.ts';
+import { EmailedCodesService } from './emailed-codes.service.ts';
+import { MembershipsService } from './memberships.service.ts';
 import { SessionsService } from './sessions.service.ts';
 import { SignInService } from './sign-in.service.ts';
 import { UsersService } from './users.service.ts';
@@ -21,6 +22,8 @@ import { UsersService } from './users.service.ts';
 @Controller()
 export class AuthController {
   constructor(
+    private readonly codes: EmailedCodesService,
+    private readonly memberships: MembershipsService,
     private readonly signIn: SignInService,
     private readonly sessions: SessionsService,
     private readonly users: UsersService,
@@ -29,19 +32,18 @@ export class AuthController {
   @Route(requestSignInCode)
   async requestCode(
     @Input() { email }: InputOf<typeof requestSignInCode>,
-    @RequestLanguage() language: Language,
-    @Ip() clientAddress: string,
+    @Visitor() visitor: Visitor,
   ): Promise<typeof DONE> {
-    await this.signIn.sendCode(email, language, clientAddress);
+    await this.codes.send({ email }, visitor);
     return DONE;
   }
 
   @Route(verifySignInCode)
   verifyCode(
     @Input() { email, code }: InputOf<typeof verifySignInCode>,
-    @RequestLanguage() language: Language,
+    @Visitor() visitor: Visitor,
   ): Promise<Session> {
-    return this.signIn.verify(email, code, language);
+    return this.signIn.withCode(email, code, visitor);
   }
 
   @Route(signOut)
@@ -56,10 +58,11 @@ export class AuthController {
   }
 
   @Route(chooseMode)
-  chooseMode(
+  async chooseMode(
     @Caller() caller: Caller,
-    @Input() { mode }: InputOf<typeof chooseMode>,
+    @Input() input: InputOf<typeof chooseMode>,
   ): Promise<User> {
-    return this.users.chooseMode(caller.userId, mode);
+    await this.memberships.chooseMode(caller.userId, input);
+    return this.users.get(caller.userId);
   }
 }

@@ -1,12 +1,20 @@
 import { Module } from '@nestjs/common';
 import { AuthController } from './auth.controller.ts';
+import { EmailedCodesService } from './emailed-codes.service.ts';
+import { MembershipsService } from './memberships.service.ts';
 import { SessionsService } from './sessions.service.ts';
 import { SignInService } from './sign-in.service.ts';
+import { TenantsService } from './tenants.service.ts';
 import { UsersService } from './users.service.ts';
 
-@Module({
-  controllers: [AuthController],
-  providers: [SessionsService, SignInService, UsersService],
-  exports: [SessionsService, UsersService],
-})
+const services = [
+  EmailedCodesService,
+  MembershipsService,
+  SessionsService,
+  SignInService,
+  TenantsService,
+  UsersService,
+];
+
+@Module({ controllers: [AuthController], providers: services, exports: services })
 export class AuthModule {}

@@ -1,16 +1,14 @@
-import { randomUUID } from 'node:crypto';
 import { orgs } from '@latchway/db/schema/orgs';
 import { storePartners } from '@latchway/db/schema/stores';
 import { users } from '@latchway/db/schema/users';
-import type { MODES, User } from '@latchway/shared/contracts/auth';
-import type { Language, Role } from '@latchway/shared/contracts/vocabulary';
+import type { User } from '@latchway/shared/contracts/auth';
+import type { Language } from '@latchway/shared/contracts/vocabulary';
 import { Injectable } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
 import { Clock } from '../../infra/clock.ts';
 import { Database } from '../../infra/database/database.ts';
 import { found } from '../../infra/http/refusal.ts';
 import { Samples } from '../../infra/samples.ts';
-import { textIn } from '../../infra/text/text.ts';
 
 @Injectable()
 export class UsersService {
@@ -36,33 +34,17 @@ export class UsersService {
   }
 
   /** Needs the system's scope. */
-  async findOrCreate(email: string, language: Language): Promise<string> {
+  async findOrCreate(
+    email: string,
+    language: Language,
+    name = email.split('@')[0]!,
+  ): Promise<string> {
     const rows = await this.db.orm
       .insert(users)
-      .values({ email, name: email.split('@')[0]!, language, createdAt: this.clock.now() })
+      .values({ email, name, language, createdAt: this.clock.now() })
       .onConflictDoUpdate({ target: users.email, set: { email } })
       .returning({ id: users.id });
     return found(rows).id;
-  }
-
-  async chooseMode(id: string, mode: (typeof MODES)[number]): Promise<User> {
-    const user = found(
-      await this.db.orm.select().from(users).where(eq(users.id, id)).for('update'),
-    );
-    const roles: Role[] = user.roles.filter((role) => role !== 'host');
-    if (mode !== 'office') roles.push('host');
-    let { orgId } = user;
-    if (mode !== 'host' && !orgId) {
-      const office = {
-        id: (orgId = randomUUID()),
-        name: textIn(user.language)('auth:officeName', user),
-        createdAt: this.clock.now(),
-      };
-      await this.db.asTenant(orgId, () => this.db.orm.insert(orgs).values(office));
-      roles.push('manager');
-    }
-    await this.db.orm.update(users).set({ roles, orgId }).where(eq(users.id, id));
-    return this.get(id);
   }
 
   private async addSampleAccounts(): Promise<void> {
