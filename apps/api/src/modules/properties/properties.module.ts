@@ -1,7 +1,8 @@
 import { Module } from '@nestjs/common';
-
+import { PlacesModule } from '../places/places.module.ts';
 import { PropertiesController } from './properties.controller.ts';
 import { PropertiesService } from './properties.service.ts';
 
-@Module({  controllers: [PropertiesController], providers: [PropertiesService], exports: [PropertiesService] })
+@Module({
+ imports: [PlacesModule],  controllers: [PropertiesController], providers: [PropertiesService], exports: [PropertiesService] })
 export class PropertiesModule {}

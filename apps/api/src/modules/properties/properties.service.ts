@@ -9,6 +9,7 @@ import { Database } from '../../infra/database/database.ts';
 import { readCursor, toPage } from '../../infra/database/paging.ts';
 import type { Caller } from '../../infra/http/caller.ts';
 import { found, Refusal } from '../../infra/http/refusal.ts';
+import { PlacesService } from '../places/places.service.ts';
 import { PROPERTY_COLUMNS, propertyCursor, selectProperties, toProperty } from './properties.queries.ts';
 
 type NewProperty = InputOf<typeof createProperty>;
@@ -20,7 +21,7 @@ const tenantFor = ({ orgId, userId }: Caller, personal?: boolean): string => (pe
 
 @Injectable()
 export class PropertiesService {
-  constructor(private readonly db: Database) {}
+  constructor(private readonly db: Database, private readonly places: PlacesService) {}
 
   async list({ tenantIds }: Caller, { q = '', cursor, limit }: InputOf<typeof listProperties>): Promise<Page<Property>> {
     const query = selectProperties(this.db, tenantIds, q, limit + 1, readCursor(cursor, propertyCursor));
@@ -88,7 +89,11 @@ export class PropertiesService {
     return this.db.orm.select(PROPERTY_COLUMNS).from(properties).where(eq(properties.id, id));
   }
 
-  private async locate({ lat, lng, precision }: Pick<NewProperty, 'address' | 'lat' | 'lng' | 'precision'>) {
-    return lat === undefined || lng === undefined ? UNLOCATED : { lat, lng, precision: precision ?? ('exact' as const) };
+  private async locate({ address, lat, lng, precision = 'exact' }: Pick<NewProperty, 'address' | 'lat' | 'lng' | 'precision'>) {
+    if (lat !== undefined && lng !== undefined) {
+      return { lat, lng, precision, timezone: await this.places.zoneAt({ lat, lng }) };
+    }
+    const place = await this.places.locate(address);
+    return place ? { lat: place.lat, lng: place.lng, timezone: place.timezone, precision: place.precision } : UNLOCATED;
   }
 }

@@ -1,0 +1,1 @@
+export { RequestStoreScreen as default } from '@/features/store-requests/request-store-screen';

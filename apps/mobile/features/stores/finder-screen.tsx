@@ -1,0 +1,54 @@
+import { LONGEST_PLACE_QUERY } from '@latchway/shared/contracts/places';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import MapPinned from 'lucide-react-native/icons/map-pinned';
+import { useState } from 'react';
+import { ScrollView } from 'react-native';
+import { IconButton } from '@/components/button';
+import { FieldMessage } from '@/components/fields/field-frame';
+import { Row, Stack } from '@/components/layout';
+import { Screen } from '@/components/screen';
+import { SearchField } from '@/components/search-field';
+import { Empty } from '@/components/states';
+import { PlaceSuggestions } from '@/features/places/place-suggestions';
+import { useSession } from '@/lib/session';
+import { useTranslation } from '@/lib/text';
+import { NearbyStores } from './nearby-stores';
+import { useOrigin } from './use-origin';
+
+export function FinderScreen() {
+  const { t } = useTranslation('stores');
+  const isSignedIn = useSession((session) => Boolean(session.user));
+  const { origin, keyId, searchFrom, locate, isLoading, problem } = useOrigin();
+  const [text, setText] = useState('');
+
+  function body() {
+    if (text.trim()) {
+      return (
+        <ScrollView keyboardShouldPersistTaps="handled">
+          <PlaceSuggestions
+            text={text}
+            onChoose={(place) => {
+              searchFrom(place, place.label);
+              setText('');
+            }}
+          />
+        </ScrollView>
+      );
+    }
+    if (origin) return <NearbyStores origin={origin} keyId={keyId} />;
+    return <Empty icon={MapPinned} title={t(isLoading ? 'places:position.finding' : 'finder.askTitle')} message={[problem, t('finder.ask')].filter(Boolean).join(' ')} />;
+  }
+
+  return (
+    <Screen wide scroll={false} title={t('finder.title')} subtitle={origin && t('finder.near', { place: origin.label })} back={keyId ? `/keys/${keyId}` : !isSignedIn && '/welcome'}>
+      <Row gap="sm">
+        <Stack fill>
+          <SearchField label={t('finder.search')} maxLength={LONGEST_PLACE_QUERY} value={text} onChange={setText} />
+        </Stack>
+        <IconButton icon={LocateFixed} label={t('finder.useLocation')} onPress={() => locate()} />
+      </Row>
+      {origin && <FieldMessage error={problem} />}
+      {body()}
+    </Screen>
+  );
+}
