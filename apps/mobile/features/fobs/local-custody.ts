@@ -7,7 +7,7 @@ import { isUnsynced, useTaps, type Loan, type QueuedTap } from './tap-queue';
 
 const DEFAULT_REMINDER_HOURS = 24;
 
-type Held = Pick<
+export type Held = Pick<
   FobKey,
   'id' | 'status' | 'holderType' | 'holderId' | 'holderName' | 'dueAt' | 'movedAt'
 >;
@@ -59,18 +59,15 @@ const cabinetOrder = (a: FobKey, b: FobKey): number =>
   collator.compare(a.propertyName, b.propertyName) ||
   collator.compare(a.label, b.label);
 
-export const sortedAsInCabinet = (keys: FobKey[]): FobKey[] => [...keys].sort(cabinetOrder);
-
-/** Every cached key, in no order, with unsent taps applied. */
+/** Every cached key in the cabinet's order, with unsent taps applied. */
 export function useLocalKeys(): FobKey[] {
   const byId = useFobMap((map) => map.byId);
   const taps = useTaps((state) => state.taps);
+  const sorted = useMemo(() => [...byId.values()].sort(cabinetOrder), [byId]);
   return useMemo(() => {
     const tapped = new Set(taps.map((tap) => tap.keyId));
-    return Array.from(byId.values(), (key) =>
-      tapped.has(key.id) ? withUnsentTaps(key, taps) : key,
-    );
-  }, [byId, taps]);
+    return sorted.map((key) => (tapped.has(key.id) ? withUnsentTaps(key, taps) : key));
+  }, [sorted, taps]);
 }
 
 const fold = (text: string) =>

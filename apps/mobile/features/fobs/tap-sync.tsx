@@ -3,11 +3,23 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { onReconnect } from '@/lib/connection';
 import { useHasRole, useSession } from '@/lib/session';
+import { t } from '@/lib/text';
+import { signal } from './feedback';
 import { refreshFobMap } from './fob-map';
-import { restoreTaps, syncTaps } from './tap-queue';
+import { isUnsynced, needsNotice, restoreTaps, syncTaps, useTaps, type QueuedTap } from './tap-queue';
 
 const RETRY_MS = 15_000;
 const MAP_REFRESH_MS = 60_000;
+
+/** Tells the tapper, on whatever screen, when the server's answer is news. */
+function announceAnswers(taps: QueuedTap[], before: QueuedTap[]): void {
+  const unsynced = new Set(before.filter(isUnsynced).map((tap) => tap.tapId));
+  for (const tap of taps.filter((each) => unsynced.has(each.tapId) && needsNotice(each))) {
+    signal('error', t('fobs:queue.refused', { label: tap.label }), {
+      detail: tap.reason ?? t('fobs:queue.late'),
+    });
+  }
+}
 
 /**
  * Mounted once while someone is signed in. It sends queued taps from whichever screen is open, and
@@ -23,6 +35,7 @@ export function TapSync(): null {
     void restoreTaps(userId).finally(catchUp);
 
     const stopListening = onReconnect(catchUp);
+    const stopAnnouncing = useTaps.subscribe((now, before) => announceAnswers(now.taps, before.taps));
     const appState = AppState.addEventListener('change', (state) => {
       if (state === 'active') catchUp();
     });
@@ -32,6 +45,7 @@ export function TapSync(): null {
     }, MAP_REFRESH_MS);
     return () => {
       stopListening();
+      stopAnnouncing();
       appState.remove();
       clearInterval(retry);
       clearInterval(refresh);

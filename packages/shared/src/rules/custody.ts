@@ -53,7 +53,7 @@ export interface AppliedTap {
 
 const HOUR_MS = 3_600_000;
 
-export const isHeldBy = (key: Custody, holder: Holder): boolean =>
+export const isHeldBy = (key: Pick<Custody, 'status' | 'holderType' | 'holderId'>, holder: Holder): boolean =>
   key.status === 'out' && key.holderType === holder.type && key.holderId === holder.id;
 
 export function refusalFor(status: KeyStatus): TapRefusal | null {

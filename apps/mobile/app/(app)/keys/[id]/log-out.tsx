@@ -1,0 +1,1 @@
+export { LogOutScreen as default } from '@/features/fobs/log-out-screen';

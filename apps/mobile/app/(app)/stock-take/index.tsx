@@ -1,0 +1,1 @@
+export { StockTakeScreen as default } from '@/features/stock-take/stock-take-screen';

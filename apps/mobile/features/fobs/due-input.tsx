@@ -1,0 +1,49 @@
+import dayjs from 'dayjs';
+import { Chip } from '@/components/chips';
+import { DateTimeInput } from '@/components/fields/date-time-field';
+import { Row, Stack } from '@/components/layout';
+import { useTranslation } from '@/lib/text';
+
+const CLOSING_TIME = '17:00';
+const PRESETS = { today: 0, tomorrow: 1, threeDays: 3, week: 7 };
+
+/** A wall-clock time on this device, as the date field holds it. */
+const closingTimeIn = (days: number): string =>
+  `${dayjs().add(days, 'day').format('YYYY-MM-DD')}T${CLOSING_TIME}`;
+
+export const defaultDueTime = (): string => closingTimeIn(PRESETS.tomorrow);
+
+/** Empty for a field that is not filled in, which the call's schema then reports. */
+export function dueInstant(wallClock: string): string {
+  const due = dayjs(wallClock);
+  return due.isValid() ? due.toISOString() : '';
+}
+
+interface DueInputProps {
+  value: string;
+  onChange: (wallClock: string) => void;
+  error?: string;
+}
+
+export function DueInput({ value, onChange, error }: DueInputProps) {
+  const { t } = useTranslation('fobs');
+  const presets = Object.entries(PRESETS)
+    .map(([name, days]) => ({ name, time: closingTimeIn(days) }))
+    .filter(({ time }) => dayjs(time).isAfter());
+  return (
+    <Stack gap="sm">
+      <DateTimeInput
+        label={t('due.label')}
+        value={value}
+        onChange={onChange}
+        error={error}
+        hint={dayjs(value).isBefore() ? t('due.past') : undefined}
+      />
+      <Row gap="sm" wrap role="radiogroup" aria-label={t('due.presets')}>
+        {presets.map(({ name, time }) => (
+          <Chip key={name} role="radio" label={t(`due.${name}`)} selected={time === value} onPress={() => onChange(time)} />
+        ))}
+      </Row>
+    </Stack>
+  );
+}
