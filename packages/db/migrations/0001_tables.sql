@@ -115,6 +115,42 @@ CREATE TABLE "key_events" (
 );
 --> statement-breakpoint
 ALTER TABLE "key_events" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "contact_replies" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"tenant_id" uuid NOT NULL,
+	"key_id" uuid NOT NULL,
+	"lent_at" timestamp (3) with time zone NOT NULL,
+	"kind" text NOT NULL,
+	"requested_due_at" timestamp (3) with time zone,
+	"note" text NOT NULL,
+	"replied_at" timestamp (3) with time zone NOT NULL,
+	"decision" text,
+	CONSTRAINT "contact_replies_key_id_unique" UNIQUE("key_id")
+);
+--> statement-breakpoint
+ALTER TABLE "contact_replies" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "stock_takes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"tenant_id" uuid NOT NULL,
+	"user_id" uuid,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"finished_at" timestamp (3) with time zone NOT NULL,
+	"found_count" integer NOT NULL,
+	"missing_count" integer NOT NULL,
+	"unexpected_count" integer NOT NULL,
+	"differences" json NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "stock_takes" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "taps" (
+	"user_id" uuid NOT NULL,
+	"tap_id" text NOT NULL,
+	"answer" json NOT NULL,
+	"received_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "taps_user_id_tap_id_pk" PRIMARY KEY("user_id","tap_id")
+);
+--> statement-breakpoint
+ALTER TABLE "taps" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "imports" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"tenant_id" uuid NOT NULL,
@@ -617,6 +653,9 @@ ALTER TABLE "locker_devices" ADD CONSTRAINT "locker_devices_store_id_stores_id_f
 ALTER TABLE "lockouts" ADD CONSTRAINT "lockouts_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refusals" ADD CONSTRAINT "refusals_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refusals" ADD CONSTRAINT "refusals_code_id_store_codes_id_fk" FOREIGN KEY ("code_id") REFERENCES "public"."store_codes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contact_replies" ADD CONSTRAINT "contact_replies_key_id_keys_id_fk" FOREIGN KEY ("key_id") REFERENCES "public"."keys"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stock_takes" ADD CONSTRAINT "stock_takes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "taps" ADD CONSTRAINT "taps_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "api_keys" ADD CONSTRAINT "api_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "channel_listings" ADD CONSTRAINT "channel_listings_channel_id_channels_id_fk" FOREIGN KEY ("channel_id") REFERENCES "public"."channels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "channel_listings" ADD CONSTRAINT "channel_listings_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -668,6 +707,8 @@ CREATE INDEX "key_events_by_type" ON "key_events" USING btree ("tenant_id","type
 CREATE INDEX "key_events_by_actor" ON "key_events" USING btree ("actor_id","tenant_id","at","sequence") WHERE actor_id is not null;--> statement-breakpoint
 CREATE INDEX "key_events_by_party" ON "key_events" USING btree ("party_id","tenant_id","at","sequence") WHERE party_id is not null;--> statement-breakpoint
 CREATE INDEX "key_events_by_booking" ON "key_events" USING btree ("booking_id") WHERE booking_id is not null;--> statement-breakpoint
+CREATE INDEX "contact_replies_waiting" ON "contact_replies" USING btree ("tenant_id","replied_at") WHERE decision is null;--> statement-breakpoint
+CREATE INDEX "stock_takes_by_tenant" ON "stock_takes" USING btree ("tenant_id","finished_at");--> statement-breakpoint
 CREATE INDEX "imports_by_time" ON "imports" USING btree ("tenant_id","created_at");--> statement-breakpoint
 CREATE INDEX "api_keys_by_user" ON "api_keys" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "channels_by_user" ON "channels" USING btree ("user_id");--> statement-breakpoint
@@ -720,6 +761,9 @@ CREATE POLICY "admin" ON "locker_devices" AS PERMISSIVE FOR ALL TO public USING 
 CREATE POLICY "tenant" ON "refusals" AS PERMISSIVE FOR ALL TO public USING (tenant_id = any ((select app_tenants())::uuid[])) WITH CHECK (tenant_id = any ((select app_tenants())::uuid[]));--> statement-breakpoint
 CREATE POLICY "tenant_reads" ON "key_events" AS PERMISSIVE FOR SELECT TO public USING (tenant_id = any ((select app_tenants())::uuid[]));--> statement-breakpoint
 CREATE POLICY "tenant_appends" ON "key_events" AS PERMISSIVE FOR INSERT TO public WITH CHECK (tenant_id = any ((select app_tenants())::uuid[]));--> statement-breakpoint
+CREATE POLICY "tenant" ON "contact_replies" AS PERMISSIVE FOR ALL TO public USING (tenant_id = any ((select app_tenants())::uuid[])) WITH CHECK (tenant_id = any ((select app_tenants())::uuid[]));--> statement-breakpoint
+CREATE POLICY "tenant" ON "stock_takes" AS PERMISSIVE FOR ALL TO public USING (tenant_id = any ((select app_tenants())::uuid[])) WITH CHECK (tenant_id = any ((select app_tenants())::uuid[]));--> statement-breakpoint
+CREATE POLICY "own" ON "taps" AS PERMISSIVE FOR ALL TO public USING (user_id = (select app_user())) WITH CHECK (user_id = (select app_user()));--> statement-breakpoint
 CREATE POLICY "tenant" ON "imports" AS PERMISSIVE FOR ALL TO public USING (tenant_id = any ((select app_tenants())::uuid[])) WITH CHECK (tenant_id = any ((select app_tenants())::uuid[]));--> statement-breakpoint
 CREATE POLICY "own" ON "api_keys" AS PERMISSIVE FOR ALL TO public USING (user_id = (select app_user())) WITH CHECK (user_id = (select app_user()));--> statement-breakpoint
 CREATE POLICY "own" ON "channel_listings" AS PERMISSIVE FOR ALL TO public USING (channel_id in (select id from channels)) WITH CHECK (channel_id in (select id from channels));--> statement-breakpoint

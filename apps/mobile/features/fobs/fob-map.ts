@@ -18,7 +18,7 @@ const EDITED = 'x';
 
 interface Terms {
   userId: string;
-  reminderHours: number;
+  reminderHours: number | null;
   clockErrorMs: number;
 }
 

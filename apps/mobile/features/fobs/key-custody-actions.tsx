@@ -24,7 +24,7 @@ import { useTaps } from './tap-queue';
 const SHEETS = { due: DueSheet, lost: LostSheet, removeFob: RemoveFobSheet };
 
 /** Everything that moves one key or changes its fob, for the key's own screen. */
-export function KeyCustodyActions({ keyRecord }: { keyRecord: TappableKey & Pick<FobKey, 'orgId' | 'fobUid'> }) {
+export function KeyCustodyActions({ keyRecord }: { keyRecord: TappableKey & Pick<FobKey, 'fobUid'> }) {
   const { t } = useTranslation('fobs');
   const key = withUnsentTaps(keyRecord, useTaps((state) => state.taps));
   const [sheet, setSheet] = useState<keyof typeof SHEETS | null>(null);

@@ -5,11 +5,9 @@ import { useSession } from '@/lib/session';
 import { serverNow, useFobMap } from './fob-map';
 import { isUnsynced, useTaps, type Loan, type QueuedTap } from './tap-queue';
 
-const DEFAULT_REMINDER_HOURS = 24;
-
 export type Held = Pick<
   FobKey,
-  'id' | 'status' | 'holderType' | 'holderId' | 'holderName' | 'dueAt' | 'movedAt'
+  'id' | 'orgId' | 'status' | 'holderType' | 'holderId' | 'holderName' | 'dueAt' | 'movedAt'
 >;
 
 const toMs = (text: string | null) => (text === null ? null : Date.parse(text));
@@ -26,7 +24,7 @@ export function predictTap(key: Held, tap: Tap) {
   const custody: Custody = { ...key, dueAt: toMs(key.dueAt), movedAt: toMs(key.movedAt) };
   return applyTap(custody, tap, {
     now: serverNow(),
-    reminderHours: useFobMap.getState().terms?.reminderHours ?? DEFAULT_REMINDER_HOURS,
+    reminderHours: key.orgId ? (useFobMap.getState().terms?.reminderHours ?? null) : null,
     reserved: key.status === 'reserved',
   });
 }

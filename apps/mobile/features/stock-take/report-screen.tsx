@@ -26,7 +26,7 @@ export function ReportScreen() {
   const { t } = useTranslation('stock-take');
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useCall(getStockTake, { id }, { live: false });
-  const subtitle = query.data && `${formatDateTime(query.data.finishedAt)} · ${query.data.takenBy}`;
+  const subtitle = query.data && [formatDateTime(query.data.finishedAt), query.data.takenBy].filter(Boolean).join(' · ');
   useLiveFobMap();
   return (
     <Screen title={t('title')} subtitle={subtitle} back="/stock-take" scroll={false}>
@@ -71,7 +71,7 @@ function KeyLine({ line, isMissing, countedAt }: { line: StockLine; isMissing: b
   const hasMoved = Date.parse(key?.movedAt ?? '') > Date.parse(countedAt);
 
   const finding = isMissing ? <Pill tone="danger" label={t('missing')} /> : <Pill tone="warning" label={t('unexpected')} />;
-  const detail = isMissing ? !line.hasFob && t('noFob') : t('recordedAs', { whereabouts: whereabouts(line) });
+  const detail = isMissing ? !line.hasFob && t('noFob') : t('recordedAs', { whereabouts: t(`kit:keyStatus.${line.status}`) });
   return (
     <ListRow
       title={line.label}

@@ -6,13 +6,19 @@ export const REPLY_KINDS = ['returned', 'more_time'] as const;
 export type ReplyKind = (typeof REPLY_KINDS)[number];
 
 export const EXTRA_DAYS = [1, 3, 7] as const;
+export const MAX_REPLY_NOTE = 200;
 
 /** The form on the page that a chase SMS links to. */
-export const replyForm = z.object({
-  kind: z.enum(REPLY_KINDS),
-  days: z.coerce.number().pipe(z.literal(EXTRA_DAYS)).default(1),
-  note: optionalLine(200).default(''),
-});
+export const replyForm = z
+  .object({
+    /** The button pressed: the key is back, or how many more days are wanted. */
+    answer: z.union([z.literal('returned'), z.coerce.number().pipe(z.literal(EXTRA_DAYS))]),
+    note: optionalLine(MAX_REPLY_NOTE).default(''),
+  })
+  .transform(({ answer, note }) =>
+    answer === 'returned' ? { kind: answer, days: 0, note } : { kind: 'more_time' as const, days: answer, note },
+  );
+export type ReplyForm = z.output<typeof replyForm>;
 
 export const contactReply = z.object({
   id,

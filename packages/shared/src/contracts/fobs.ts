@@ -3,6 +3,7 @@ import { TAP_INTENTS, TAP_OUTCOMES } from '../rules/custody.ts';
 import { fobUid } from '../rules/fob-uid.ts';
 import { defineCall } from './call.ts';
 import { byId, id, instant, line, optionalLine } from './fields.ts';
+import { KEY_HOLDER_ROLES } from './key-fields.ts';
 import { HOLDER_TYPES, KEY_STATUSES } from './vocabulary.ts';
 
 export const FOB_KINDS = ['branded', 'standard'] as const;
@@ -39,7 +40,6 @@ export const tapAnswer = fobKey.extend({
 });
 export type TapAnswer = z.infer<typeof tapAnswer>;
 
-const keepers = ['host', 'manager', 'staff'] as const;
 const note = optionalLine(300).nullish();
 const keyIds = z.array(id).min(1).max(MAX_BULK_KEYS);
 
@@ -55,7 +55,7 @@ export const toggleKey = defineCall({
   method: 'POST',
   path: '/keys/:id/toggle',
   summary: 'A fob tap: book the key out to the caller, or in',
-  access: keepers,
+  access: KEY_HOLDER_ROLES,
   apiKeys: true,
   input: z.object({ ...tapFields, intent: z.enum(TAP_INTENTS).nullish() }),
   output: tapAnswer,
@@ -75,7 +75,7 @@ export const moveKeys = defineCall({
   method: 'POST',
   path: '/key-moves',
   summary: 'Book many keys in, out to the caller, or out to one contact',
-  access: keepers,
+  access: KEY_HOLDER_ROLES,
   apiKeys: true,
   input: z
     .object({
@@ -100,7 +100,7 @@ export const changeDueTime = defineCall({
   method: 'POST',
   path: '/keys/:id/due',
   summary: 'Give a key that is out a new due time, which restarts its reminders',
-  access: keepers,
+  access: KEY_HOLDER_ROLES,
   apiKeys: true,
   input: z.object({ id, dueAt: instant }),
   output: fobKey,
@@ -110,7 +110,7 @@ export const markKeyLost = defineCall({
   method: 'POST',
   path: '/keys/:id/lost',
   summary: 'Record a key as lost',
-  access: keepers,
+  access: KEY_HOLDER_ROLES,
   apiKeys: true,
   input: z.object({ id, note }),
   output: fobKey,
@@ -120,7 +120,7 @@ export const markKeyFound = defineCall({
   method: 'POST',
   path: '/keys/:id/found',
   summary: 'Record that a lost key is back in the office',
-  access: keepers,
+  access: KEY_HOLDER_ROLES,
   apiKeys: true,
   input: z.object({ id, note }),
   output: fobKey,
@@ -130,7 +130,7 @@ export const enrolFob = defineCall({
   method: 'PUT',
   path: '/keys/:id/fob',
   summary: 'Put a fob on a key, replacing any that it has',
-  access: keepers,
+  access: KEY_HOLDER_ROLES,
   apiKeys: true,
   input: z.object({ id, fobUid, fobKind: z.enum(FOB_KINDS).default('standard') }),
   output: fobKey,
@@ -140,7 +140,7 @@ export const removeFob = defineCall({
   method: 'DELETE',
   path: '/keys/:id/fob',
   summary: 'Take the fob off a key, so that another key can use it',
-  access: keepers,
+  access: KEY_HOLDER_ROLES,
   apiKeys: true,
   input: byId,
   output: fobKey,
@@ -161,12 +161,12 @@ export const getFobMap = defineCall({
   method: 'GET',
   path: '/fobs/map',
   summary: 'Every key, for offline taps, in 64 shards. Only shards unlike `versions` are sent.',
-  access: keepers,
+  access: KEY_HOLDER_ROLES,
   input: z.object({
     /** The versions held, in shard order, joined by dots. */
     versions: z.string().max(2000).default(''),
   }),
-  output: z.object({ shards: z.array(fobMapShard), reminderHours: z.number(), now: instant }),
+  output: z.object({ shards: z.array(fobMapShard), reminderHours: z.number().nullable(), now: instant }),
 });
 
 export const MAX_PRINTED_TAGS = 120;
@@ -175,7 +175,7 @@ export const getTagSheet = defineCall({
   method: 'GET',
   path: '/fobs/tags',
   summary: 'A printable page of QR tags',
-  access: keepers,
+  access: KEY_HOLDER_ROLES,
   input: z.object({
     /** Joined by commas. */
     keyIds: z

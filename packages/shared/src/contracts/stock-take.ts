@@ -14,14 +14,14 @@ export const stockLine = z.object({
   propertyName: z.string(),
   hook: z.string().nullable(),
   status: z.enum(KEY_STATUSES),
-  holderName: z.string().nullable(),
   hasFob: z.boolean(),
 });
 export type StockLine = z.infer<typeof stockLine>;
 
 export const stockTakeSummary = z.object({
   id,
-  takenBy: z.string(),
+  /** Null once they have left the office. */
+  takenBy: z.string().nullable(),
   startedAt: instant,
   finishedAt: instant,
   foundCount: z.number(),

@@ -26,8 +26,8 @@ export interface Holder {
 }
 
 export interface Tap {
-  /** Who has the key if it goes out: the tapper, or the contact they log it out to. */
-  holder: Holder;
+  /** Who has the key if it goes out: the tapper, or the contact they log it out to. Null books it in. */
+  holder: Holder | null;
   /** What the phone showed. Without it the tap toggles. */
   intent?: TapIntent | undefined;
   at?: number | undefined;
@@ -37,7 +37,8 @@ export interface Tap {
 
 export interface TapTerms {
   now: number;
-  reminderHours: number;
+  /** The office's loan period. A personal key has none of its own. */
+  reminderHours: number | null;
   /** A store is holding a slot for this key, so booking it in shows it as reserved again. */
   reserved: boolean;
 }
@@ -52,6 +53,9 @@ export interface AppliedTap {
 }
 
 const HOUR_MS = 3_600_000;
+const DEFAULT_REMINDER_HOURS = 24;
+
+export const emptyHanded = (status: KeyStatus, movedAt: number): Custody => ({ status, holderType: null, holderId: null, holderName: null, dueAt: null, movedAt });
 
 export const isHeldBy = (key: Pick<Custody, 'status' | 'holderType' | 'holderId'>, holder: Holder): boolean =>
   key.status === 'out' && key.holderType === holder.type && key.holderId === holder.id;
@@ -70,7 +74,9 @@ export function applyTap(
   tap: Tap,
   { now, reminderHours, reserved }: TapTerms,
 ): AppliedTap | { refusal: TapRefusal } {
-  const intent = tap.intent ?? (isHeldBy(key, tap.holder) ? 'in' : 'out');
+  const { holder } = tap;
+  const keepsHolder = holder !== null && isHeldBy(key, holder);
+  const intent = holder ? (tap.intent ?? (keepsHolder ? 'in' : 'out')) : 'in';
   const movedAt = key.movedAt ?? -Infinity;
   // A tap made "now" is never late, even if another server's clock runs slightly ahead.
   const at = tap.at === undefined || tap.at > now ? Math.max(now, movedAt) : tap.at;
@@ -79,29 +85,22 @@ export function applyTap(
   const refusal = refusalFor(key.status);
   if (refusal) return { refusal };
 
-  if (intent === 'in') {
-    const custody: Custody = {
-      status: reserved ? 'reserved' : 'in_office',
-      holderType: null,
-      holderId: null,
-      holderName: null,
-      dueAt: null,
-      movedAt: at,
-    };
+  if (!holder || intent === 'in') {
+    const custody = emptyHanded(reserved ? 'reserved' : 'in_office', at);
     return { outcome: 'in', intent, at, custody, resetsReminders: true };
   }
 
-  const keepsHolder = isHeldBy(key, tap.holder);
-  const dueAt = tap.dueAt ?? (keepsHolder ? key.dueAt : null) ?? at + reminderHours * HOUR_MS;
+  const loanMs = (reminderHours ?? DEFAULT_REMINDER_HOURS) * HOUR_MS;
+  const dueAt = tap.dueAt ?? (keepsHolder ? key.dueAt : null) ?? at + loanMs;
   return {
     outcome: key.status === 'out' && !keepsHolder ? 'transfer' : 'out',
     intent,
     at,
     custody: {
       status: 'out',
-      holderType: tap.holder.type,
-      holderId: tap.holder.id,
-      holderName: tap.holder.name,
+      holderType: holder.type,
+      holderId: holder.id,
+      holderName: holder.name,
       dueAt,
       movedAt: at,
     },

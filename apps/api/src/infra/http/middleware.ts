@@ -12,9 +12,9 @@ import { Metrics } from './metrics.ts';
 import { forbidden } from './refusal.ts';
 
 const SMALL_BODY = '256kb';
-// Room for 5,000 spreadsheet rows.
+// Room for 5,000 spreadsheet rows, or the ids of a whole cabinet.
 const LARGE_BODY = '8mb';
-const TAKES_LARGE_BODY = /^\/v1\/.*import/;
+const TAKES_LARGE_BODY = /^\/v1\/(.*import|stock-takes)/;
 
 export function useMiddleware(app: NestExpressApplication): void {
   const config = app.get(Config);
