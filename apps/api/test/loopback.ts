@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { createServer, type IncomingHttpHeaders, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
+import type { INestApplication } from '@nestjs/common';
 import { RequestFilteringHttpAgent } from 'request-filtering-agent';
 import { OutboundAgents } from '../src/infra/outbound/outbound-agents.ts';
 import { OutboundClient } from '../src/infra/outbound/outbound-client.ts';
@@ -50,3 +51,7 @@ export class LoopbackClient extends OutboundClient {
     });
   }
 }
+
+/** Overrides a running server's client with one that reaches the mocks. */
+export const reachMocks = (app: INestApplication): LoopbackClient =>
+  Object.assign(app.get(OutboundClient) as object, new LoopbackClient());

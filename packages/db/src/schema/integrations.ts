@@ -9,23 +9,13 @@ import {
   boolean,
   index,
   integer,
-  pgPolicy,
   pgTable,
   primaryKey,
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
 import { properties } from './properties.ts';
-import {
-  createdAt,
-  fullAccess,
-  isMe,
-  isMyTenant,
-  moment,
-  primaryId,
-  readAccess,
-  tenantId,
-} from './tenancy.ts';
+import { createdAt, fullAccess, isMe, moment, primaryId } from './tenancy.ts';
 import { users } from './users.ts';
 
 // An integration belongs to the person who set it up, and reaches only what they can still reach.
@@ -114,12 +104,7 @@ export const webhookEndpoints = pgTable(
     active: boolean('active').notNull().default(true),
     createdAt: createdAt(),
   },
-  (table) => [
-    index('webhook_endpoints_by_user').on(table.userId),
-    fullAccess('own', isMe()),
-    // A staff member's tap must queue deliveries for the manager's endpoints.
-    readAccess('colleagues', sql`user_id in (select id from users)`),
-  ],
+  (table) => [index('webhook_endpoints_by_user').on(table.userId), fullAccess('own', isMe())],
 );
 
 export const webhookDeliveries = pgTable(
@@ -127,7 +112,6 @@ export const webhookDeliveries = pgTable(
   {
     id: primaryId(),
     sequence: bigint('sequence', { mode: 'number' }).generatedByDefaultAsIdentity(),
-    tenantId: tenantId(),
     endpointId: uuid('endpoint_id')
       .notNull()
       .references(() => webhookEndpoints.id, { onDelete: 'cascade' }),
@@ -146,7 +130,6 @@ export const webhookDeliveries = pgTable(
     index('webhook_deliveries_due')
       .on(table.nextAttemptAt)
       .where(sql`status = 'pending'`),
-    readAccess('tenant_reads', isMyTenant()),
-    pgPolicy('tenant_appends', { for: 'insert', withCheck: isMyTenant() }),
+    fullAccess('own', sql`endpoint_id in (select id from webhook_endpoints)`),
   ],
 );

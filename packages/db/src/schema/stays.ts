@@ -3,8 +3,8 @@ import type {
   CalendarPlatform,
   StaySource,
   StayStatus,
+  StayStep,
 } from '@latchway/shared/contracts/stays';
-import { sql } from 'drizzle-orm';
 import { boolean, index, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { keys } from './keys.ts';
 import { properties } from './properties.ts';
@@ -54,14 +54,14 @@ export const stays = pgTable(
     codeId: uuid('code_id'),
     tellAt: moment('tell_at').notNull(),
     toldAt: moment('told_at'),
+    /** As last worked out, so that the host hears of each step once. */
+    step: text('step').$type<StayStep>(),
     createdAt: createdAt(),
   },
   (table) => [
     index('stays_by_property').on(table.propertyId, table.checkOut),
     index('stays_by_tenant').on(table.tenantId, table.checkOut),
-    index('stays_to_tell')
-      .on(table.tellAt)
-      .where(sql`status = 'confirmed' and told_at is null`),
+    index('stays_by_step').on(table.step, table.checkOut),
     tenantAccess(),
   ],
 );
@@ -85,6 +85,8 @@ export const reservations = pgTable(
     ...guest(),
     changedAt: moment('changed_at'),
     missedPolls: integer('missed_polls').notNull().default(0),
+    /** Its source was disconnected, so any other source now speaks for the stay. */
+    isOrphan: boolean('is_orphan').notNull().default(false),
   },
   (table) => [
     unique('reservations_by_source').on(table.sourceId, table.externalId),

@@ -44,7 +44,7 @@ export const stay = z.object({
   status: z.enum(STAY_STATUSES),
   step: z.enum(STAY_STEPS),
   sources: z.array(z.enum(STAY_SOURCES)),
-  /** With the property's offset, as are `checkOut` and `tellAt`. */
+  /** With the property's offset, as are the other times. */
   checkIn: instant,
   checkOut: instant,
   guestName: z.string().nullable(),
@@ -54,7 +54,9 @@ export const stay = z.object({
   toldAt: instant.nullable(),
   /** The key that guests collect, if the property has one. */
   keyId: id.nullable(),
-  code: z.object({ id, bookingId: id, code: z.string(), passUrl: z.string() }).nullable(),
+  code: z
+    .object({ id, bookingId: id, code: z.string(), passUrl: z.string(), shareText: z.string() })
+    .nullable(),
 });
 export type Stay = z.infer<typeof stay>;
 

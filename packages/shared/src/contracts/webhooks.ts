@@ -28,7 +28,9 @@ export const keyEventMessage = z.object({
     propertyName: z.string().nullable(),
     bookingId: id.nullable(),
     actorType: z.enum(ACTOR_TYPES),
-    actorName: z.string().nullable(),
+    actorName: z.string(),
+    /** The other side: who took or gave back the key, or the store. */
+    partyName: z.string().nullable(),
   }),
 });
 export type KeyEventMessage = z.infer<typeof keyEventMessage>;

@@ -17,16 +17,19 @@ export class OutboundClient {
 
   /** `maxBytes` applies after decompression. */
   download(url: string, maxBytes: number) {
-    return this.exchange({ url, maxRedirects: MAX_REDIRECTS }, async (status, body) => {
-      const chunks: Buffer[] = [];
-      let size = 0;
-      for await (const chunk of body as AsyncIterable<Buffer>) {
-        size += chunk.length;
-        if (size > maxBytes) return { failure: 'too_large' as const };
-        chunks.push(chunk);
-      }
-      return { status, text: new TextDecoder().decode(Buffer.concat(chunks)) };
-    });
+    return this.exchange<{ status: number; text: string } | { failure: 'too_large' }>(
+      { url, maxRedirects: MAX_REDIRECTS },
+      async (status, body) => {
+        const chunks: Buffer[] = [];
+        let size = 0;
+        for await (const chunk of body as AsyncIterable<Buffer>) {
+          size += chunk.length;
+          if (size > maxBytes) return { failure: 'too_large' };
+          chunks.push(chunk);
+        }
+        return { status, text: new TextDecoder().decode(Buffer.concat(chunks)) };
+      },
+    );
   }
 
   /** Follows no redirect and reads no answer beyond its status. */
