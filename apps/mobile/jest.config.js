@@ -2,7 +2,7 @@ const { dirname, join } = require('node:path');
 
 // Packages that ship only ES modules or Flow, and so need Babel.
 const UNCOMPILED =
-  '\\.pnpm|@?react-native|@?expo|@react-navigation|standard-navigation|@gorhom|color|eventsource-parser';
+  '\\.pnpm|@?react-native|@?expo|@react-navigation|standard-navigation|@gorhom|color|eventsource-parser|@exodus';
 
 function project(platform) {
   const { transform } = require(`jest-expo/${platform}/jest-preset`);

@@ -39,6 +39,7 @@ describe('text files', () => {
     ['Excel’s separator hint', 'sep=|\r\nLabel|Address\r\nFront|1, Mill Lane'],
     ['a space before the quote', 'Label, Address\nFront, "1, Mill Lane"\n'],
     ['old Mac line ends', 'Label\tAddress\rFront\t1, Mill Lane\r'],
+    ['ruled lines', 'Label;Address\n-----;-----\nFront;1, Mill Lane\n```\n'],
     ['a repeated header', 'Label;Address\nFront;1, Mill Lane\nLabel;Address\n'],
     ['German headers in another order', 'Anschrift;Notiz;Schlüssel\n1, Mill Lane;x;Front\n'],
     ['an address in parts', 'Key (name),Address 1,Address 2\nFront,1,Mill Lane\n'],
@@ -91,6 +92,10 @@ describe('text files', () => {
       '9 roundedUid',
       '10 field',
     ]);
+  });
+
+  test('a closing row of totals isn’t taken for a key', async () => {
+    expect(await faults('Label,Qty\nTotal,1\nBack,2\nTotal:,3')).toEqual(['4 total']);
   });
 
   test('a rejected row doesn’t claim its UID', async () => {

@@ -13,20 +13,26 @@ export interface CheckedKeys {
 
 /** A 4- or 7-byte UID made only of digits, one short because it was saved as a number. */
 const LOST_LEADING_ZERO = /^(\d{7}|\d{13})$/;
+const TOTAL = /^((grand )?total[se]?|summe|gesamt)( keys)?[\s:\d]*$/i;
 
 /** The rules for any import, after the faults that only a spreadsheet can have. */
 export function checkKeyRecords(records: KeyRecord[], t: Translate): CheckedKeys {
   const sound: ImportRow[] = [];
   const faults: RowError[] = [];
   for (const record of records) {
-    const { row, values, overflows } = record;
-    if (overflows) faults.push({ row, field: 'address', reason: t('sheets:row.overflows') });
-    else if (LOST_LEADING_ZERO.test(values.fobUid))
-      faults.push({ row, field: 'fobUid', reason: t('sheets:row.lostZero') });
+    const fault = faultOf(record, records.length > 1 && record === records.at(-1));
+    if (fault) faults.push({ row: record.row, field: fault.field, reason: t(`sheets:row.${fault.kind}`) });
     else sound.push(toImportRow(record));
   }
   const { keys, errors } = checkImportRows(sound, t);
   return { keys, errors: [...faults, ...errors].sort((a, b) => a.row - b.row) };
+}
+
+function faultOf({ values, overflows }: KeyRecord, isFooter: boolean) {
+  if (overflows) return { field: 'address', kind: 'overflows' };
+  if (LOST_LEADING_ZERO.test(values.fobUid)) return { field: 'fobUid', kind: 'lostZero' };
+  if (isFooter && TOTAL.test(values.label) && !values.address && !values.fobUid) return { field: 'label', kind: 'total' };
+  return null;
 }
 
 function toImportRow({ row, values }: KeyRecord): ImportRow {

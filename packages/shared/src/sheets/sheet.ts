@@ -51,7 +51,8 @@ export const tidyCell = (text: string): string =>
     .trim()
     .normalize('NFC');
 
-export const isFilled = ({ cells }: SheetRow): boolean => cells.some(Boolean);
+/** A line drawn across a report, such as `-----`, is as good as blank. */
+export const isFilled = ({ cells }: SheetRow): boolean => cells.some((cell) => !/^([-=_*~`]{3,})?$/.test(cell));
 
 /** A, B, … Z, AA: the letters above a column. */
 export const columnLetters = (index: number): string =>

@@ -1,0 +1,121 @@
+import { readFileSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
+import { startServer, type Client, type TestServer } from '@latchway/api/test/harness';
+import { listKeys } from '@latchway/shared/contracts/keys';
+import type { Page } from 'playwright-core';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { expectAccessible, fill, openWindow, screenshot, see, seeNo, tap, textOf } from './support/window.ts';
+
+let server: TestServer;
+beforeAll(async () => void (server = await startServer()));
+afterAll(() => server.stop());
+
+const sample = (name: string) => readFileSync(new URL(`../packages/shared/src/sheets/samples/${name}`, import.meta.url));
+const expected: Record<string, { rows: { label: string }[]; errorRows: number[] }> = JSON.parse(sample('expected.json').toString());
+
+async function choose(page: Page, name: string, content: Buffer | string) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, 'Choose a file')]);
+  await chooser.setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
+}
+
+async function downloaded(page: Page, button: string) {
+  const [download] = await Promise.all([page.waitForEvent('download'), tap(page, button)]);
+  return readFile(await download.path());
+}
+
+async function keysOf(client: Client) {
+  const { items } = await client.call(listKeys, { sort: 'label' });
+  return items.map((key) => ({ label: key.label, property: key.propertyName, address: key.propertyAddress || null, fobUid: key.fobUid }));
+}
+
+async function undo(page: Page) {
+  await tap(page, 'Undo');
+  await tap(page, 'Remove the keys');
+  await see(page, 'Recent imports');
+}
+
+test.each(['phone', 'desk'] as const)('acceptance 10 on a %s: three keys are created and one row error is shown', async (size) => {
+  const manager = await server.signUp('office');
+  const page = await openWindow(server, '/import', { as: manager, size });
+  await choose(page, 'keys.csv', sample('missing-label.csv'));
+  await see(page, 'Match the columns');
+  await screenshot(page, `import-columns-${size}`);
+  await tap(page, 'Preview');
+  await see(page, '3 keys will be created');
+  await expectAccessible(page);
+  await screenshot(page, `import-preview-${size}`);
+  await tap(page, 'Confirm');
+
+  await see(page, '3 keys created');
+  await see(page, 'The label is missing');
+  await screenshot(page, `import-result-${size}`);
+  expect(await keysOf(manager)).toHaveLength(3);
+  expect(String(await downloaded(page, 'Download rejected rows'))).toContain('"","Mill House","","","3","The label is missing"');
+
+  await undo(page);
+  await see(page, 'Undone');
+  await screenshot(page, `import-start-${size}`);
+  expect(await keysOf(manager)).toEqual([]);
+});
+
+test('every sample file gives its keys and its rejected rows', async () => {
+  const manager = await server.signUp('office');
+  const page = await openWindow(server, '/import', { as: manager, size: 'desk' });
+  for (const [name, { rows, errorRows }] of Object.entries(expected)) {
+    await choose(page, name, sample(name));
+    await tap(page, 'Preview');
+    await tap(page, 'Confirm');
+    await see(page, `${rows.length} keys created`);
+    const keys = await keysOf(manager);
+    expect(keys, name).toHaveLength(rows.length);
+    expect(keys, name).toEqual(expect.arrayContaining(rows));
+    const shown = await textOf(page, /^Row \d+/).allInnerTexts();
+    expect(shown.map((text) => Number(/\d+/.exec(text))), name).toEqual(errorRows);
+    await undo(page);
+  }
+});
+
+test('unknown columns are mapped by hand, a row is fixed in place, and a second upload warns', async () => {
+  const manager = await server.signUp('office');
+  const page = await openWindow(server, '/import', { as: manager, size: 'desk' });
+  await choose(page, 'notes.csv', '%PDF-1.7');
+  await see(page, 'This file is not a spreadsheet');
+
+  await choose(page, 'keys.csv', 'Bunch;Building\nFront;Mill House\n;Old Dairy\n');
+  await see(page, 'Choose the column that holds each key’s label.');
+  await tap(page, /^What “Bunch” holds/);
+  await tap(page, 'Label');
+  await tap(page, 'Preview');
+  await tap(page, /The label is missing/);
+  await screenshot(page, 'import-row-desk');
+  await fill(page, 'Label', 'Cellar');
+  await tap(page, 'Save');
+  await seeNo(page, 'The label is missing');
+  await tap(page, 'Confirm');
+  await see(page, '2 keys created');
+
+  await tap(page, 'Import another file');
+  await choose(page, 'keys.csv', 'Label;Property\nFront;Mill House\nCellar;Old Dairy\nLoft;Old Dairy\n');
+  await tap(page, 'Preview');
+  await see(page, '2 rows are keys you already have');
+  await screenshot(page, 'import-repeat-desk');
+  await tap(page, 'Confirm');
+  await see(page, '1 key created');
+  expect((await keysOf(manager)).map(({ label }) => label)).toEqual(['Cellar', 'Front', 'Loft']);
+});
+
+test('5,000 rows are previewed in a virtualised list, imported, and exported from the board', async () => {
+  const manager = await server.signUp('office');
+  const page = await openWindow(server, '/import', { as: manager, size: 'desk' });
+  const lines = Array.from({ length: 5000 }, (_, index) => `Bunch ${index},Flat ${index % 100}`);
+  await choose(page, 'keys.csv', ['Label,Property', ...lines].join('\n'));
+  await tap(page, 'Preview');
+  await see(page, '5000 keys will be created');
+  expect(await textOf(page, /^Bunch \d+$/).count()).toBeLessThan(200);
+  await tap(page, 'Confirm');
+  await tap(page, 'See the keys');
+
+  await tap(page, 'Export');
+  await tap(page, /^CSV/);
+  expect(String(await downloaded(page, 'Download')).trim().split('\r\n')).toHaveLength(5001);
+});
