@@ -18,7 +18,14 @@ import { StaffSection } from './staff-section';
 
 const SUGGESTED_QUIET_HOURS = { from: '20:00', to: '08:00' };
 
-const valuesOf = ({ name, country, timezone, chaseTemplate, reminderHours, quietHours }: Office) => ({
+const valuesOf = ({
+  name,
+  country,
+  timezone,
+  chaseTemplate,
+  reminderHours,
+  quietHours,
+}: Office) => ({
   name,
   country,
   timezone,
@@ -34,15 +41,22 @@ export function SettingsScreen({ office }: { office: Office }) {
   const choices = useCall(getOfficeChoices, {}, { live: false }).data;
   const form = useCallForm<typeof updateOffice, ReturnType<typeof valuesOf>>(updateOffice, {
     defaultValues: valuesOf(office),
-    toInput: ({ isQuiet, quietHours, ...rest }) => ({ ...rest, quietHours: isQuiet ? quietHours : null }),
+    toInput: ({ isQuiet, quietHours, ...rest }) => ({
+      ...rest,
+      quietHours: isQuiet ? quietHours : null,
+    }),
     onSuccess: (saved) => {
       form.reset(valuesOf(saved));
       toast.success(t('saved'));
     },
   });
   const { control, formState } = form;
-  const [template, isQuiet] = useWatch({ control, name: ['chaseTemplate', 'isQuiet'] });
-  const countries = choices?.countries.map(({ code, name }) => ({ value: code, label: name })) ?? [];
+  const [name, template, isQuiet] = useWatch({
+    control,
+    name: ['name', 'chaseTemplate', 'isQuiet'],
+  });
+  const countries =
+    choices?.countries.map(({ code, name }) => ({ value: code, label: name })) ?? [];
   const timezones = [...new Set([office.timezone, ...(choices?.timezones ?? [])])].map((value) => ({
     value,
     label: value.replaceAll('_', ' '),
@@ -66,19 +80,59 @@ export function SettingsScreen({ office }: { office: Office }) {
           <StaffSection />
           <Section title={t('details')} gap="lg">
             <TextField control={control} name="name" label={t('name')} />
-            <ChoiceField control={control} name="country" look="select" label={t('country')} hint={t('countryHint')} options={countries} />
-            <ChoiceField control={control} name="timezone" look="select" label={t('timezone')} options={timezones} />
+            <ChoiceField
+              control={control}
+              name="country"
+              look="select"
+              label={t('country')}
+              hint={t('countryHint')}
+              options={countries}
+            />
+            <ChoiceField
+              control={control}
+              name="timezone"
+              look="select"
+              label={t('timezone')}
+              options={timezones}
+            />
           </Section>
         </Stack>
         <Section title={t('reminders')} hint={t('remindersHint')} gap="lg">
-          <TextField control={control} name="reminderHours" kind="number" label={t('reminderHours')} hint={t('reminderHoursHint')} />
-          <TextField control={control} name="chaseTemplate" multiline label={t('chase.label')} hint={t('chase.hint')} />
-          <ChasePreview template={template} />
-          <SwitchField control={control} name="isQuiet" label={t('quiet.label')} hint={t('quiet.hint')} />
+          <TextField
+            control={control}
+            name="reminderHours"
+            kind="number"
+            label={t('reminderHours')}
+            hint={t('reminderHoursHint')}
+          />
+          <TextField
+            control={control}
+            name="chaseTemplate"
+            multiline
+            label={t('chase.label')}
+            hint={t('chase.hint')}
+          />
+          <ChasePreview officeName={name} template={template} />
+          <SwitchField
+            control={control}
+            name="isQuiet"
+            label={t('quiet.label')}
+            hint={t('quiet.hint')}
+          />
           {isQuiet && (
             <Columns gap="lg">
-              <DateTimeField control={control} name="quietHours.from" mode="time" label={t('quiet.from')} />
-              <DateTimeField control={control} name="quietHours.to" mode="time" label={t('quiet.to')} />
+              <DateTimeField
+                control={control}
+                name="quietHours.from"
+                mode="time"
+                label={t('quiet.from')}
+              />
+              <DateTimeField
+                control={control}
+                name="quietHours.to"
+                mode="time"
+                label={t('quiet.to')}
+              />
             </Columns>
           )}
         </Section>

@@ -1,4 +1,8 @@
-import { getCountries, isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js/max';
+import {
+  getCountries,
+  isSupportedCountry,
+  parsePhoneNumberFromString,
+} from 'libphonenumber-js/max';
 
 // The numbering plans are large: import this on the server only.
 
@@ -24,3 +28,5 @@ const withPlainPrefix = (text: string): string =>
     .replace(/^00(?!11)/, '+');
 
 export const DIALLING_COUNTRIES: readonly string[] = getCountries();
+
+export const isKnownCountry = (country: string): boolean => isSupportedCountry(country);
