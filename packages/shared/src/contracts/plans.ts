@@ -89,6 +89,7 @@ export const planOffer = z.object({
 export type PlanOffer = z.infer<typeof planOffer>;
 
 export const quote = z.object({
+  key: z.object({ label: z.string(), isLost: z.boolean(), liveBookingId: id.nullable() }),
   store: bookedStore.extend({ free: z.number() }),
   offers: z.array(planOffer),
   weeklyCap: z.number(),
@@ -97,10 +98,10 @@ export type Quote = z.infer<typeof quote>;
 
 export const getQuote = defineCall({
   method: 'GET',
-  path: '/plan/quote',
+  path: '/booking-quote',
   summary: 'What each plan would cost this account at a store, in the store’s currency',
   access: KEY_OWNERS,
   apiKeys: true,
-  input: z.object({ storeId: id }),
+  input: z.object({ keyId: id, storeId: id }),
   output: quote,
 });

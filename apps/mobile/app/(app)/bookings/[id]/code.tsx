@@ -1,0 +1,1 @@
+export { CodeEditScreen as default } from '@/features/codes/code-edit-screen';

@@ -1,0 +1,1 @@
+export { PlanChoiceScreen as default } from '@/features/plans/plan-choice-screen';

@@ -1,0 +1,79 @@
+import { getBooking, type Booking } from '@latchway/shared/contracts/bookings';
+import { useLocalSearchParams } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import { Banner } from '@/components/banner';
+import { Button } from '@/components/button';
+import { Columns, Stack } from '@/components/layout';
+import { Screen } from '@/components/screen';
+import { QueryState } from '@/components/states';
+import { Text } from '@/components/text';
+import { CodeList } from '@/features/codes/code-list';
+import { useCall } from '@/lib/api';
+import { useTranslation } from '@/lib/text';
+import { formatStoreTime } from '@/lib/time';
+import { BookingActions } from './booking-actions';
+import { BookingPill, useBookingSummary } from './booking-stage';
+import { BookingTicket } from './booking-ticket';
+import { BookingTimeline } from './booking-timeline';
+import { StoreCard } from './store-card';
+import { TurnoverWarnings } from './turnover-warnings';
+
+function PlanEndBanner({ planEndsAt }: { planEndsAt: string }) {
+  const { t } = useTranslation('bookings');
+  return (
+    <Banner
+      tone="warning"
+      message={t(new Date(planEndsAt) > new Date() ? 'planEnds' : 'planEnded', {
+        end: formatStoreTime(planEndsAt),
+      })}
+      action={<Button compact label={t('seePlan')} href="/account/plan" />}
+    />
+  );
+}
+
+function BookingDetail({ booking }: { booking: Booking }) {
+  const summary = useBookingSummary(booking);
+  return (
+    <Columns>
+      <Stack gap="xl">
+        <Stack gap="sm">
+          <BookingPill booking={booking} />
+          <Text>{summary}</Text>
+        </Stack>
+        <TurnoverWarnings bookingId={booking.id} />
+        {booking.live && booking.planEndsAt && <PlanEndBanner planEndsAt={booking.planEndsAt} />}
+        {booking.status === 'reserved' && <BookingTicket booking={booking} kind="drop" />}
+        <BookingTicket booking={booking} kind="return" />
+        <StoreCard booking={booking} />
+      </Stack>
+      <Stack gap="xl">
+        <CodeList booking={booking} />
+        <BookingActions booking={booking} />
+        <BookingTimeline bookingId={booking.id} />
+      </Stack>
+    </Columns>
+  );
+}
+
+function NextStep({ booking }: { booking: Booking }) {
+  const { t } = useTranslation('bookings');
+  if (!booking.live) return <Button label={t('bookAgain')} href={`/stores?keyId=${booking.keyId}`} />;
+  return <Button label={t('addCode')} icon={Plus} href={`/bookings/${booking.id}/code`} />;
+}
+
+export function BookingScreen() {
+  const { t } = useTranslation('bookings');
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useCall(getBooking, { id });
+  const booking = query.data;
+  return (
+    <Screen
+      title={booking?.keyLabel ?? t('title')}
+      back={booking ? `/keys/${booking.keyId}` : '/home'}
+      wide
+      footer={booking && !booking.retrievalOnly && <NextStep booking={booking} />}
+    >
+      <QueryState query={query}>{(loaded) => <BookingDetail booking={loaded} />}</QueryState>
+    </Screen>
+  );
+}
