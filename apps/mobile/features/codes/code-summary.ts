@@ -18,4 +18,4 @@ export function describeWindow({ validFrom, validTo, dailyEarliest }: Collection
 }
 
 export const isUndelivered = ({ status }: CollectionCode['deliveries'][number]): boolean =>
-  status === 'held' || status === 'failed';
+  status !== 'waiting' && status !== 'sent';

@@ -6,7 +6,7 @@ import { Icon } from '@/components/icon';
 import { Row, Stack } from '@/components/layout';
 import { Pill } from '@/components/pill';
 import { Text } from '@/components/text';
-import { formatMoney } from '@/lib/money';
+import { formatPrice } from '@/features/stores/money';
 import { useTranslation } from '@/lib/text';
 
 const TERMS = {
@@ -30,7 +30,7 @@ export function OfferCard({ offer, weeklyCap, selected, onSelect }: OfferCardPro
       <Row justify="space-between" align="flex-start">
         <Text variant="subheading">{t(`name.${plan}`)}</Text>
         <Stack gap="none" align="flex-end">
-          <Text variant="heading">{formatMoney(offer.amount, offer.currency)}</Text>
+          <Text variant="heading">{formatPrice(offer.amount, offer.currency)}</Text>
           <Text variant="small" tone="muted">
             {t(`per.${plan}`)}
           </Text>

@@ -5,7 +5,7 @@ import type { Detail } from '@/components/details';
 import { Toggle } from '@/components/fields/switch-field';
 import { ConfirmSheet } from '@/components/sheet';
 import { ApiError, reasonOf } from '@/lib/api';
-import { formatMoney } from '@/lib/money';
+import { formatPrice } from '@/features/stores/money';
 import { useTranslation } from '@/lib/text';
 import { billing, useTestCard } from './billing';
 
@@ -29,7 +29,7 @@ export function PaymentSheet(props: PaymentSheetProps) {
   // A purchase that the server may not have heard of is offered again, never made twice.
   const unsettled = useRef<Partial<Record<Plan, string>>>({});
   const paysNow = offer.cover === 'payment';
-  const price = formatMoney(offer.amount, offer.currency);
+  const price = formatPrice(offer.amount, offer.currency);
 
   async function pay() {
     if (paysNow && !unsettled.current[offer.plan]) {

@@ -11,7 +11,7 @@ import { Pill } from '@/components/pill';
 import { Screen } from '@/components/screen';
 import { Empty, QueryState } from '@/components/states';
 import { useCall, usePagedCall } from '@/lib/api';
-import { formatMoney } from '@/lib/money';
+import { formatPrice } from '@/features/stores/money';
 import { useTranslation } from '@/lib/text';
 import { formatDate } from '@/lib/time';
 import { SubscriptionCard } from './subscription-card';
@@ -30,7 +30,7 @@ function Payments() {
             <ListRow
               key={id}
               icon={Receipt}
-              title={formatMoney(amount, currency)}
+              title={formatPrice(amount, currency)}
               subtitle={`${t(`name.${plan}`)} · ${formatDate(createdAt)}`}
               value={<Pill label={t(`paymentState.${state}`)} tone={TONES[state]} />}
             />

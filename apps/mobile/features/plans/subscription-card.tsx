@@ -15,7 +15,7 @@ import { Pill } from '@/components/pill';
 import { ConfirmSheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { useAction } from '@/lib/api';
-import { formatMoney } from '@/lib/money';
+import { formatPrice } from '@/features/stores/money';
 import { useTranslation } from '@/lib/text';
 import { formatDateTime } from '@/lib/time';
 import { billing } from './billing';
@@ -57,7 +57,7 @@ export function SubscriptionCard({ overview, plan }: { overview: PlanOverview; p
             { label: t(`account.${dateLabel}`), value: end },
             {
               label: t('account.price'),
-              value: t('account.aWeek', { price: formatMoney(amount, currency) }),
+              value: t('account.aWeek', { price: formatPrice(amount, currency) }),
             },
             {
               label: t('account.keys'),

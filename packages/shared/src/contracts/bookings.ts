@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { defineCall } from './call.ts';
+import { keyEvent } from './events.ts';
 import { byId, id, instant, line, pageOf, paging, queryFlag } from './fields.ts';
 import {
   BOOKING_STATUSES,
-  KEY_EVENT_TYPES,
   PLANS,
   STORE_KINDS,
   STORE_STATUSES,
@@ -123,20 +123,11 @@ export const issueRetrievalCode = bookingAction(
   'Get the free code with which the owner takes the keys out of the store',
 );
 
-export const timelineEntry = z.object({
-  id,
-  type: z.enum(KEY_EVENT_TYPES),
-  at: instant,
-  actorName: z.string(),
-  note: z.string().nullable(),
-});
-export type TimelineEntry = z.infer<typeof timelineEntry>;
-
 export const getBookingTimeline = defineCall({
   method: 'GET',
   path: '/bookings/:id/timeline',
   summary: 'What happened in a booking, newest first, in store time',
   ...forOwners,
   input: z.object({ id, ...paging }),
-  output: pageOf(timelineEntry),
+  output: pageOf(keyEvent),
 });

@@ -3,6 +3,7 @@ import { KEY_OWNERS } from './bookings.ts';
 import { defineCall } from './call.ts';
 import { byId, email, id, instant, line, pageOf, paging } from './fields.ts';
 import { clockTime } from './hours.ts';
+import { delivery } from './delivery.ts';
 import { LANGUAGES } from './vocabulary.ts';
 
 export const CODE_KINDS = ['drop', 'collection', 'return', 'retrieval'] as const;
@@ -22,14 +23,6 @@ export const storeTime = z.iso
   .datetime({ local: true, offset: true, error: 'validation:date' })
   .or(z.iso.datetime({ offset: true, precision: -1, error: 'validation:date' }))
   .refine((text) => text >= '1970' && text < '3000', 'validation:date');
-
-/** The latest message on each channel. A held or failed one says why. */
-export const codeDelivery = z.object({
-  channel: z.enum(CODE_CHANNELS),
-  status: z.enum(['queued', 'sent', 'held', 'failed']),
-  reason: z.string().nullable(),
-});
-export type CodeDelivery = z.infer<typeof codeDelivery>;
 
 /** Times carry the store's offset. */
 export const collectionCode = z.object({
@@ -51,7 +44,8 @@ export const collectionCode = z.object({
   status: z.enum(CODE_STATUSES),
   /** All that the recipient needs, in their language, for sharing by any other means. */
   shareText: z.string(),
-  deliveries: z.array(codeDelivery),
+  /** The latest message on each channel. A held or failed one says why. */
+  deliveries: z.array(delivery),
 });
 export type CollectionCode = z.infer<typeof collectionCode>;
 
@@ -131,6 +125,7 @@ export const sendCollectionCode = defineCall({
 });
 
 export const WINDOW_WARNINGS = [
+  'never_works',
   'refuses_night_arrival',
   'closed_at_start',
   'closed_throughout',

@@ -50,30 +50,19 @@ export function codeFault(code: CodeState, timezone: string, now: Date): CodeFau
   return from > now ? { code: 'code_too_early', from } : null;
 }
 
-/** Why no one could ever use this window, if that is so. */
-export function windowFault(
-  window: CodeWindow,
-  timezone: string,
-  now: Date,
-): 'ends_before_start' | 'already_over' | 'ends_before_earliest' | null {
-  const { validFrom, validTo } = window;
-  if (validTo === null) return null;
-  if (validTo < now) return 'already_over';
-  if (validTo <= validFrom) return 'ends_before_start';
-  return nextValidMoment(window, timezone, validFrom) > validTo ? 'ends_before_earliest' : null;
-}
-
 /** What is allowed about a window but could still turn its collector away. */
 export function windowWarnings(
   window: CodeWindow,
   { store, planEndsAt }: { store: Schedule; planEndsAt: Date | null },
   now: Date,
 ): WindowWarning[] {
+  const start = nextValidMoment(window, store.timezone, now);
+  if (window.validTo !== null && window.validTo < start) return [{ kind: 'never_works', at: null }];
+
   const warnings: WindowWarning[] = [];
   if (window.dailyEarliest !== null && window.dailyEarliest !== '00:00') {
     warnings.push({ kind: 'refuses_night_arrival', at: null });
   }
-  const start = nextValidMoment(window, store.timezone, now);
   if (!isOpenAt(store, start)) {
     const neverOpen = window.validTo && closedDuring(store, start, window.validTo) === 'always';
     warnings.push({

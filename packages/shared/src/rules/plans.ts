@@ -5,7 +5,7 @@ const PERIOD_MS = 7 * 24 * HOUR_MS;
 
 /** Codes keep working this long after a failed renewal, so that a card cannot lock a guest out. */
 export const GRACE_HOURS = 72;
-const WARNING_HOURS = [24, 72] as const;
+export const WARNING_HOURS = [24, 72] as const;
 
 export const PLAN_STATUSES = ['active', 'past_due', 'cancelled'] as const;
 export type PlanStatus = (typeof PLAN_STATUSES)[number];

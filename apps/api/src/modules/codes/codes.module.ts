@@ -1,0 +1,15 @@
+import { Module } from '@nestjs/common';
+import { BookingsModule } from '../bookings/bookings.module.ts';
+import { EventsModule } from '../events/events.module.ts';
+import { CodeMessages } from './code-messages.ts';
+import { CodeViews } from './code-views.ts';
+import { CodesController } from './codes.controller.ts';
+import { CodesService } from './codes.service.ts';
+
+@Module({
+  imports: [BookingsModule, EventsModule],
+  controllers: [CodesController],
+  providers: [CodeMessages, CodesService, CodeViews],
+  exports: [CodesService],
+})
+export class CodesModule {}
