@@ -8,6 +8,7 @@ import { Screen } from '@/components/screen';
 import { QueryState } from '@/components/states';
 import { Text } from '@/components/text';
 import { CodeList } from '@/features/codes/code-list';
+import { RefusedGuests } from '@/features/counter/refused-guests';
 import { useCall } from '@/lib/api';
 import { useTranslation } from '@/lib/text';
 import { formatStoreTime } from '@/lib/time';
@@ -40,6 +41,7 @@ function BookingDetail({ booking }: { booking: Booking }) {
           <BookingPill booking={booking} />
           <Text>{summary}</Text>
         </Stack>
+        <RefusedGuests bookingId={booking.id} />
         <TurnoverWarnings bookingId={booking.id} />
         {booking.live && booking.planEndsAt && <PlanEndBanner planEndsAt={booking.planEndsAt} />}
         {booking.status === 'reserved' && <BookingTicket booking={booking} kind="drop" />}

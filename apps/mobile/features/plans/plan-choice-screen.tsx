@@ -2,7 +2,7 @@ import { createBooking } from '@latchway/shared/contracts/bookings';
 import { getQuote, type Quote } from '@latchway/shared/contracts/plans';
 import type { Plan } from '@latchway/shared/contracts/vocabulary';
 import { RESERVATION_HOURS } from '@latchway/shared/rules/booking';
-import { router, useLocalSearchParams } from 'expo-router';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
@@ -12,6 +12,7 @@ import { QueryState } from '@/components/states';
 import { Text } from '@/components/text';
 import { useAction, useCall } from '@/lib/api';
 import { useTranslation } from '@/lib/text';
+import { KeyChoice } from './key-choice';
 import { OfferCard } from './offer-card';
 import { PaymentSheet } from './payment-sheet';
 
@@ -23,9 +24,8 @@ function obstacleOf({ key, store }: Quote) {
   return store.free === 0 ? 'full' : null;
 }
 
-export function PlanChoiceScreen() {
+function PlanChoice({ keyId, storeId }: { keyId: string; storeId: string }) {
   const { t } = useTranslation('plans');
-  const { keyId = '', storeId = '' } = useLocalSearchParams<{ keyId: string; storeId: string }>();
   const query = useCall(getQuote, { keyId, storeId });
   const [picked, setPicked] = useState<Plan>();
   const [isPaying, setPaying] = useState(false);
@@ -101,4 +101,10 @@ export function PlanChoiceScreen() {
       </QueryState>
     </Screen>
   );
+}
+
+export function PlanChoiceScreen() {
+  const { keyId, storeId } = useLocalSearchParams<{ keyId?: string; storeId?: string }>();
+  if (!storeId) return <Redirect href={keyId ? `/stores?keyId=${keyId}` : '/stores'} />;
+  return keyId ? <PlanChoice keyId={keyId} storeId={storeId} /> : <KeyChoice />;
 }

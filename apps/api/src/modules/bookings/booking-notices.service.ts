@@ -2,7 +2,7 @@ import type { Language } from '@latchway/shared/contracts/vocabulary';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../../infra/clock.ts';
 import { Notifier } from '../../infra/messages/notifier.ts';
-import { momentIn } from '../../infra/text/moments.ts';
+import { storeClock } from '../../infra/text/store-clock.ts';
 import type { BookingRecord } from './booking-records.service.ts';
 
 export interface BookingNotice {
@@ -30,7 +30,7 @@ export class BookingNoticesService {
       store: store.name,
       slot: booking.slot,
       name,
-      at: momentIn(at, store.timezone, language),
+      at: storeClock(store.timezone, language).dayAndTime(at),
     });
     return this.notifier.send([
       {

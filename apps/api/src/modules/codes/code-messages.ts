@@ -3,7 +3,7 @@ import { Injectable } from '@nestjs/common';
 import { Clock } from '../../infra/clock.ts';
 import { Config } from '../../infra/config/config.ts';
 import { Outbox } from '../../infra/messages/outbox.ts';
-import { momentIn } from '../../infra/text/moments.ts';
+import { storeClock } from '../../infra/text/store-clock.ts';
 import { textIn } from '../../infra/text/text.ts';
 import type { CodeRecord } from '../bookings/booking-records.service.ts';
 
@@ -49,7 +49,7 @@ export class CodeMessages {
 
   private details({ code, store }: CodeRecord): string[] {
     const t = textIn(code.language);
-    const moment = (at: Date) => momentIn(at, store.timezone, code.language);
+    const moment = storeClock(store.timezone, code.language).dayAndTime;
     const from = code.validFrom > this.clock.now() ? moment(code.validFrom) : null;
     const to = code.validTo && moment(code.validTo);
     const span = from ? (to ? 'between' : 'from') : to ? 'until' : 'now';
