@@ -1,7 +1,8 @@
+import Plus from 'lucide-react-native/icons/plus';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Icon, type Glyph } from './icon';
 import { SurfaceInk, Text, useInk } from './text';
-import { radius, space, TARGET, useTheme, type Theme } from './theme';
+import { radius, space, TARGET, useIsDesk, useTheme, type Theme } from './theme';
 import { Touchable, type Pressing } from './touchable';
 
 type Variant = 'primary' | 'secondary' | 'text' | 'danger' | 'dangerText' | 'accent';
@@ -76,6 +77,11 @@ export function IconButton({ icon, label, variant = 'secondary', ...rest }: Icon
       <Icon icon={icon} color={ink} />
     </Touchable>
   );
+}
+
+/** A header's main action: labelled at a desk, and just a plus on a phone. */
+export function AddButton(props: Pressing & { label: string }) {
+  return useIsDesk() ? <Button {...props} compact icon={Plus} /> : <IconButton {...props} variant="primary" icon={Plus} />;
 }
 
 const styles = StyleSheet.create({

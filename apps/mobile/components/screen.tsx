@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { createContext, use, useEffect, type ReactNode } from 'react';
 import { Platform, ScrollView, View } from 'react-native';
 import { BackButton, type Back } from './back-button';
 import { Row, Stack } from './layout';
@@ -23,12 +23,15 @@ interface ScreenProps {
   children?: ReactNode;
 }
 
-export const GUTTER = space.xl;
+/** True where the tab bar or sidebar leads straight to the screen, which then needs no way back. */
+export const AtTopLevel = createContext(false);
 
 export function Screen(props: ScreenProps) {
-  const { title, subtitle, back, unsaved, actions, footer, scroll = true, wide, children } = props;
+  const { title, subtitle, unsaved, actions, footer, scroll = true, wide, children } = props;
   const styles = useStyles();
   const isDesk = useIsDesk();
+  // A function steps back within the screen, which navigation cannot stand in for.
+  const back = use(AtTopLevel) && typeof props.back !== 'function' ? false : props.back;
 
   useEffect(() => {
     if (Platform.OS === 'web') document.title = `${title} · Latchway`;
@@ -85,7 +88,7 @@ export function Screen(props: ScreenProps) {
 const useStyles = makeStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   desk: { backgroundColor: colors.canvas },
-  column: { width: '100%', maxWidth: 660, alignSelf: 'center', paddingHorizontal: GUTTER },
+  column: { width: '100%', maxWidth: 660, alignSelf: 'center', paddingHorizontal: space.xl },
   wide: { maxWidth: 1280 },
   deskColumn: { paddingHorizontal: space.xxl },
   bar: { paddingTop: space.md, paddingBottom: space.sm },

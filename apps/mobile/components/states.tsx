@@ -1,4 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -68,8 +69,19 @@ export function ErrorState({ message, onRetry }: { message?: string; onRetry: ()
   );
 }
 
+export function NoMatches({ onClear }: { onClear: () => void }) {
+  const { t } = useTranslation('kit');
+  return (
+    <Empty icon={SearchX} title={t('noMatches')}>
+      <Button label={t('showEverything')} variant="secondary" onPress={onClear} />
+    </Empty>
+  );
+}
+
+export interface QuerySource<Data> { data: Data | undefined; error: Error | null; refetch: () => unknown }
+
 interface QueryStateProps<Data> {
-  query: { data: Data | undefined; error: Error | null; refetch: () => unknown };
+  query: QuerySource<Data>;
   skeleton?: ReactNode;
   children: (data: Data) => ReactNode;
 }

@@ -1,3 +1,4 @@
+import { KEY_HOLDER_ROLES } from '@latchway/shared/contracts/key-fields';
 import type { Role } from '@latchway/shared/contracts/vocabulary';
 import Activity from 'lucide-react-native/icons/activity';
 import Bell from 'lucide-react-native/icons/bell';
@@ -32,7 +33,7 @@ export interface Destination {
 }
 
 const OFFICE: Role[] = ['manager', 'staff'];
-export const KEY_HOLDERS: Role[] = ['host', ...OFFICE];
+const KEY_HOLDERS: readonly Role[] = KEY_HOLDER_ROLES;
 
 // prettier-ignore
 const DESTINATIONS: Destination[] = [
@@ -45,7 +46,7 @@ const DESTINATIONS: Destination[] = [
   { name: 'activity', path: '/activity', icon: Activity, group: 'daily', roles: KEY_HOLDERS },
   { name: 'contacts', path: '/contacts', icon: Users, group: 'office', roles: OFFICE },
   { name: 'stockTake', path: '/stock-take', icon: ClipboardCheck, group: 'office', roles: OFFICE },
-  { name: 'import', path: '/import', icon: FileUp, group: 'office', roles: ['host', 'manager'] },
+  { name: 'import', path: '/import', icon: FileUp, group: 'office', roles: KEY_HOLDERS },
   { name: 'office', path: '/office', icon: Briefcase, group: 'office', roles: ['manager'] },
   { name: 'counter', path: '/counter', icon: ScanLine, group: 'network', roles: ['partner'] },
   { name: 'admin', path: '/admin', icon: Globe, group: 'network', roles: ['admin'] },

@@ -1,5 +1,6 @@
 import type { User } from '@latchway/shared/contracts/auth';
 import { usePathname } from 'expo-router';
+import Search from 'lucide-react-native/icons/search';
 import { ScrollView, View } from 'react-native';
 import { Icon } from '@/components/icon';
 import { Row } from '@/components/layout';
@@ -7,6 +8,7 @@ import { Logo } from '@/components/logo';
 import { SurfaceInk, Text } from '@/components/text';
 import { makeStyles, radius, space, TARGET, useTheme } from '@/components/theme';
 import { Touchable } from '@/components/touchable';
+import { openPalette } from '@/features/palette/use-palette';
 import { useTranslation } from '@/lib/text';
 import { destinationsFor, grouped, isAt, type Destination } from './destinations';
 
@@ -21,6 +23,13 @@ export function Sidebar({ user }: { user: User }) {
           <Logo size={32} />
           <Text variant="subheading">Latchway</Text>
         </Row>
+        <Touchable aria-label={t('palette.title')} onPress={openPalette} style={[styles.link, styles.search]}>
+          <SurfaceInk value={colors.onNightMuted}>
+            <Icon icon={Search} size={18} />
+            <Text style={styles.grow}>{t('kit:search')}</Text>
+            <Text variant="caption">{t('palette.shortcut')}</Text>
+          </SurfaceInk>
+        </Touchable>
         <ScrollView contentContainerStyle={styles.groups}>
           {grouped(destinationsFor(user.roles)).map(({ group, places }, index) => (
             <View key={group} style={index > 0 && styles.divided}>
@@ -69,5 +78,7 @@ const useStyles = makeStyles(({ colors, tones }) => ({
     paddingHorizontal: space.lg,
     borderRadius: radius.pill,
   },
+  search: { marginHorizontal: space.md, marginBottom: space.xs, backgroundColor: colors.nightRaised },
+  grow: { flex: 1 },
   current: { backgroundColor: tones.accent.solid },
 }));

@@ -21,14 +21,13 @@ function useKeyboardShown(): boolean {
   return shown;
 }
 
-/** Shown on the screens that it leads to. The others have a back button. */
 export function TabBar({ roles }: { roles: Role[] }) {
   const { t } = useTranslation('shell');
   const styles = useStyles();
   const { colors, tones } = useTheme();
   const pathname = usePathname();
   const { tabs, raised } = tabsFor(roles);
-  if (useKeyboardShown() || !tabs.some(({ path }) => path === pathname)) return null;
+  if (useKeyboardShown()) return null;
 
   return (
     <View role="navigation" aria-label={t('navigation')} style={styles.dock}>

@@ -1,0 +1,1 @@
+export { KeyEditScreen as default } from '@/features/keys/key-edit-screen';

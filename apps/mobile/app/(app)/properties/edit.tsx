@@ -1,0 +1,1 @@
+export { PropertyEditScreen as default } from '@/features/properties/property-edit-screen';
