@@ -64,6 +64,10 @@ export function useCallForm<
   });
   const submit = form.handleSubmit((values) => action.mutate(inputOf(values)));
   const formError: string | undefined = get(form.formState.errors, 'form.message');
+  const refusedFields = Object.keys(action.error?.fields ?? {});
+  const isShownOnFields =
+    refusedFields.length > 0 &&
+    refusedFields.every((name) => get(form.getValues(), name) !== undefined);
 
   return {
     ...form,
@@ -71,6 +75,6 @@ export function useCallForm<
     isSending: action.isPending,
     error: action.error,
     /** What to show above the button: a refusal, no connection, or a check across fields. */
-    reason: formError ?? (action.error ? reasonOf(action.error) : undefined),
+    reason: formError ?? (action.error && !isShownOnFields ? reasonOf(action.error) : undefined),
   };
 }

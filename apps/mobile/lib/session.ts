@@ -11,6 +11,8 @@ interface SessionState {
   status: 'loading' | 'signedOut' | 'signedIn';
   token: string | null;
   user: User | null;
+  /** Signed out by choice, so there is no screen to return them to. */
+  hasLeft?: boolean;
 }
 
 const SIGNED_OUT: SessionState = { status: 'signedOut', token: null, user: null };
@@ -40,7 +42,7 @@ export async function startSession({ token, user }: Session): Promise<void> {
     secureStorage.set(TOKEN_KEY, token),
     AsyncStorage.setItem(USER_KEY, JSON.stringify(user)),
   ]);
-  useSession.setState({ status: 'signedIn', token, user });
+  useSession.setState({ status: 'signedIn', token, user, hasLeft: false });
 }
 
 export function setSessionUser(user: User): void {
@@ -55,4 +57,17 @@ export function endSession(token = useSession.getState().token): void {
   useSession.setState(SIGNED_OUT);
   void secureStorage.remove(TOKEN_KEY);
   void AsyncStorage.removeItem(USER_KEY);
+}
+
+/** Ends the session on the person's own request. `tellServer` may fail, which leaves it open. */
+export async function leaveSession(tellServer: () => Promise<unknown>): Promise<void> {
+  // Set first, since the server closes the event stream before it answers.
+  useSession.setState({ hasLeft: true });
+  try {
+    await tellServer();
+  } catch (error) {
+    useSession.setState({ hasLeft: false });
+    throw error;
+  }
+  endSession();
 }

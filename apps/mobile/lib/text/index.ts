@@ -9,6 +9,16 @@ import english from './languages/en';
 
 export { useTranslation } from 'react-i18next';
 
+/** Each in its own words, so that anyone can find theirs. */
+export const LANGUAGE_NAMES: Record<Language, string> = {
+  en: 'English',
+  fr: 'Français',
+  es: 'Español',
+  de: 'Deutsch',
+  it: 'Italiano',
+  pt: 'Português',
+};
+
 const CHOICE_KEY = 'latchway.language';
 
 // Each is a file of its own in the web build, fetched only by those who read it.

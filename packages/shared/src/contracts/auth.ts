@@ -24,6 +24,12 @@ export type Session = z.infer<typeof session>;
 export const MODES = ['host', 'office', 'both'] as const;
 export type Mode = (typeof MODES)[number];
 
+/** Undefined for someone who only works a counter or for the operator. */
+export function modeOf({ roles, orgId }: User): Mode | undefined {
+  if (roles.includes('host')) return orgId ? 'both' : 'host';
+  return orgId ? 'office' : undefined;
+}
+
 export const requestSignInCode = defineCall({
   method: 'POST',
   path: '/auth/otp/request',

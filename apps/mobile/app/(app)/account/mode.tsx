@@ -1,0 +1,1 @@
+export { ModeScreen as default } from '@/features/account/mode-screen';

@@ -1,0 +1,1 @@
+export { NoticePreferencesScreen as default } from '@/features/notices/preferences-screen';
