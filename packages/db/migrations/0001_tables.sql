@@ -697,6 +697,8 @@ CREATE INDEX "bookings_live_by_user" ON "bookings" USING btree ("user_id") WHERE
 CREATE INDEX "bookings_to_lapse" ON "bookings" USING btree (least(case when status = 'reserved' then expires_at end, plan_ends_at)) WHERE ended_at is null and status <> 'stored';--> statement-breakpoint
 CREATE UNIQUE INDEX "store_codes_unique_digits" ON "store_codes" USING btree ("store_id","code") WHERE holds_digits;--> statement-breakpoint
 CREATE INDEX "store_codes_by_booking" ON "store_codes" USING btree ("booking_id","kind","created_at");--> statement-breakpoint
+CREATE INDEX "store_codes_by_phone" ON "store_codes" USING btree ("recipient_phone") WHERE recipient_phone is not null;--> statement-breakpoint
+CREATE INDEX "store_codes_by_email" ON "store_codes" USING btree ("recipient_email") WHERE recipient_email is not null;--> statement-breakpoint
 CREATE INDEX "store_codes_resting" ON "store_codes" USING btree ("retired_at") WHERE holds_digits and retired_at is not null;--> statement-breakpoint
 CREATE INDEX "contacts_by_name" ON "contacts" USING btree ("tenant_id",lower(name),"id");--> statement-breakpoint
 CREATE INDEX "locker_devices_by_store" ON "locker_devices" USING btree ("store_id");--> statement-breakpoint

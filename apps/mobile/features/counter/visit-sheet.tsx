@@ -42,6 +42,7 @@ function SlotCard({
 function Refused({ reader, error }: { reader: Reader; error: ApiError }) {
   const { t } = useTranslation('counter');
   const phone = useCall(getSupportLine, {}, { live: false }).data?.phone;
+  const advice = ['holdsKeys', 'hostTold'].find((fact) => error.details[fact]) ?? 'askHost';
   return (
     <Stack gap="md">
       <Card tone="danger">
@@ -49,7 +50,7 @@ function Refused({ reader, error }: { reader: Reader; error: ApiError }) {
           {error.reason}
         </Text>
       </Card>
-      <Text>{t(`${reader}.${error.details['hostTold'] ? 'hostTold' : 'askHost'}`)}</Text>
+      <Text>{t(`${reader}.${advice}`)}</Text>
       <Details rows={[{ label: t('supportLine'), value: phone }]} />
     </Stack>
   );

@@ -107,6 +107,12 @@ export const storeCodes = pgTable(
       .on(table.storeId, table.code)
       .where(sql`holds_digits`),
     index('store_codes_by_booking').on(table.bookingId, table.kind, table.createdAt),
+    index('store_codes_by_phone')
+      .on(table.recipientPhone)
+      .where(sql`recipient_phone is not null`),
+    index('store_codes_by_email')
+      .on(table.recipientEmail)
+      .where(sql`recipient_email is not null`),
     index('store_codes_resting')
       .on(table.retiredAt)
       .where(sql`holds_digits and retired_at is not null`),
