@@ -139,8 +139,8 @@ export function stayStep(
   if (stay.status === 'unconfirmed') return 'confirm';
   if (stay.status !== 'confirmed') return 'cancelled';
   if (stay.code?.status === 'used') return 'collected';
-  if (stay.code?.status !== 'active')
-    return stay.code?.bookingId === bookingId ? 'code_revoked' : 'needs_booking';
+  if (stay.code?.bookingId !== bookingId) return 'needs_booking';
+  if (stay.code.status !== 'active') return 'code_revoked';
   if (stay.toldAt) return 'sent';
   return stay.guestEmail || stay.guestPhone ? 'scheduled' : 'share';
 }

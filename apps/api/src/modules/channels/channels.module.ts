@@ -1,4 +1,12 @@
 import { Module } from '@nestjs/common';
+import { StaysModule } from '../stays/stays.module.ts';
+import { ChannelInbox } from './channel-inbox.ts';
+import { ChannelsController } from './channels.controller.ts';
+import { ChannelsService } from './channels.service.ts';
 
-@Module({})
+@Module({
+  imports: [StaysModule],
+  controllers: [ChannelsController],
+  providers: [ChannelsService, ChannelInbox],
+})
 export class ChannelsModule {}

@@ -1,13 +1,13 @@
-import { createHash, timingSafeEqual } from 'node:crypto';
 import type { IncomingHttpHeaders } from 'node:http';
 import { email, instant, optionalLine } from '@latchway/shared/contracts/fields';
 import type { Reservation } from '@latchway/shared/rules/stays';
 import { toE164 } from '@latchway/shared/rules/phone';
 import { z } from 'zod';
+import { isSameSecret } from '../../../infra/security/tokens.ts';
 
 export interface Delivery {
   headers: IncomingHttpHeaders;
-  rawBody: Buffer;
+  rawBody?: Buffer;
   urlSecret?: string;
 }
 
@@ -24,10 +24,8 @@ export interface Adapter {
   read(body: unknown): ListedReservation | null;
 }
 
-const digest = (text: string) => createHash('sha256').update(text).digest();
-
 export const sameSecret = (given: unknown, expected: string): boolean =>
-  typeof given === 'string' && timingSafeEqual(digest(given), digest(expected));
+  typeof given === 'string' && isSameSecret(given, expected);
 
 export const theirId = z.union([z.int().transform(String), optionalLine(200).min(1)]);
 

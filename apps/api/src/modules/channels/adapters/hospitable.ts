@@ -38,7 +38,7 @@ const reservation = z.object({
 });
 
 export const hospitable: Adapter = {
-  isAuthentic: ({ headers, rawBody }, secret) =>
+  isAuthentic: ({ headers, rawBody = Buffer.alloc(0) }, secret) =>
     sameSecret(headers.signature, createHmac('sha256', secret).update(rawBody).digest('hex')),
 
   read(body) {
