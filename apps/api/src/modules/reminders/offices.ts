@@ -29,19 +29,3 @@ export class Offices {
     return new Map(rows.map((office) => [office.id, office]));
   }
 }
-
-// Making a formatter costs far more than using one, and a sweep formats thousands of times.
-const formats = new Map<string, Intl.DateTimeFormat>();
-
-/** "Wed 6 Jan, 17:00", on the office's clock. */
-export function officeTime(at: Date, timeZone: string, language: Language): string {
-  const name = `${language} ${timeZone}`;
-  let format = formats.get(name);
-  if (!format) {
-    const locale = language === 'en' ? 'en-GB' : language;
-    format = new Intl.DateTimeFormat(locale, { timeZone, weekday: 'short', day: 'numeric', month: 'short', hour: '2-digit', minute: '2-digit', hourCycle: 'h23' });
-    formats.set(name, format);
-  }
-  // One narrow space would cut an SMS from 160 characters to 70.
-  return format.format(at).replace(/\s/g, ' ');
-}

@@ -1,7 +1,8 @@
 import { containsLink, fillChaseTemplate } from '@latchway/shared/rules/chase-template';
 import type { NewNotice } from '../../infra/messages/notifier.ts';
+import { storeClock } from '../../infra/text/store-clock.ts';
 import { textIn } from '../../infra/text/text.ts';
-import { officeTime, type Office } from './offices.ts';
+import type { Office } from './offices.ts';
 import type { OverdueKey } from './reminders.queries.ts';
 
 /** A template can't hold a link, and nor may a name or a label smuggle one into the message. */
@@ -18,7 +19,7 @@ export function chaseText(key: OverdueKey, office: Office, replyUrl: string): st
   const chase = fillChaseTemplate(office.chaseTemplate ?? t('office:defaultChaseTemplate'), {
     name: key.holderName,
     key: key.label,
-    due: officeTime(key.dueAt, office.timezone, office.language),
+    due: storeClock(office.timezone, office.language).dayAndTime(key.dueAt),
   });
   return `${withoutLinks(`${office.name}: ${chase}`)} ${t('reminders:sms.reply')} ${replyUrl}`;
 }

@@ -12,10 +12,11 @@ import { found, Refusal } from '../../infra/http/refusal.ts';
 import { Notifier } from '../../infra/messages/notifier.ts';
 import { Outbox } from '../../infra/messages/outbox.ts';
 import { Limits } from '../../infra/security/limits.ts';
+import { storeClock } from '../../infra/text/store-clock.ts';
 import { textIn } from '../../infra/text/text.ts';
 import { EventsService } from '../events/events.service.ts';
 import { CustodyService } from '../fobs/custody.service.ts';
-import { Offices, officeTime, type Office } from './offices.ts';
+import { Offices, type Office } from './offices.ts';
 import { withoutLinks } from './reminder-texts.ts';
 import { ReplyLinks } from './reply-links.ts';
 
@@ -118,7 +119,7 @@ export class RepliesService {
 
     // Someone who asked for more time needs to hear the answer.
     const { name, timezone, language } = await this.officeOf(key.tenantId);
-    const values = { office: name, label: key.label, time: officeTime(dueAt, timezone, language) };
+    const values = { office: name, label: key.label, time: storeClock(timezone, language).dayAndTime(dueAt) };
     const text = withoutLinks(textIn(language)(`reminders:sms.${confirm ? 'extended' : 'notExtended'}`, values));
     await this.outbox.sms([{ to: phone, tenantId: key.tenantId, aboutId: keyId, text }]);
   }

@@ -2,8 +2,8 @@ import { EXTRA_DAYS, MAX_REPLY_NOTE } from '@latchway/shared/contracts/contact-r
 import type { Language } from '@latchway/shared/contracts/vocabulary';
 import { html } from 'hono/html';
 import { detailRows, type PageContent } from '../../infra/pages/page.ts';
+import { storeClock } from '../../infra/text/store-clock.ts';
 import { textIn } from '../../infra/text/text.ts';
-import { officeTime } from './offices.ts';
 import type { ChasedLoan } from './replies.service.ts';
 
 const STYLES = '.days{display:flex;flex-wrap:wrap;gap:8px}.days .button{flex:1 1 90px;width:auto;margin:0}';
@@ -21,7 +21,7 @@ export function replyPage({ key, office, reply }: ChasedLoan, language: Language
       ${detailRows([
         [t('key'), key.label],
         [t('from'), office.name],
-        [t('due'), key.dueAt && officeTime(key.dueAt, office.timezone, language)],
+        [t('due'), key.dueAt && storeClock(office.timezone, language).dayAndTime(key.dueAt)],
       ])}
     </div>
     <form method="post">
