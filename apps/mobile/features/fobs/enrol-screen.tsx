@@ -8,7 +8,6 @@ import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { Columns, Section, Stack } from '@/components/layout';
 import { ListRow } from '@/components/list-row';
-import { Progress } from '@/components/progress';
 import { Screen } from '@/components/screen';
 import { Empty } from '@/components/states';
 import { useAction } from '@/lib/api';
@@ -18,6 +17,7 @@ import { rememberKey } from './fob-map';
 import { KeyFinder, WithKeys } from './key-finder';
 import { placeOf } from './key-lines';
 import { useLocalKeys } from './local-custody';
+import { Tally } from './tally';
 import { useLiveFobMap } from './tap-sync';
 
 /** Enrols the key named by `keyId`, or goes down the cabinet through the keys that have no fob. */
@@ -63,7 +63,7 @@ function EnrolAll() {
       <WithKeys>
         <Columns>
           <Stack>
-            <Progress label={t('enrol.progress', { done, total: keys.length })} value={done / keys.length} tone="success" />
+            <Tally label={t('enrol.progress', { done, total: keys.length })} done={done} total={keys.length} />
             {current ? (
               <Enroller
                 keyRecord={current}

@@ -7,7 +7,6 @@ import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { Columns, Section, Stack } from '@/components/layout';
 import { ListRow } from '@/components/list-row';
-import { Progress } from '@/components/progress';
 import { Screen } from '@/components/screen';
 import { ConfirmSheet } from '@/components/sheet';
 import { signal } from '@/features/fobs/feedback';
@@ -16,6 +15,7 @@ import { KeyFinder, WithKeys } from '@/features/fobs/key-finder';
 import { placeOf, whereabouts } from '@/features/fobs/key-lines';
 import { useLocalKeys } from '@/features/fobs/local-custody';
 import { ReaderPanel } from '@/features/fobs/reader-panel';
+import { Tally } from '@/features/fobs/tally';
 import { syncTaps } from '@/features/fobs/tap-queue';
 import { useFobReader } from '@/features/fobs/use-fob-reader';
 import { useAction } from '@/lib/api';
@@ -76,7 +76,7 @@ export function Counting({ count }: { count: Count }) {
       <WithKeys>
         <Columns>
           <Stack>
-            <Progress label={t('progress', { done, total: expected })} value={expected ? done / expected : 1} tone="success" />
+            <Tally label={t('progress', { done, total: expected })} done={done} total={expected} />
             <ReaderPanel reader={reader} camera />
           </Stack>
           {unseen.length === 0 ? (
