@@ -13,7 +13,12 @@ export async function openCabinet(server: TestServer) {
   const { id, email, orgId } = (await server.signUp('office')).user;
   await server.sql(`update users set name = 'Maya' where id = $1`, [id]);
   const manager = await server.signIn(email);
-  const property = await manager.call(createProperty, { name: 'Mill House', address: '1 Mill Lane, London', lat: 51.5, lng: -0.12 });
+  const property = await manager.call(createProperty, {
+    name: 'Mill House',
+    address: '1 Mill Lane, London',
+    lat: 51.5,
+    lng: -0.12,
+  });
 
   return {
     manager,
@@ -22,7 +27,10 @@ export async function openCabinet(server: TestServer) {
 
     async addStaff(name: string) {
       const address = `${randomUUID()}@example.org`;
-      await server.sql(`insert into users (email, name, roles, org_id) values ($1, $2, '{staff}', $3)`, [address, name, orgId]);
+      await server.sql(
+        `insert into users (email, name, roles, org_id) values ($1, $2, '{staff}', $3)`,
+        [address, name, orgId],
+      );
       return server.signIn(address);
     },
 
@@ -35,7 +43,8 @@ export async function openCabinet(server: TestServer) {
     read: (key: { id: string }) => manager.call(getKey, { id: key.id }),
 
     /** Oldest first. */
-    log: async (key: { id: string }) => (await manager.call(listEvents, { keyId: key.id, limit: 500 })).items.reverse(),
+    log: async (key: { id: string }) =>
+      (await manager.call(listEvents, { keyId: key.id, limit: 500 })).items.reverse(),
   };
 }
 

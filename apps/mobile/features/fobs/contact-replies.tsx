@@ -1,4 +1,8 @@
-import { decideContactReply, listContactReplies, type ContactReply } from '@latchway/shared/contracts/contact-replies';
+import {
+  decideContactReply,
+  listContactReplies,
+  type ContactReply,
+} from '@latchway/shared/contracts/contact-replies';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
@@ -27,7 +31,8 @@ function Reply({ reply }: { reply: ContactReply }) {
   const { t } = useTranslation('fobs');
   const { id, kind, note, requestedDueAt } = reply;
   const decide = useAction(decideContactReply, {
-    onSuccess: (_, { confirm }) => toast.success(t(confirm ? `reply.${kind}.confirmed` : 'reply.declined')),
+    onSuccess: (_, { confirm }) =>
+      toast.success(t(confirm ? `reply.${kind}.confirmed` : 'reply.declined')),
   });
   const time = requestedDueAt && formatDateTime(requestedDueAt);
   return (
@@ -38,8 +43,19 @@ function Reply({ reply }: { reply: ContactReply }) {
       message={note && t('reply.note', { note })}
       action={
         <>
-          <Button compact label={t(`reply.${kind}.confirm`)} disabled={decide.isPending} onPress={() => decide.mutate({ id, confirm: true })} />
-          <Button compact variant="text" label={t('reply.decline')} disabled={decide.isPending} onPress={() => decide.mutate({ id, confirm: false })} />
+          <Button
+            compact
+            label={t(`reply.${kind}.confirm`)}
+            disabled={decide.isPending}
+            onPress={() => decide.mutate({ id, confirm: true })}
+          />
+          <Button
+            compact
+            variant="text"
+            label={t('reply.decline')}
+            disabled={decide.isPending}
+            onPress={() => decide.mutate({ id, confirm: false })}
+          />
         </>
       }
     />

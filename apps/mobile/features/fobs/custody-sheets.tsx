@@ -14,11 +14,12 @@ interface SheetProps {
   onClose: () => void;
 }
 
-const closeWith = (message: string, onClose: () => void) => (key: Parameters<typeof rememberKey>[0]) => {
-  rememberKey(key);
-  toast.success(message);
-  onClose();
-};
+const closeWith =
+  (message: string, onClose: () => void) => (key: Parameters<typeof rememberKey>[0]) => {
+    rememberKey(key);
+    toast.success(message);
+    onClose();
+  };
 
 export function DueSheet({ id, onClose }: SheetProps) {
   const { t } = useTranslation('fobs');
@@ -28,11 +29,26 @@ export function DueSheet({ id, onClose }: SheetProps) {
     onSuccess: closeWith(t('due.changed'), onClose),
   });
   return (
-    <ConfirmSheet visible title={t('due.change')} message={t('due.changeHint')} confirmLabel={t('kit:save')} onConfirm={form.submit} loading={form.isSending} error={form.reason} onClose={onClose}>
+    <ConfirmSheet
+      visible
+      title={t('due.change')}
+      message={t('due.changeHint')}
+      confirmLabel={t('kit:save')}
+      onConfirm={form.submit}
+      loading={form.isSending}
+      error={form.reason}
+      onClose={onClose}
+    >
       <Controller
         control={form.control}
         name="dueAt"
-        render={({ field, fieldState }) => <DueInput value={field.value} onChange={field.onChange} error={fieldState.error?.message} />}
+        render={({ field, fieldState }) => (
+          <DueInput
+            value={field.value}
+            onChange={field.onChange}
+            error={fieldState.error?.message}
+          />
+        )}
       />
     </ConfirmSheet>
   );
@@ -45,7 +61,17 @@ export function LostSheet({ id, onClose }: SheetProps) {
     onSuccess: closeWith(t('lost.done'), onClose),
   });
   return (
-    <ConfirmSheet visible destructive title={t('lost.title')} message={t('lost.message')} confirmLabel={t('lost.mark')} onConfirm={form.submit} loading={form.isSending} error={form.reason} onClose={onClose}>
+    <ConfirmSheet
+      visible
+      destructive
+      title={t('lost.title')}
+      message={t('lost.message')}
+      confirmLabel={t('lost.mark')}
+      onConfirm={form.submit}
+      loading={form.isSending}
+      error={form.reason}
+      onClose={onClose}
+    >
       <TextField control={form.control} name="note" label={t('note')} />
     </ConfirmSheet>
   );
@@ -53,8 +79,21 @@ export function LostSheet({ id, onClose }: SheetProps) {
 
 export function RemoveFobSheet({ id, onClose }: SheetProps) {
   const { t } = useTranslation('fobs');
-  const remove = useAction(removeFob, { inlineError: true, onSuccess: closeWith(t('fob.removed'), onClose) });
+  const remove = useAction(removeFob, {
+    inlineError: true,
+    onSuccess: closeWith(t('fob.removed'), onClose),
+  });
   return (
-    <ConfirmSheet visible destructive title={t('fob.removeTitle')} message={t('fob.removeMessage')} confirmLabel={t('fob.remove')} onConfirm={() => remove.mutate({ id })} loading={remove.isPending} error={remove.error?.message} onClose={onClose} />
+    <ConfirmSheet
+      visible
+      destructive
+      title={t('fob.removeTitle')}
+      message={t('fob.removeMessage')}
+      confirmLabel={t('fob.remove')}
+      onConfirm={() => remove.mutate({ id })}
+      loading={remove.isPending}
+      error={remove.error?.message}
+      onClose={onClose}
+    />
   );
 }

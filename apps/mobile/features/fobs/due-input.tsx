@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
-import { Chip } from '@/components/chips';
+import { Chips } from '@/components/chips';
 import { DateTimeInput } from '@/components/fields/date-time-field';
-import { Row, Stack } from '@/components/layout';
+import { Stack } from '@/components/layout';
 import { useTranslation } from '@/lib/text';
 
 const CLOSING_TIME = '17:00';
@@ -28,8 +28,8 @@ interface DueInputProps {
 export function DueInput({ value, onChange, error }: DueInputProps) {
   const { t } = useTranslation('fobs');
   const presets = Object.entries(PRESETS)
-    .map(([name, days]) => ({ name, time: closingTimeIn(days) }))
-    .filter(({ time }) => dayjs(time).isAfter());
+    .map(([name, days]) => ({ label: t(`due.${name}`), value: closingTimeIn(days) }))
+    .filter((preset) => dayjs(preset.value).isAfter());
   return (
     <Stack gap="sm">
       <DateTimeInput
@@ -39,11 +39,7 @@ export function DueInput({ value, onChange, error }: DueInputProps) {
         error={error}
         hint={dayjs(value).isBefore() ? t('due.past') : undefined}
       />
-      <Row gap="sm" wrap role="radiogroup" aria-label={t('due.presets')}>
-        {presets.map(({ name, time }) => (
-          <Chip key={name} role="radio" label={t(`due.${name}`)} selected={time === value} onPress={() => onChange(time)} />
-        ))}
-      </Row>
+      <Chips scroll label={t('due.presets')} options={presets} value={value} onChange={onChange} />
     </Stack>
   );
 }

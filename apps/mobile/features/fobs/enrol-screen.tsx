@@ -33,7 +33,11 @@ function EnrolOne({ keyId }: { keyId: string }) {
   return (
     <Screen title={t(key?.fobUid ? 'fob.replace' : 'fob.enrol')} back={`/keys/${keyId}`}>
       <WithKeys>
-        {key ? <Enroller keyRecord={key} onEnrolled={() => goBack(`/keys/${keyId}`)} /> : <Empty icon={KeyRound} title={t('enrol.noSuchKey')} />}
+        {key ? (
+          <Enroller keyRecord={key} onEnrolled={() => goBack(`/keys/${keyId}`)} />
+        ) : (
+          <Empty icon={KeyRound} title={t('enrol.noSuchKey')} />
+        )}
       </WithKeys>
     </Screen>
   );
@@ -53,7 +57,12 @@ function EnrolAll() {
   });
 
   const bare = useMemo(() => keys.filter((key) => !key.fobUid), [keys]);
-  const onward = keys.slice(Math.max(0, keys.findIndex(({ id }) => id === position)));
+  const onward = keys.slice(
+    Math.max(
+      0,
+      keys.findIndex(({ id }) => id === position),
+    ),
+  );
   const current = onward.find((key) => !key.fobUid) ?? bare[0];
   const following = current && bare[(bare.indexOf(current) + 1) % bare.length];
   const done = keys.length - bare.length;
@@ -63,7 +72,26 @@ function EnrolAll() {
       <WithKeys>
         <Columns>
           <Stack>
-            <Tally label={t('enrol.progress', { done, total: keys.length })} done={done} total={keys.length} />
+            <Tally
+              label={t('enrol.progress', { done, total: keys.length })}
+              done={done}
+              total={keys.length}
+            />
+            {last && (
+              <Banner
+                tone="success"
+                message={t('enrol.last', { label: last.label, uid: last.fobUid })}
+                action={
+                  <Button
+                    compact
+                    variant="secondary"
+                    label={t('enrol.undo')}
+                    loading={undo.isPending}
+                    onPress={() => undo.mutate({ id: last.id })}
+                  />
+                }
+              />
+            )}
             {current ? (
               <Enroller
                 keyRecord={current}
@@ -76,19 +104,19 @@ function EnrolAll() {
                 <Button label={t('scan.title')} href="/scan" />
               </Empty>
             )}
-            {last && (
-              <Banner
-                tone="success"
-                message={t('enrol.last', { label: last.label, uid: last.fobUid })}
-                action={<Button compact variant="secondary" label={t('enrol.undo')} loading={undo.isPending} onPress={() => undo.mutate({ id: last.id })} />}
-              />
-            )}
           </Stack>
           {current && (
             <Section title={t('enrol.remaining')}>
               <KeyFinder
                 keys={bare}
-                renderKey={(key) => <ListRow title={key.label} subtitle={placeOf(key)} selected={key === current} onPress={() => setPosition(key.id)} />}
+                renderKey={(key) => (
+                  <ListRow
+                    title={key.label}
+                    subtitle={placeOf(key)}
+                    selected={key === current}
+                    onPress={() => setPosition(key.id)}
+                  />
+                )}
               />
             </Section>
           )}
@@ -97,4 +125,3 @@ function EnrolAll() {
     </Screen>
   );
 }
-

@@ -22,7 +22,12 @@ interface EnrollerProps {
 }
 
 /** Puts the next fob that is tapped or typed on one key. */
-export function Enroller({ keyRecord: key, keepScanning = false, onEnrolled, onSkip }: EnrollerProps) {
+export function Enroller({
+  keyRecord: key,
+  keepScanning = false,
+  onEnrolled,
+  onSkip,
+}: EnrollerProps) {
   const { t } = useTranslation('fobs');
   const [fobKind, setFobKind] = useState<FobKind>('standard');
   const [typed, setTyped] = useState('');

@@ -24,9 +24,16 @@ import { useTaps } from './tap-queue';
 const SHEETS = { due: DueSheet, lost: LostSheet, removeFob: RemoveFobSheet };
 
 /** Everything that moves one key or changes its fob, for the key's own screen. */
-export function KeyCustodyActions({ keyRecord }: { keyRecord: TappableKey & Pick<FobKey, 'fobUid'> }) {
+export function KeyCustodyActions({
+  keyRecord,
+}: {
+  keyRecord: TappableKey & Pick<FobKey, 'fobUid'>;
+}) {
   const { t } = useTranslation('fobs');
-  const key = withUnsentTaps(keyRecord, useTaps((state) => state.taps));
+  const key = withUnsentTaps(
+    keyRecord,
+    useTaps((state) => state.taps),
+  );
   const [sheet, setSheet] = useState<keyof typeof SHEETS | null>(null);
   const found = useAction(markKeyFound, {
     onSuccess: (foundKey) => {
@@ -45,20 +52,44 @@ export function KeyCustodyActions({ keyRecord }: { keyRecord: TappableKey & Pick
       {key.holderType === 'contact' && <ContactReplies keyId={id} />}
       {status !== 'in_store' && (
         <Stack gap="sm">
-          {status === 'lost' && <Button label={t('lost.found')} loading={found.isPending} onPress={() => found.mutate({ id })} />}
-          {isOut && <Button label={t('book.in')} onPress={() => tapKey(keyRecord, { intent: 'in' })} />}
+          {status === 'lost' && (
+            <Button
+              label={t('lost.found')}
+              loading={found.isPending}
+              onPress={() => found.mutate({ id })}
+            />
+          )}
+          {isOut && (
+            <Button label={t('book.in')} onPress={() => tapKey(keyRecord, { intent: 'in' })} />
+          )}
           {canMove && !isHeldBy(key, holderFor()) && (
-            <Button label={t(isOut ? 'book.takeOver' : 'book.out')} variant="secondary" onPress={() => tapKey(keyRecord, { intent: 'out' })} />
+            <Button
+              label={t(isOut ? 'book.takeOver' : 'book.out')}
+              variant="secondary"
+              onPress={() => tapKey(keyRecord, { intent: 'out' })}
+            />
           )}
         </Stack>
       )}
       <Stack gap="none">
-        {canMove && key.orgId && <ListRow icon={UserRound} title={t('logOut.title')} href={`/keys/${id}/log-out`} />}
-        {isOut && key.dueAt && <ListRow icon={CalendarClock} title={t('due.change')} onPress={() => setSheet('due')} />}
-        <ListRow icon={Nfc} title={t(key.fobUid ? 'fob.replace' : 'fob.enrol')} href={`/fobs/enrol?keyId=${id}`} />
-        {key.fobUid && <ListRow icon={Unlink} title={t('fob.remove')} onPress={() => setSheet('removeFob')} />}
+        {canMove && key.orgId && (
+          <ListRow icon={UserRound} title={t('logOut.title')} href={`/keys/${id}/log-out`} />
+        )}
+        {isOut && key.dueAt && (
+          <ListRow icon={CalendarClock} title={t('due.change')} onPress={() => setSheet('due')} />
+        )}
+        <ListRow
+          icon={Nfc}
+          title={t(key.fobUid ? 'fob.replace' : 'fob.enrol')}
+          href={`/fobs/enrol?keyId=${id}`}
+        />
+        {key.fobUid && (
+          <ListRow icon={Unlink} title={t('fob.remove')} onPress={() => setSheet('removeFob')} />
+        )}
         <ListRow icon={Printer} title={t('tags.one')} href={`/fobs/tags?keyIds=${id}`} />
-        {canMove && <ListRow icon={SearchX} title={t('lost.mark')} onPress={() => setSheet('lost')} />}
+        {canMove && (
+          <ListRow icon={SearchX} title={t('lost.mark')} onPress={() => setSheet('lost')} />
+        )}
       </Stack>
       {OpenSheet && <OpenSheet id={id} onClose={() => setSheet(null)} />}
     </Stack>

@@ -71,7 +71,9 @@ export function KeyFinder({ keys, renderKey, onTypedRead }: KeyFinderProps) {
           {t('finder.more', { shown: PAGE, total: matches.length })}
         </Text>
       )}
-      {matches.length === 0 && settledQuery !== '' && <Text tone="muted">{t('finder.noMatch')}</Text>}
+      {matches.length === 0 && settledQuery !== '' && (
+        <Text tone="muted">{t('finder.noMatch')}</Text>
+      )}
     </Stack>
   );
 }

@@ -38,9 +38,13 @@ export function TapResult({ tap }: { tap: QueuedTap }) {
         <Text variant="heading">{tap.label}</Text>
         <Text>{placeOf(key)}</Text>
         {key.dueAt && <Text>{t('tap.due', { time: formatDateTime(key.dueAt) })}</Text>}
-        {tap.previousHolderName && tap.outcome !== 'out' && <Text>{t('tap.wasWith', { name: tap.previousHolderName })}</Text>}
+        {tap.previousHolderName && tap.outcome !== 'out' && (
+          <Text>{t('tap.wasWith', { name: tap.previousHolderName })}</Text>
+        )}
       </Stack>
-      {tap.outcome === 'transfer' && <Button label={t('tap.bookInInstead')} onPress={() => bookInInstead(tap)} />}
+      {tap.outcome === 'transfer' && (
+        <Button label={t('tap.bookInInstead')} onPress={() => bookInInstead(tap)} />
+      )}
     </Card>
   );
 }
@@ -58,7 +62,13 @@ export function LatestTaps({ taps }: { taps: QueuedTap[] }) {
           tone={TONES[tap.intent]}
           title={tap.label}
           subtitle={describeTap(tap)}
-          value={tap.state === 'waiting' ? <Pill tone="pending" label={t('queue.queued')} /> : formatTime(tap.at)}
+          value={
+            tap.state === 'waiting' ? (
+              <Pill tone="pending" label={t('queue.queued')} />
+            ) : (
+              formatTime(tap.at)
+            )
+          }
           href={`/keys/${tap.keyId}`}
         />
       ))}

@@ -17,7 +17,10 @@ import { useFobMap } from './fob-map';
 import { useLiveFobMap } from './tap-sync';
 import { useKeyIds } from './use-key-ids';
 
-const logOutKeys = { ...moveKeys, input: moveKeys.input.safeExtend({ contactId: id, dueAt: instant }) };
+const logOutKeys = {
+  ...moveKeys,
+  input: moveKeys.input.safeExtend({ contactId: id, dueAt: instant }),
+};
 
 interface Values {
   contactId: string;
@@ -53,7 +56,11 @@ export function LogOutScreen() {
       footer={
         <>
           <Banner tone="danger" message={form.reason ?? refusals.join('\n')} />
-          <Button label={t('logOut.submit', { count: keyIds.length })} loading={form.isSending} onPress={form.submit} />
+          <Button
+            label={t('logOut.submit', { count: keyIds.length })}
+            loading={form.isSending}
+            onPress={form.submit}
+          />
         </>
       }
     >
@@ -71,11 +78,19 @@ export function LogOutScreen() {
           />
         )}
       />
-      {contact && !contact.phone && <Banner tone="warning" message={t('logOut.noPhone', { name: contact.name })} />}
+      {contact && !contact.phone && (
+        <Banner tone="warning" message={t('logOut.noPhone', { name: contact.name })} />
+      )}
       <Controller
         control={form.control}
         name="dueAt"
-        render={({ field, fieldState }) => <DueInput value={field.value} onChange={field.onChange} error={fieldState.error?.message} />}
+        render={({ field, fieldState }) => (
+          <DueInput
+            value={field.value}
+            onChange={field.onChange}
+            error={fieldState.error?.message}
+          />
+        )}
       />
       <TextField control={form.control} name="note" label={t('note')} hint={t('logOut.noteHint')} />
     </Screen>

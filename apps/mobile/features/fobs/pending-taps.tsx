@@ -24,8 +24,12 @@ export function PendingTaps({ keyId }: { keyId?: string }) {
           tone="pending"
           icon={CloudOff}
           title={t('queue.waiting', { count: waiting.length })}
-          message={labels.slice(0, LABELS_SHOWN).join(', ') + (labels.length > LABELS_SHOWN ? '…' : '')}
-          action={<Button compact variant="secondary" label={t('queue.syncNow')} onPress={syncTaps} />}
+          message={
+            labels.slice(0, LABELS_SHOWN).join(', ') + (labels.length > LABELS_SHOWN ? '…' : '')
+          }
+          action={
+            <Button compact variant="secondary" label={t('queue.syncNow')} onPress={syncTaps} />
+          }
         />
       )}
       {noticed.map((tap) => (
@@ -36,8 +40,18 @@ export function PendingTaps({ keyId }: { keyId?: string }) {
           message={tap.reason ?? t('queue.late')}
           action={
             <>
-              <Button compact variant="secondary" label={t('openKey')} href={`/keys/${tap.keyId}`} />
-              <Button compact variant="text" label={t('queue.dismiss')} onPress={() => dismissTap(tap)} />
+              <Button
+                compact
+                variant="secondary"
+                label={t('openKey')}
+                href={`/keys/${tap.keyId}`}
+              />
+              <Button
+                compact
+                variant="text"
+                label={t('queue.dismiss')}
+                onPress={() => dismissTap(tap)}
+              />
             </>
           }
         />

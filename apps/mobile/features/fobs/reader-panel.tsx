@@ -35,14 +35,21 @@ export function ReaderPanel({ reader, camera }: ReaderPanelProps) {
     return (
       <Stack gap="xs">
         <CodeScanner onScan={reader.acceptText} />
-        <Button label={t('reader.closeCamera')} variant="text" onPress={() => setShowsCamera(false)} />
+        <Button
+          label={t('reader.closeCamera')}
+          variant="text"
+          onPress={() => setShowsCamera(false)}
+        />
       </Stack>
     );
   }
   return (
     <Card tone="neutral" gap="lg">
       <Row gap="lg">
-        <IconTile large icon={situation === 'usb' ? Usb : Nfc} tone={situation === 'off' || situation === 'failed' ? 'warning' : 'accent'} />
+        <IconTile
+          icon={situation === 'usb' ? Usb : Nfc}
+          tone={situation === 'off' || situation === 'failed' ? 'warning' : 'accent'}
+        />
         <Stack gap="xs" fill aria-live="polite">
           <Text variant="subheading">{t(`reader.${situation}.title`)}</Text>
           <Text variant="small">{t(`reader.${situation}.hint`)}</Text>
@@ -50,9 +57,24 @@ export function ReaderPanel({ reader, camera }: ReaderPanelProps) {
       </Row>
       {(needsStart || situation === 'off' || camera) && (
         <Stack gap="sm">
-          {needsStart && <Button label={t('reader.start')} variant="accent" icon={Nfc} onPress={reader.start} />}
-          {situation === 'off' && <Button label={t('reader.openSettings')} variant="accent" onPress={nfcReader.openSettings} />}
-          {camera && <Button label={t('reader.camera')} variant="secondary" icon={QrCode} onPress={() => setShowsCamera(true)} />}
+          {needsStart && (
+            <Button label={t('reader.start')} variant="accent" icon={Nfc} onPress={reader.start} />
+          )}
+          {situation === 'off' && (
+            <Button
+              label={t('reader.openSettings')}
+              variant="accent"
+              onPress={nfcReader.openSettings}
+            />
+          )}
+          {camera && (
+            <Button
+              label={t('reader.camera')}
+              variant="secondary"
+              icon={QrCode}
+              onPress={() => setShowsCamera(true)}
+            />
+          )}
         </Stack>
       )}
     </Card>

@@ -7,6 +7,7 @@ import { Columns, Section, Stack } from '@/components/layout';
 import { ListRow } from '@/components/list-row';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
+import { useIsDesk } from '@/components/theme';
 import { ContactPicker } from '@/features/contacts/contact-picker';
 import { useHasRole } from '@/lib/session';
 import { useTranslation } from '@/lib/text';
@@ -25,7 +26,9 @@ import { SCAN_MODES, useScan } from './use-scan';
 /** The taps made since the screen opened, and any from before that were still unsent. */
 function useTapsOfThisVisit() {
   const taps = useTaps((state) => state.taps);
-  const [earlier] = useState(() => new Set(taps.filter((tap) => !isUnsynced(tap)).map((tap) => tap.tapId)));
+  const [earlier] = useState(
+    () => new Set(taps.filter((tap) => !isUnsynced(tap)).map((tap) => tap.tapId)),
+  );
   return useMemo(() => taps.filter((tap) => !earlier.has(tap.tapId)), [taps, earlier]);
 }
 
@@ -35,7 +38,10 @@ export function ScanScreen() {
   const scan = useScan();
   const keys = useLocalKeys();
   const taps = useTapsOfThisVisit();
-  const lastTap = taps.at(-1);
+  const isDesk = useIsDesk();
+  // On a phone these would push the key list away from under a thumb that is using it.
+  const lastTap = isDesk || scan.hasRead ? taps.at(-1) : undefined;
+  const latestTaps = taps.length > 1 && <LatestTaps taps={taps} />;
   useLiveFobMap();
 
   const modes = SCAN_MODES.filter((mode) => isInOffice || mode !== 'contact');
@@ -63,7 +69,7 @@ export function ScanScreen() {
           {lastTap && <TapResult tap={lastTap} />}
           <ReaderPanel reader={scan.reader} camera />
           <PendingTaps />
-          {taps.length > 1 && <LatestTaps taps={taps} />}
+          {isDesk && latestTaps}
         </Stack>
         <Stack gap="xl">
           <Section title={t('scan.byHand')}>
@@ -71,18 +77,34 @@ export function ScanScreen() {
               <KeyFinder
                 keys={keys}
                 onTypedRead={scan.reader.acceptText}
-                renderKey={(key) => <ManualKeyRow keyRecord={key} intent={scan.modeIntent} onTap={(intent) => scan.tap(key, intent)} />}
+                renderKey={(key) => (
+                  <ManualKeyRow
+                    keyRecord={key}
+                    intent={scan.modeIntent}
+                    onTap={(intent) => scan.tap(key, intent)}
+                  />
+                )}
               />
             </WithKeys>
           </Section>
+          {!isDesk && latestTaps}
           <Section title={t('scan.tools')} gap="none">
             <ListRow icon={Nfc} title={t('enrol.title')} href="/fobs/enrol" />
             <ListRow icon={Printer} title={t('tags.title')} href="/fobs/tags" />
-            {isInOffice && <ListRow icon={ClipboardCheck} title={t('stock-take:title')} href="/stock-take" />}
+            {isInOffice && (
+              <ListRow icon={ClipboardCheck} title={t('stock-take:title')} href="/stock-take" />
+            )}
           </Section>
         </Stack>
       </Columns>
-      {scan.unknownUid && <UnknownFobSheet key={scan.unknownUid} uid={scan.unknownUid} keys={keys} onClose={scan.forgetUnknown} />}
+      {scan.unknownUid && (
+        <UnknownFobSheet
+          key={scan.unknownUid}
+          uid={scan.unknownUid}
+          keys={keys}
+          onClose={scan.forgetUnknown}
+        />
+      )}
     </Screen>
   );
 }

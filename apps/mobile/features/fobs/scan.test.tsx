@@ -5,7 +5,7 @@ import { createContact } from '@latchway/shared/contracts/contacts';
 import { listEvents } from '@latchway/shared/contracts/events';
 import { changeDueTime } from '@latchway/shared/contracts/fobs';
 import { createKey, getKey } from '@latchway/shared/contracts/keys';
-import { listOutbox, runJobs } from '@latchway/shared/contracts/local';
+import { listOutbox, runJobs } from '@latchway/shared/contracts/service';
 import { createProperty } from '@latchway/shared/contracts/properties';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
@@ -33,14 +33,18 @@ async function openOffice() {
   return {
     person,
     read,
-    addKey: (label: string, fobUid: string | null = newUid()) => person.call(createKey, { label, propertyId: property.id, fobUid }),
-    log: async ({ id }: { id: string }) => (await person.call(listEvents, { keyId: id })).items.map(({ type }) => type),
-    becomes: (key: { id: string }, expected: object) => waitFor(async () => expect(await read(key)).toMatchObject(expected)),
+    addKey: (label: string, fobUid: string | null = newUid()) =>
+      person.call(createKey, { label, propertyId: property.id, fobUid }),
+    log: async ({ id }: { id: string }) =>
+      (await person.call(listEvents, { keyId: id })).items.map(({ type }) => type),
+    becomes: (key: { id: string }, expected: object) =>
+      waitFor(async () => expect(await read(key)).toMatchObject(expected)),
   };
 }
 
 async function tapFob(uid: string | null, technology?: 'NfcV') {
-  if (Platform.OS === 'ios' && !radio.waiting) fireEvent.press(await screen.findByLabelText('Scan a fob'));
+  if (Platform.OS === 'ios' && !radio.waiting)
+    fireEvent.press(await screen.findByLabelText('Scan a fob'));
   await waitFor(() => expect(radio.waiting).not.toBeNull());
   await act(async () => radio.present(uid!, technology));
 }
@@ -94,7 +98,9 @@ test('offline taps are queued and sync on reconnect; a refused one blocks nothin
   // Someone else deletes the first key while the app's client is offline.
   await new Promise((resolve) => {
     const options = { method: 'DELETE', headers: { authorization: `Bearer ${person.token}` } };
-    request(`${serverUrl}/v1/keys/${deleted.id}`, options, (answer) => answer.resume().on('end', resolve)).end();
+    request(`${serverUrl}/v1/keys/${deleted.id}`, options, (answer) =>
+      answer.resume().on('end', resolve),
+    ).end();
   });
   await setConnected(true);
   await becomes(key, { status: 'out' });
@@ -156,8 +162,13 @@ test('a key logged out to a contractor is chased by SMS once it is overdue', asy
   fireEvent.press(screen.getByLabelText('Log out key'));
   await becomes(key, { holderName: 'Dev Patel' });
 
-  await person.call(changeDueTime, { id: key.id, dueAt: new Date(Date.now() - 60_000).toISOString() });
+  await person.call(changeDueTime, {
+    id: key.id,
+    dueAt: new Date(Date.now() - 60_000).toISOString(),
+  });
   await person.call(runJobs, {});
   const { items } = await person.call(listOutbox, { to: phone });
-  expect(items).toMatchObject([{ channel: 'sms', body: expect.stringMatching(/Dev Patel.*Boiler room/) }]);
+  expect(items).toMatchObject([
+    { channel: 'sms', body: expect.stringMatching(/Dev Patel.*Boiler room/) },
+  ]);
 });

@@ -42,7 +42,8 @@ export function TagsScreen() {
   const print = useMutation({ mutationFn: printTags });
   useLiveFobMap();
 
-  const choose = (some: typeof keys) => setChosen(new Set([...chosen, ...some.map(({ id }) => id)]));
+  const choose = (some: typeof keys) =>
+    setChosen(new Set([...chosen, ...some.map(({ id }) => id)]));
   const toggle = (id: string) => {
     const next = new Set(chosen);
     if (!next.delete(id)) next.add(id);
@@ -75,7 +76,10 @@ export function TagsScreen() {
           header={
             <Row gap="sm" wrap>
               <Chip label={t('tags.all')} onPress={() => choose(matches)} />
-              <Chip label={t('tags.withoutFob')} onPress={() => choose(matches.filter((key) => !key.fobUid))} />
+              <Chip
+                label={t('tags.withoutFob')}
+                onPress={() => choose(matches.filter((key) => !key.fobUid))}
+              />
               <Chip label={t('kit:clear')} onPress={() => setChosen(new Set())} />
             </Row>
           }
@@ -84,7 +88,13 @@ export function TagsScreen() {
             <ListRow
               title={key.label}
               subtitle={placeOf(key)}
-              leading={<Checkbox label={key.label} checked={chosen.has(key.id)} onChange={() => toggle(key.id)} />}
+              leading={
+                <Checkbox
+                  label={key.label}
+                  checked={chosen.has(key.id)}
+                  onChange={() => toggle(key.id)}
+                />
+              }
             />
           )}
         />

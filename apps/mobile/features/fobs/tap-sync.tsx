@@ -6,7 +6,14 @@ import { useHasRole, useSession } from '@/lib/session';
 import { t } from '@/lib/text';
 import { signal } from './feedback';
 import { refreshFobMap } from './fob-map';
-import { isUnsynced, needsNotice, restoreTaps, syncTaps, useTaps, type QueuedTap } from './tap-queue';
+import {
+  isUnsynced,
+  needsNotice,
+  restoreTaps,
+  syncTaps,
+  useTaps,
+  type QueuedTap,
+} from './tap-queue';
 
 const RETRY_MS = 15_000;
 const MAP_REFRESH_MS = 60_000;
@@ -35,7 +42,9 @@ export function TapSync(): null {
     void restoreTaps(userId).finally(catchUp);
 
     const stopListening = onReconnect(catchUp);
-    const stopAnnouncing = useTaps.subscribe((now, before) => announceAnswers(now.taps, before.taps));
+    const stopAnnouncing = useTaps.subscribe((now, before) =>
+      announceAnswers(now.taps, before.taps),
+    );
     const appState = AppState.addEventListener('change', (state) => {
       if (state === 'active') catchUp();
     });

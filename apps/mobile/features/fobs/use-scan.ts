@@ -20,6 +20,7 @@ export function useScan() {
   const [contact, setContact] = useState<Contact | null>(null);
   const [due, setDue] = useState(defaultDueTime);
   const [unknownUid, setUnknownUid] = useState<string | null>(null);
+  const [hasRead, setHasRead] = useState(false);
   const modeIntent = ({ auto: undefined, out: 'out', in: 'in', contact: 'out' } as const)[mode];
 
   function tap(key: FobKey, intent: TapIntent | undefined = modeIntent): string {
@@ -44,6 +45,7 @@ export function useScan() {
   const reader = useFobReader({
     keepScanning: mode !== 'auto',
     onRead: (read) => {
+      setHasRead(true);
       const key = cachedKeyFor(read);
       if (key) return tap(key);
       void lookAgain(read);
@@ -52,5 +54,18 @@ export function useScan() {
   });
 
   const forgetUnknown = () => setUnknownUid(null);
-  return { reader, tap, mode, setMode, modeIntent, contact, setContact, due, setDue, unknownUid, forgetUnknown };
+  return {
+    reader,
+    hasRead,
+    tap,
+    mode,
+    setMode,
+    modeIntent,
+    contact,
+    setContact,
+    due,
+    setDue,
+    unknownUid,
+    forgetUnknown,
+  };
 }

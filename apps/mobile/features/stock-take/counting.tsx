@@ -63,12 +63,17 @@ export function Counting({ count }: { count: Count }) {
     <Screen
       title={t('title')}
       subtitle={t('counting')}
+      back="/scan"
       wide
       footer={
         <>
           <Banner tone="danger" message={finish.error?.message} />
           {/* Queued taps go first, or the keys that they moved would be reported as differences. */}
-          <Button label={t('finish')} loading={finish.isPending} onPress={() => syncTaps().then(() => finish.mutate(count))} />
+          <Button
+            label={t('finish')}
+            loading={finish.isPending}
+            onPress={() => syncTaps().then(() => finish.mutate(count))}
+          />
           <Button label={t('discard')} variant="text" onPress={() => setIsDiscarding(true)} />
         </>
       }
@@ -90,7 +95,15 @@ export function Counting({ count }: { count: Count }) {
                   <ListRow
                     title={key.label}
                     subtitle={placeOf(key)}
-                    action={<Button compact variant="secondary" label={t('here')} spokenLabel={`${t('here')}: ${key.label}`} onPress={() => see(key)} />}
+                    action={
+                      <Button
+                        compact
+                        variant="secondary"
+                        label={t('here')}
+                        spokenLabel={`${t('here')}: ${key.label}`}
+                        onPress={() => see(key)}
+                      />
+                    }
                   />
                 )}
               />
@@ -98,7 +111,15 @@ export function Counting({ count }: { count: Count }) {
           )}
         </Columns>
       </WithKeys>
-      <ConfirmSheet visible={isDiscarding} destructive title={t('discardTitle')} message={t('discardMessage')} confirmLabel={t('discard')} onConfirm={endCount} onClose={() => setIsDiscarding(false)} />
+      <ConfirmSheet
+        visible={isDiscarding}
+        destructive
+        title={t('discardTitle')}
+        message={t('discardMessage')}
+        confirmLabel={t('discard')}
+        onConfirm={endCount}
+        onClose={() => setIsDiscarding(false)}
+      />
     </Screen>
   );
 }

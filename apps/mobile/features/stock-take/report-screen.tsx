@@ -1,14 +1,18 @@
-import { getStockTake, type StockLine, type StockTake } from '@latchway/shared/contracts/stock-take';
+import {
+  getStockTake,
+  type StockLine,
+  type StockTake,
+} from '@latchway/shared/contracts/stock-take';
 import { useLocalSearchParams } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import Nfc from 'lucide-react-native/icons/nfc';
 import { useMemo } from 'react';
 import { Button } from '@/components/button';
 import { StatCard } from '@/components/card';
-import { Row } from '@/components/layout';
+import { Row, Stack } from '@/components/layout';
 import { ListRow } from '@/components/list-row';
 import { PagedList } from '@/components/paged-list';
-import { Pill } from '@/components/pill';
 import { Screen } from '@/components/screen';
 import { Empty, QueryState } from '@/components/states';
 import { Text } from '@/components/text';
@@ -26,7 +30,9 @@ export function ReportScreen() {
   const { t } = useTranslation('stock-take');
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useCall(getStockTake, { id }, { live: false });
-  const subtitle = query.data && [formatDateTime(query.data.finishedAt), query.data.takenBy].filter(Boolean).join(' · ');
+  const subtitle =
+    query.data &&
+    [formatDateTime(query.data.finishedAt), query.data.takenBy].filter(Boolean).join(' · ');
   useLiveFobMap();
   return (
     <Screen title={t('title')} subtitle={subtitle} back="/stock-take" scroll={false}>
@@ -49,43 +55,78 @@ function Differences({ report }: { report: StockTake }) {
     <PagedList
       query={{ items }}
       header={
-        <Row gap="sm">
-          <StatCard tone="success" label={t('found')} value={report.foundCount} />
-          <StatCard tone={report.missingCount ? 'danger' : undefined} label={t('missing')} value={report.missingCount} />
-          <StatCard tone={report.unexpectedCount ? 'warning' : undefined} label={t('unexpected')} value={report.unexpectedCount} />
-        </Row>
+        <Stack>
+          <Row gap="sm">
+            <StatCard
+              tone={report.missingCount ? 'danger' : undefined}
+              label={t('missing')}
+              value={report.missingCount}
+            />
+            <StatCard
+              tone={report.unexpectedCount ? 'warning' : undefined}
+              label={t('unexpected')}
+              value={report.unexpectedCount}
+            />
+          </Row>
+          <Text tone="muted">{t('found', { total: report.foundCount })}</Text>
+        </Stack>
       }
       empty={<Empty icon={CircleCheck} title={t('allThere')} message={t('allThereHint')} />}
       renderItem={({ id, line, isMissing }) =>
-        line ? <KeyLine line={line} isMissing={isMissing} countedAt={report.finishedAt} /> : <ListRow icon={Nfc} title={t('fobs:unknown.title')} subtitle={id} />
+        line ? (
+          <KeyLine line={line} isMissing={isMissing} countedAt={report.finishedAt} />
+        ) : (
+          <ListRow icon={Nfc} title={t('fobs:unknown.title')} subtitle={id} />
+        )
       }
     />
   );
 }
 
-function KeyLine({ line, isMissing, countedAt }: { line: StockLine; isMissing: boolean; countedAt: string }) {
+function KeyLine({
+  line,
+  isMissing,
+  countedAt,
+}: {
+  line: StockLine;
+  isMissing: boolean;
+  countedAt: string;
+}) {
   const { t } = useTranslation('stock-take');
   const cached = useFobMap((map) => map.byId.get(line.keyId));
   const taps = useTaps((state) => state.taps);
   const key = cached && withUnsentTaps(cached, taps);
   const hasMoved = Date.parse(key?.movedAt ?? '') > Date.parse(countedAt);
 
-  const finding = isMissing ? <Pill tone="danger" label={t('missing')} /> : <Pill tone="warning" label={t('unexpected')} />;
-  const detail = isMissing ? !line.hasFob && t('noFob') : t('recordedAs', { whereabouts: t(`kit:keyStatus.${line.status}`) });
+  const details = isMissing
+    ? [t('missing'), !line.hasFob && t('noFob')]
+    : [t('unexpected'), t('recordedAs', { whereabouts: t(`kit:keyStatus.${line.status}`) })];
   return (
     <ListRow
+      icon={KeyRound}
+      tone={isMissing ? 'danger' : 'warning'}
       title={line.label}
       subtitle={placeOf(line)}
       href={`/keys/${line.keyId}`}
-      value={finding}
       action={
-        !isMissing && !hasMoved && key?.status === 'out' && (
-          <Button compact label={t('fobs:mode.in')} spokenLabel={`${t('fobs:book.in')}: ${line.label}`} onPress={() => tapKey(key, { intent: 'in' })} />
+        !isMissing &&
+        !hasMoved &&
+        key?.status === 'out' && (
+          <Button
+            compact
+            label={t('fobs:mode.in')}
+            spokenLabel={`${t('fobs:book.in')}: ${line.label}`}
+            onPress={() => tapKey(key, { intent: 'in' })}
+          />
         )
       }
     >
-      {detail && <Text variant="small" tone="muted">{detail}</Text>}
-      {key && hasMoved && <Text variant="small">{t('now', { whereabouts: whereabouts(key) })}</Text>}
+      <Text variant="small" tone={isMissing ? 'danger' : 'warning'}>
+        {details.filter(Boolean).join(' · ')}
+      </Text>
+      {key && hasMoved && (
+        <Text variant="small">{t('now', { whereabouts: whereabouts(key) })}</Text>
+      )}
     </ListRow>
   );
 }

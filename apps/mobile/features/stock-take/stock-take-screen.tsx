@@ -21,7 +21,12 @@ export function StockTakeScreen() {
   if (count) return <Counting count={count} />;
 
   return (
-    <Screen title={t('title')} subtitle={t('intro')} footer={<Button label={t('start')} disabled={count === undefined} onPress={startCount} />}>
+    <Screen
+      title={t('title')}
+      subtitle={t('intro')}
+      back="/scan"
+      footer={<Button label={t('start')} disabled={count === undefined} onPress={startCount} />}
+    >
       <QueryState query={history}>
         {({ items }) =>
           items.length === 0 ? (
@@ -39,7 +44,10 @@ export function StockTakeScreen() {
                     missingCount + unexpectedCount === 0 ? (
                       <Pill tone="success" label={t('allThere')} />
                     ) : (
-                      <Pill tone="warning" label={t('differences', { count: missingCount + unexpectedCount })} />
+                      <Pill
+                        tone="warning"
+                        label={t('differences', { count: missingCount + unexpectedCount })}
+                      />
                     )
                   }
                 />

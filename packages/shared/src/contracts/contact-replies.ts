@@ -16,7 +16,9 @@ export const replyForm = z
     note: optionalLine(MAX_REPLY_NOTE).default(''),
   })
   .transform(({ answer, note }) =>
-    answer === 'returned' ? { kind: answer, days: 0, note } : { kind: 'more_time' as const, days: answer, note },
+    answer === 'returned'
+      ? { kind: answer, days: 0, note }
+      : { kind: 'more_time' as const, days: answer, note },
   );
 export type ReplyForm = z.output<typeof replyForm>;
 

@@ -166,7 +166,11 @@ export const getFobMap = defineCall({
     /** The versions held, in shard order, joined by dots. */
     versions: z.string().max(2000).default(''),
   }),
-  output: z.object({ shards: z.array(fobMapShard), reminderHours: z.number().nullable(), now: instant }),
+  output: z.object({
+    shards: z.array(fobMapShard),
+    reminderHours: z.number().nullable(),
+    now: instant,
+  }),
 });
 
 export const MAX_PRINTED_TAGS = 120;

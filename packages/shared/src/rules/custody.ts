@@ -55,10 +55,19 @@ export interface AppliedTap {
 const HOUR_MS = 3_600_000;
 const DEFAULT_REMINDER_HOURS = 24;
 
-export const emptyHanded = (status: KeyStatus, movedAt: number): Custody => ({ status, holderType: null, holderId: null, holderName: null, dueAt: null, movedAt });
+export const emptyHanded = (status: KeyStatus, movedAt: number): Custody => ({
+  status,
+  holderType: null,
+  holderId: null,
+  holderName: null,
+  dueAt: null,
+  movedAt,
+});
 
-export const isHeldBy = (key: Pick<Custody, 'status' | 'holderType' | 'holderId'>, holder: Holder): boolean =>
-  key.status === 'out' && key.holderType === holder.type && key.holderId === holder.id;
+export const isHeldBy = (
+  key: Pick<Custody, 'status' | 'holderType' | 'holderId'>,
+  holder: Holder,
+): boolean => key.status === 'out' && key.holderType === holder.type && key.holderId === holder.id;
 
 export function refusalFor(status: KeyStatus): TapRefusal | null {
   if (status === 'in_store') return 'key_in_store';

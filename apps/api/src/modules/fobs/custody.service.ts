@@ -1,12 +1,29 @@
 import type { FobKey } from '@latchway/shared/contracts/fobs';
-import { applyTap, emptyHanded, type AppliedTap, type Tap, type TapRefusal } from '@latchway/shared/rules/custody';
+import {
+  applyTap,
+  emptyHanded,
+  type AppliedTap,
+  type Tap,
+  type TapRefusal,
+} from '@latchway/shared/rules/custody';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../../infra/clock.ts';
 import { Database } from '../../infra/database/database.ts';
 import type { Actor } from '../../infra/http/caller.ts';
 import { found, Refusal } from '../../infra/http/refusal.ts';
 import { EventsService, type NewEvent } from '../events/events.service.ts';
-import { custodyOf, LOCK_HELD_KEYS, LOCK_KEY, partyOf, RESERVED_KEYS, SET_CUSTODY, toFobKey, withCustody, type KeyRow, type LockedKey } from './fobs.queries.ts';
+import {
+  custodyOf,
+  LOCK_HELD_KEYS,
+  LOCK_KEY,
+  partyOf,
+  RESERVED_KEYS,
+  SET_CUSTODY,
+  toFobKey,
+  withCustody,
+  type KeyRow,
+  type LockedKey,
+} from './fobs.queries.ts';
 
 export interface Move extends AppliedTap {
   after: KeyRow;
@@ -18,7 +35,8 @@ export interface Movement extends Tap {
   note?: string | null | undefined;
 }
 
-export const refuse = (code: TapRefusal, label: string): Refusal => new Refusal(409, code, `fobs:refusal.${code}`, { label });
+export const refuse = (code: TapRefusal, label: string): Refusal =>
+  new Refusal(409, code, `fobs:refusal.${code}`, { label });
 
 /** The one place that changes who has a key, outside a store's counter. */
 @Injectable()
@@ -50,7 +68,9 @@ export class CustodyService {
 
   async write(moves: Move[]): Promise<void> {
     await Promise.all([
-      ...moves.filter(({ outcome }) => outcome !== 'late').map(({ after, resetsReminders }) => this.save(after, resetsReminders)),
+      ...moves
+        .filter(({ outcome }) => outcome !== 'late')
+        .map(({ after, resetsReminders }) => this.save(after, resetsReminders)),
       this.events.record(moves.flatMap(({ events }) => events)),
     ]);
   }
@@ -58,13 +78,25 @@ export class CustodyService {
   /** Moves those of the locked keys that can move, and returns the others with the reason. */
   async moveAll(keys: LockedKey[], movement: Movement) {
     const reserved = await this.reservedAmong(keys);
-    const plans = keys.map((key) => ({ key, plan: this.plan(key, movement, reserved.has(key.id)) }));
+    const plans = keys.map((key) => ({
+      key,
+      plan: this.plan(key, movement, reserved.has(key.id)),
+    }));
     await this.write(plans.flatMap(({ plan }) => ('refusal' in plan ? [] : [plan])));
-    return plans.flatMap(({ key, plan }) => ('refusal' in plan ? [{ key, refusal: plan.refusal }] : []));
+    return plans.flatMap(({ key, plan }) =>
+      'refusal' in plan ? [{ key, refusal: plan.refusal }] : [],
+    );
   }
 
   /** Passes a leaver's office keys to a colleague, or with no `to` books them in. */
-  async handOver(actor: Actor, { orgId, fromUserId, to }: { orgId: string; fromUserId: string; to: { id: string; name: string } | null }): Promise<void> {
+  async handOver(
+    actor: Actor,
+    {
+      orgId,
+      fromUserId,
+      to,
+    }: { orgId: string; fromUserId: string; to: { id: string; name: string } | null },
+  ): Promise<void> {
     const { rows } = await this.db.query<LockedKey>(LOCK_HELD_KEYS, [orgId, fromUserId]);
     await this.moveAll(rows, { actor, holder: to && { type: 'user', id: to.id, name: to.name } });
   }
@@ -73,7 +105,10 @@ export class CustodyService {
     const key = await this.lock(id);
     if (key.status !== 'out' || !key.dueAt) throw new Refusal(409, 'key_not_out', 'fobs:notOnLoan');
     if (key.dueAt.getTime() === dueAt.getTime()) return toFobKey(key);
-    return this.change({ ...key, dueAt }, { key, type: 'due_changed', actor, party: partyOf(key), note: dueAt.toISOString() });
+    return this.change(
+      { ...key, dueAt },
+      { key, type: 'due_changed', actor, party: partyOf(key), note: dueAt.toISOString() },
+    );
   }
 
   async markLost(actor: Actor, id: string, note?: string | null): Promise<FobKey> {
@@ -99,7 +134,16 @@ export class CustodyService {
 
   private save(key: KeyRow, resetsReminders: boolean) {
     const { id, status, holderType, holderId, holderName, dueAt, movedAt } = key;
-    return this.db.query(SET_CUSTODY, [id, status, holderType, holderId, holderName, dueAt, movedAt, resetsReminders]);
+    return this.db.query(SET_CUSTODY, [
+      id,
+      status,
+      holderType,
+      holderId,
+      holderName,
+      dueAt,
+      movedAt,
+      resetsReminders,
+    ]);
   }
 
   private async reservedAmong(keys: KeyRow[]): Promise<Set<string>> {

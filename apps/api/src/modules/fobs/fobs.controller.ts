@@ -1,5 +1,16 @@
 import type { InputOf } from '@latchway/shared/contracts/call';
-import { changeDueTime, enrolFob, getFobMap, getTagSheet, logOutKey, markKeyFound, markKeyLost, moveKeys, removeFob, toggleKey } from '@latchway/shared/contracts/fobs';
+import {
+  changeDueTime,
+  enrolFob,
+  getFobMap,
+  getTagSheet,
+  logOutKey,
+  markKeyFound,
+  markKeyLost,
+  moveKeys,
+  removeFob,
+  toggleKey,
+} from '@latchway/shared/contracts/fobs';
 import type { Language } from '@latchway/shared/contracts/vocabulary';
 import { Controller } from '@nestjs/common';
 import { actorOf, Caller } from '../../infra/http/caller.ts';
@@ -28,7 +39,11 @@ export class FobsController {
   }
 
   @Route(moveKeys)
-  moveMany(@Caller() caller: Caller, @Input() input: InputOf<typeof moveKeys>, @RequestLanguage() language: Language) {
+  moveMany(
+    @Caller() caller: Caller,
+    @Input() input: InputOf<typeof moveKeys>,
+    @RequestLanguage() language: Language,
+  ) {
     return this.taps.moveMany(caller, input, language);
   }
 

@@ -22,7 +22,10 @@ const lock = (name: string, where: string) => ({
 
 export const LOCK_KEY = lock('lock_key_to_move', 'k.id = $1');
 export const LOCK_KEYS = lock('lock_keys_to_move', 'k.id = any ($1)');
-export const LOCK_HELD_KEYS = lock('lock_held_keys', `k.org_id = $1 and k.holder_type = 'user' and k.holder_id = $2`);
+export const LOCK_HELD_KEYS = lock(
+  'lock_held_keys',
+  `k.org_id = $1 and k.holder_type = 'user' and k.holder_id = $2`,
+);
 
 /** Sent after the lock, so that it sees whatever the lock waited for. */
 export const TAP_CONTEXT = {

@@ -1,4 +1,12 @@
-import { enrolFob, FOB_MAP_SHARDS, getFobMap, getTagSheet, removeFob, shardOf, toggleKey } from '@latchway/shared/contracts/fobs';
+import {
+  enrolFob,
+  FOB_MAP_SHARDS,
+  getFobMap,
+  getTagSheet,
+  removeFob,
+  shardOf,
+  toggleKey,
+} from '@latchway/shared/contracts/fobs';
 import { deleteKey } from '@latchway/shared/contracts/keys';
 import { updateProperty } from '@latchway/shared/contracts/properties';
 import { afterAll, beforeAll, expect, it } from 'vitest';
@@ -21,16 +29,26 @@ it('enrols, replaces and removes a fob, keeping the key’s history', async () =
   await manager.call(removeFob, { id });
 
   expect(await read({ id })).toMatchObject({ fobUid: null, fobKind: null, status: 'out' });
-  expect((await log({ id })).map(({ type }) => type)).toEqual(['fob_enrolled', 'out', 'fob_removed', 'fob_enrolled', 'fob_removed']);
+  expect((await log({ id })).map(({ type }) => type)).toEqual([
+    'fob_enrolled',
+    'out',
+    'fob_removed',
+    'fob_enrolled',
+    'fob_removed',
+  ]);
   expect((await addKey('Back', { fobUid: '04A224B2C35E80' })).fobUid).toBe('04A224B2C35E80');
 });
 
 it('names the key that has a fob only to its own office', async () => {
   const [ours, theirs] = await Promise.all([openCabinet(server), openCabinet(server)]);
   const fobUid = (await ours.addKey('Vault')).fobUid!;
-  const enrol = async ({ manager, addKey }: typeof ours) => (await manager.attempt(enrolFob, { id: (await addKey('Spare')).id, fobUid })).body;
+  const enrol = async ({ manager, addKey }: typeof ours) =>
+    (await manager.attempt(enrolFob, { id: (await addKey('Spare')).id, fobUid })).body;
 
-  expect(await enrol(ours)).toMatchObject({ code: 'fob_in_use', reason: expect.stringContaining('Vault') });
+  expect(await enrol(ours)).toMatchObject({
+    code: 'fob_in_use',
+    reason: expect.stringContaining('Vault'),
+  });
   const answer = await enrol(theirs);
   expect(answer.code).toBe('fob_in_use');
   expect(JSON.stringify(answer)).not.toContain('Vault');

@@ -21,8 +21,14 @@ const STYLES = `
 /** Tags to cut out. They leave out the property, since a key may be lost with its tag on. */
 export const tagSheet = (keys: TaggedKey[]): string =>
   String(
-    html`<style>${raw(STYLES)}</style>${keys.map(
-      ({ id, label, hook }) =>
-        html`<div class="tag">${raw(renderSVG(keyTagText(id), { ecc: 'M', border: 2 }))}<span><b>${hook}</b>${label}</span></div>`,
-    )}`,
+    html`<style>
+        ${raw(STYLES)}</style
+      >${keys.map(
+        ({ id, label, hook }) =>
+          html`<div class="tag">
+            ${raw(renderSVG(keyTagText(id), { ecc: 'M', border: 2 }))}<span
+              ><b>${hook}</b>${label}</span
+            >
+          </div>`,
+      )}`,
   );

@@ -26,8 +26,10 @@ const toMs = (text: string | null | undefined) => (text ? Date.parse(text) : und
 const callerAsHolder = ({ userId, name }: Caller): Holder => ({ type: 'user', id: userId, name });
 
 /** Contacts belong to an office, so a personal key can't go to one. */
-const isOutOfReach = (key: LockedKey, { holder }: Movement) => holder?.type === 'contact' && !key.orgId;
-const notAnOfficeKey = (label: string) => new Refusal(409, 'not_an_office_key', 'fobs:notAnOfficeKey', { label });
+const isOutOfReach = (key: LockedKey, { holder }: Movement) =>
+  holder?.type === 'contact' && !key.orgId;
+const notAnOfficeKey = (label: string) =>
+  new Refusal(409, 'not_an_office_key', 'fobs:notAnOfficeKey', { label });
 
 const answerFor = (before: LockedKey, { after, outcome, at }: Move): TapAnswer => ({
   ...toFobKey(after),
@@ -50,15 +52,34 @@ export class TapsService {
 
   toggle(caller: Caller, { id, tapId, at, intent }: InputOf<typeof toggleKey>): Promise<TapAnswer> {
     const holder = callerAsHolder(caller);
-    return this.once(caller, id, tapId, { actor: actorOf(caller), holder, intent: intent ?? undefined, at: toMs(at) });
+    return this.once(caller, id, tapId, {
+      actor: actorOf(caller),
+      holder,
+      intent: intent ?? undefined,
+      at: toMs(at),
+    });
   }
 
-  async logOut(caller: Caller, { id, tapId, at, contactId, dueAt, note }: InputOf<typeof logOutKey>): Promise<TapAnswer> {
+  async logOut(
+    caller: Caller,
+    { id, tapId, at, contactId, dueAt, note }: InputOf<typeof logOutKey>,
+  ): Promise<TapAnswer> {
     const holder = await this.contactAsHolder(contactId);
-    return this.once(caller, id, tapId, { actor: actorOf(caller), holder, intent: 'out', at: toMs(at), dueAt: toMs(dueAt), note });
+    return this.once(caller, id, tapId, {
+      actor: actorOf(caller),
+      holder,
+      intent: 'out',
+      at: toMs(at),
+      dueAt: toMs(dueAt),
+      note,
+    });
   }
 
-  async moveMany(caller: Caller, input: InputOf<typeof moveKeys>, language: Language): Promise<OutputOf<typeof moveKeys>> {
+  async moveMany(
+    caller: Caller,
+    input: InputOf<typeof moveKeys>,
+    language: Language,
+  ): Promise<OutputOf<typeof moveKeys>> {
     const { intent, contactId, note } = input;
     const holder = contactId ? await this.contactAsHolder(contactId) : callerAsHolder(caller);
     const movement = { actor: actorOf(caller), holder, intent, dueAt: toMs(input.dueAt), note };
@@ -70,18 +91,30 @@ export class TapsService {
       if (isOutOfReach(key, movement)) refusals.set(key.id, notAnOfficeKey(key.label));
       else refusals.delete(key.id);
     }
-    const stayed = await this.custody.moveAll(rows.filter(({ id }) => !refusals.has(id)), movement);
+    const stayed = await this.custody.moveAll(
+      rows.filter(({ id }) => !refusals.has(id)),
+      movement,
+    );
     for (const { key, refusal } of stayed) refusals.set(key.id, refuse(refusal, key.label));
 
     const t = textIn(language);
     return {
       moved: keyIds.size - refusals.size,
-      refused: Array.from(refusals, ([keyId, { code, textKey, values }]) => ({ keyId, code, reason: t(textKey, values) })),
+      refused: Array.from(refusals, ([keyId, { code, textKey, values }]) => ({
+        keyId,
+        code,
+        reason: t(textKey, values),
+      })),
     };
   }
 
   /** The hot path: one round trip to read and one to write. */
-  private async once(caller: Caller, keyId: string, tapId: string | null | undefined, movement: Movement): Promise<TapAnswer> {
+  private async once(
+    caller: Caller,
+    keyId: string,
+    tapId: string | null | undefined,
+    movement: Movement,
+  ): Promise<TapAnswer> {
     const [key, { rows }] = await Promise.all([
       this.custody.lock(keyId),
       this.db.query<TapContext>(TAP_CONTEXT, [keyId, caller.userId, tapId ?? null]),
@@ -94,7 +127,13 @@ export class TapsService {
       answer = 'refusal' in plan ? { ...plan, label: key.label } : answerFor(key, plan);
       await Promise.all([
         'after' in plan && this.custody.write([plan]),
-        tapId && this.db.query(KEEP_ANSWER, [caller.userId, tapId, JSON.stringify(answer), this.clock.now()]),
+        tapId &&
+          this.db.query(KEEP_ANSWER, [
+            caller.userId,
+            tapId,
+            JSON.stringify(answer),
+            this.clock.now(),
+          ]),
       ]);
     }
     if ('refusal' in answer) throw refuse(answer.refusal, answer.label).keepWrites();

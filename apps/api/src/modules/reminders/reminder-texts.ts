@@ -26,7 +26,12 @@ export function chaseText(key: OverdueKey, office: Office, replyUrl: string): st
 
 export type NoticeName = 'overdue' | 'flagged' | 'noPhone' | 'held';
 
-const KINDS: Record<NoticeName, string> = { overdue: 'remind', flagged: 'flagged', noPhone: 'flagged', held: 'flagged' };
+const KINDS: Record<NoticeName, string> = {
+  overdue: 'remind',
+  flagged: 'flagged',
+  noPhone: 'flagged',
+  held: 'flagged',
+};
 
 /** `overdue` goes to the holder; the others to the key's owner or its office's managers. */
 export const noticeAbout = (name: NoticeName, key: OverdueKey): NewNotice => ({
@@ -35,6 +40,9 @@ export const noticeAbout = (name: NoticeName, key: OverdueKey): NewNotice => ({
   link: `/keys/${key.id}`,
   text: (t) => {
     const values = { label: key.label, name: key.holderName };
-    return { title: t(`reminders:${name}.title`, values), body: t(`reminders:${name}.body`, values) };
+    return {
+      title: t(`reminders:${name}.title`, values),
+      body: t(`reminders:${name}.body`, values),
+    };
   },
 });

@@ -10,7 +10,13 @@ import { Outbox } from '../../infra/messages/outbox.ts';
 import { EventsService, type NewEvent } from '../events/events.service.ts';
 import { Offices, type Office } from './offices.ts';
 import { chaseText, noticeAbout } from './reminder-texts.ts';
-import { CANDIDATES, COUNT_REMINDER, FLAG, LOCK_BATCH, type OverdueKey } from './reminders.queries.ts';
+import {
+  CANDIDATES,
+  COUNT_REMINDER,
+  FLAG,
+  LOCK_BATCH,
+  type OverdueKey,
+} from './reminders.queries.ts';
 import { ReplyLinks } from './reply-links.ts';
 
 /** Small enough that a tap never waits long behind a batch. */
@@ -19,7 +25,10 @@ const BATCH_SIZE = 500;
 const EMAILS_A_RECIPIENT = 5;
 
 const isQuiet = (office: Office | undefined, now: Date): boolean =>
-  Boolean(office?.quietHours && isQuietTime(wallClock(now, office.timezone).time, office.quietHours.from, office.quietHours.to));
+  Boolean(
+    office?.quietHours &&
+    isQuietTime(wallClock(now, office.timezone).time, office.quietHours.from, office.quietHours.to),
+  );
 
 const stepFor = (key: OverdueKey, now: Date) =>
   nextOverdueStep(
@@ -70,10 +79,15 @@ export class RemindersService {
   /** Lists the keys once and then goes by id, so the cost is linear however many share a due time. */
   private async sweep(): Promise<void> {
     const now = this.clock.now();
-    const { rows } = await this.db.query<{ id: string; tenantId: string }>(CANDIDATES, [now, this.clock.after(-REMINDER_GAP_MS)]);
+    const { rows } = await this.db.query<{ id: string; tenantId: string }>(CANDIDATES, [
+      now,
+      this.clock.after(-REMINDER_GAP_MS),
+    ]);
     if (rows.length === 0) return;
     const offices = await this.offices.among(rows.map(({ tenantId }) => tenantId));
-    const ids = rows.filter(({ tenantId }) => !isQuiet(offices.get(tenantId), now)).map(({ id }) => id);
+    const ids = rows
+      .filter(({ tenantId }) => !isQuiet(offices.get(tenantId), now))
+      .map(({ id }) => id);
     for (let start = 0; start < ids.length; start += BATCH_SIZE) {
       await this.db.transaction(() => this.handle(ids.slice(start, start + BATCH_SIZE), offices));
     }
@@ -84,11 +98,16 @@ export class RemindersService {
     const now = this.clock.now();
     const toRemind = rows.filter((key) => stepFor(key, now) === 'remind');
     const toFlag = rows.filter((key) => stepFor(key, now) === 'flag');
-    const texted = await this.chase(toRemind.filter((key) => key.holderType === 'contact' && key.phone), offices);
+    const texted = await this.chase(
+      toRemind.filter((key) => key.holderType === 'contact' && key.phone),
+      offices,
+    );
 
     const notices = toRemind
       .filter((key) => !texted.has(key.id))
-      .map((key) => noticeAbout(key.holderType === 'user' ? 'overdue' : key.phone ? 'held' : 'noPhone', key));
+      .map((key) =>
+        noticeAbout(key.holderType === 'user' ? 'overdue' : key.phone ? 'held' : 'noPhone', key),
+      );
     await Promise.all([
       this.db.query(COUNT_REMINDER, [toRemind.map(({ id }) => id), now]),
       this.db.query(FLAG, [toFlag.map(({ id }) => id), now]),
@@ -96,12 +115,17 @@ export class RemindersService {
         ...toRemind.map((key) => eventAbout(texted.has(key.id) ? 'chase_sms' : 'remind', key)),
         ...toFlag.map((key) => eventAbout('flagged', key)),
       ]),
-      this.notifier.send(withFirstEmailed([...notices, ...toFlag.map((key) => noticeAbout('flagged', key))])),
+      this.notifier.send(
+        withFirstEmailed([...notices, ...toFlag.map((key) => noticeAbout('flagged', key))]),
+      ),
     ]);
   }
 
   /** Gives the ids of the keys whose SMS is on its way, rather than held by a cap. */
-  private async chase(keys: OverdueKey[], offices: Map<string, Office>): Promise<Set<string | null>> {
+  private async chase(
+    keys: OverdueKey[],
+    offices: Map<string, Office>,
+  ): Promise<Set<string | null>> {
     const queued = await this.outbox.sms(
       keys.map((key) => ({
         to: key.phone!,

@@ -28,13 +28,18 @@ async function runAfter(milliseconds: number) {
 }
 
 const noticesOf = async ({ user }: Cabinet['manager']) =>
-  (await server.sql('select title from notices where user_id = $1 order by sequence', [user.id])).map(({ title }) => title);
+  (
+    await server.sql('select title from notices where user_id = $1 order by sequence', [user.id])
+  ).map(({ title }) => title);
 
 it('sends an overdue contractor an SMS with their name and the key’s label', async () => {
   const { key, texts } = await lendOverdue('Boiler room', 'Dev Patel');
   await server.runJobs();
   expect(await texts()).toEqual([expect.stringMatching(/Dev Patel.*Boiler room.*\/r\/[\w-]{38}$/)]);
-  expect((await office.log(key)).at(-1)).toMatchObject({ type: 'chase_sms', partyName: 'Dev Patel' });
+  expect((await office.log(key)).at(-1)).toMatchObject({
+    type: 'chase_sms',
+    partyName: 'Dev Patel',
+  });
 });
 
 it('chases three times a day apart, then flags the key; a new due time starts again', async () => {
@@ -48,7 +53,10 @@ it('chases three times a day apart, then flags the key; a new due time starts ag
   expect(await office.read(key)).toMatchObject({ status: 'out', flaggedAt: expect.any(String) });
   expect(await noticesOf(office.manager)).toEqual(['Roof is flagged']);
 
-  await office.manager.call(changeDueTime, { id: key.id, dueAt: server.clock.after(HOUR).toISOString() });
+  await office.manager.call(changeDueTime, {
+    id: key.id,
+    dueAt: server.clock.after(HOUR).toISOString(),
+  });
   expect(await office.read(key)).toMatchObject({ remindersSent: 0, flaggedAt: null });
   await runAfter(2 * HOUR);
   expect(await texts()).toHaveLength(4);
@@ -56,7 +64,11 @@ it('chases three times a day apart, then flags the key; a new due time starts ag
 
 it('reminds staff by push after the office’s delay, and starts afresh for a new holder', async () => {
   await server.sql('update orgs set reminder_hours = 2 where id = $1', [office.orgId]);
-  const [ana, ben, { id }] = await Promise.all([office.addStaff('Ana'), office.addStaff('Ben'), office.addKey('Flat 4')]);
+  const [ana, ben, { id }] = await Promise.all([
+    office.addStaff('Ana'),
+    office.addStaff('Ben'),
+    office.addKey('Flat 4'),
+  ]);
   await ana.call(toggleKey, { id });
   await runAfter(HOUR);
   expect(await noticesOf(ana)).toEqual([]);
@@ -82,7 +94,9 @@ it('fills the office’s template on its own clock, after its quiet hours', asyn
   await runAfter(8 * HOUR);
   expect(await texts()).toEqual([]);
   await runAfter(HOUR);
-  expect(await texts()).toEqual([expect.stringMatching(/^Oak Lets: Kenji, \{name\} evil\. example was due .*, 22:0\d Reply/)]);
+  expect(await texts()).toEqual([
+    expect.stringMatching(/^Oak Lets: Kenji, \{name\} evil\. example was due .*, 22:0\d Reply/),
+  ]);
 });
 
 it('tells the manager when a contact has no phone', async () => {

@@ -1,5 +1,9 @@
 import type { InputOf } from '@latchway/shared/contracts/call';
-import { decideContactReply, listContactReplies, replyForm } from '@latchway/shared/contracts/contact-replies';
+import {
+  decideContactReply,
+  listContactReplies,
+  replyForm,
+} from '@latchway/shared/contracts/contact-replies';
 import { DONE } from '@latchway/shared/contracts/fields';
 import type { Language } from '@latchway/shared/contracts/vocabulary';
 import { Controller, Res } from '@nestjs/common';
@@ -22,13 +26,23 @@ export class RepliesController {
   constructor(private readonly replies: RepliesService) {}
 
   @Page('GET', '/r/:token', link)
-  async show(@Input() { token }: Link, @RequestLanguage() language: Language, @Res({ passthrough: true }) response: Response) {
+  async show(
+    @Input() { token }: Link,
+    @RequestLanguage() language: Language,
+    @Res({ passthrough: true }) response: Response,
+  ) {
     const loan = await this.replies.loanFor(token);
-    return loan ? pageAnswer(response, replyPage(loan, language)) : pageAnswer(response, endedPage(language), 404);
+    return loan
+      ? pageAnswer(response, replyPage(loan, language))
+      : pageAnswer(response, endedPage(language), 404);
   }
 
   @Page('POST', '/r/:token', link)
-  async receive(@Input() { token, ...fields }: Link, @RequestLanguage() language: Language, @Res({ passthrough: true }) response: Response) {
+  async receive(
+    @Input() { token, ...fields }: Link,
+    @RequestLanguage() language: Language,
+    @Res({ passthrough: true }) response: Response,
+  ) {
     const loan = await this.replies.loanFor(token);
     if (!loan) return pageAnswer(response, endedPage(language), 404);
     const form = replyForm.safeParse(fields).data;
@@ -43,7 +57,10 @@ export class RepliesController {
   }
 
   @Route(decideContactReply)
-  async decide(@Caller() caller: Caller, @Input() { id, confirm }: InputOf<typeof decideContactReply>) {
+  async decide(
+    @Caller() caller: Caller,
+    @Input() { id, confirm }: InputOf<typeof decideContactReply>,
+  ) {
     await this.replies.decide(caller, id, confirm);
     return DONE;
   }

@@ -29,7 +29,10 @@ export interface ChasedLoan {
   reply: typeof contactReplies.$inferSelect | null;
 }
 
-const isOfThisLoan = and(eq(contactReplies.keyId, keys.id), eq(contactReplies.lentAt, keys.movedAt));
+const isOfThisLoan = and(
+  eq(contactReplies.keyId, keys.id),
+  eq(contactReplies.lentAt, keys.movedAt),
+);
 
 /** What a chased contact says, and a manager's answer to it. A reply alone moves nothing. */
 @Injectable()
@@ -51,7 +54,11 @@ export class RepliesService {
     const keyId = this.links.keyIdIn(token);
     return this.db.asSystem(async () => {
       if (!keyId) return null;
-      const [row] = await this.db.orm.select({ key: keys, reply: contactReplies }).from(keys).leftJoin(contactReplies, isOfThisLoan).where(eq(keys.id, keyId));
+      const [row] = await this.db.orm
+        .select({ key: keys, reply: contactReplies })
+        .from(keys)
+        .leftJoin(contactReplies, isOfThisLoan)
+        .where(eq(keys.id, keyId));
       if (row?.key.holderType !== 'contact' || !this.links.isFor(token, row.key)) return null;
       return { ...row, office: await this.officeOf(row.key.tenantId) };
     });
@@ -78,15 +85,28 @@ export class RepliesService {
     };
     const values = { name: key.holderName, label: key.label };
     await this.db.asTenant(key.tenantId, async () => {
-      await this.db.orm.insert(contactReplies).values(reply).onConflictDoUpdate({ target: contactReplies.keyId, set: reply });
-      await this.events.record([{ key, type: 'contact_replied', actor: { type: 'contact', id: key.holderId, name: key.holderName ?? '' }, note }]);
+      await this.db.orm
+        .insert(contactReplies)
+        .values(reply)
+        .onConflictDoUpdate({ target: contactReplies.keyId, set: reply });
+      await this.events.record([
+        {
+          key,
+          type: 'contact_replied',
+          actor: { type: 'contact', id: key.holderId, name: key.holderName ?? '' },
+          note,
+        },
+      ]);
       await this.notifier.send([
         {
           to: [key.tenantId],
           kind: 'contact_replied',
           link: `/keys/${key.id}`,
           email: true,
-          text: (t) => ({ title: t(`reminders:replied.${kind}`, values), body: t('reminders:replied.body', values) }),
+          text: (t) => ({
+            title: t(`reminders:replied.${kind}`, values),
+            body: t('reminders:replied.body', values),
+          }),
         },
       ]);
     });
@@ -105,11 +125,19 @@ export class RepliesService {
 
   async decide(caller: Caller, id: string, confirm: boolean): Promise<void> {
     const isThisReply = eq(contactReplies.id, id);
-    const { keyId } = found(await this.db.orm.select({ keyId: contactReplies.keyId }).from(contactReplies).where(isThisReply));
+    const { keyId } = found(
+      await this.db.orm
+        .select({ keyId: contactReplies.keyId })
+        .from(contactReplies)
+        .where(isThisReply),
+    );
     const key = await this.custody.lock(keyId);
     const [reply] = await this.selectWaiting(isThisReply);
     if (!reply) throw new Refusal(409, 'reply_settled', 'reminders:settled');
-    await this.db.orm.update(contactReplies).set({ decision: confirm ? 'confirmed' : 'declined' }).where(isThisReply);
+    await this.db.orm
+      .update(contactReplies)
+      .set({ decision: confirm ? 'confirmed' : 'declined' })
+      .where(isThisReply);
 
     const { requestedDueAt: dueAt, phone } = reply;
     const actor = actorOf(caller);
@@ -119,14 +147,25 @@ export class RepliesService {
 
     // Someone who asked for more time needs to hear the answer.
     const { name, timezone, language } = await this.officeOf(key.tenantId);
-    const values = { office: name, label: key.label, time: storeClock(timezone, language).dayAndTime(dueAt) };
-    const text = withoutLinks(textIn(language)(`reminders:sms.${confirm ? 'extended' : 'notExtended'}`, values));
+    const values = {
+      office: name,
+      label: key.label,
+      time: storeClock(timezone, language).dayAndTime(dueAt),
+    };
+    const text = withoutLinks(
+      textIn(language)(`reminders:sms.${confirm ? 'extended' : 'notExtended'}`, values),
+    );
     await this.outbox.sms([{ to: phone, tenantId: key.tenantId, aboutId: keyId, text }]);
   }
 
   private selectWaiting(filter: SQL | undefined) {
     return this.db.orm
-      .select({ ...getTableColumns(contactReplies), keyLabel: keys.label, contactName: keys.holderName, phone: contacts.phone })
+      .select({
+        ...getTableColumns(contactReplies),
+        keyLabel: keys.label,
+        contactName: keys.holderName,
+        phone: contacts.phone,
+      })
       .from(contactReplies)
       .innerJoin(keys, isOfThisLoan)
       .innerJoin(contacts, eq(contacts.id, keys.holderId))

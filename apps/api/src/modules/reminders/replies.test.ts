@@ -13,7 +13,10 @@ afterAll(() => server.stop());
 
 async function chasedContact() {
   const office = await openCabinet(server);
-  const [key, contact] = await Promise.all([office.addKey('<i>Roof</i>'), office.addContact('Rita')]);
+  const [key, contact] = await Promise.all([
+    office.addKey('<i>Roof</i>'),
+    office.addContact('Rita'),
+  ]);
   const dueAt = server.clock.after(-HOUR).toISOString();
   await office.manager.call(logOutKey, { id: key.id, contactId: contact.id, dueAt });
   await server.runJobs();
@@ -24,7 +27,8 @@ async function chasedContact() {
     key,
     link,
     latestText,
-    reply: (fields: Record<string, string>) => fetch(link, { method: 'POST', body: new URLSearchParams(fields) }),
+    reply: (fields: Record<string, string>) =>
+      fetch(link, { method: 'POST', body: new URLSearchParams(fields) }),
     waiting: async () => (await office.manager.call(listContactReplies)).items,
   };
 }
@@ -35,14 +39,18 @@ it('books the key in only when a manager confirms that it is back', async () => 
   expect(page).toContain('&lt;i&gt;Roof');
   expect(page).not.toContain('Mill');
 
-  expect(await (await reply({ answer: 'returned', note: 'In the letterbox' })).text()).toContain('will confirm it');
+  expect(await (await reply({ answer: 'returned', note: 'In the letterbox' })).text()).toContain(
+    'will confirm it',
+  );
   expect((await read(key)).status).toBe('out');
   const [said] = await waiting();
   expect(said).toMatchObject({ kind: 'returned', contactName: 'Rita', note: 'In the letterbox' });
 
   const decision = { id: said!.id, confirm: true };
   expect((await (await addStaff('Ana')).attempt(decideContactReply, decision)).status).toBe(403);
-  expect((await (await server.signUp('office')).attempt(decideContactReply, decision)).status).toBe(404);
+  expect((await (await server.signUp('office')).attempt(decideContactReply, decision)).status).toBe(
+    404,
+  );
   await manager.call(decideContactReply, decision);
   expect((await read(key)).status).toBe('in_office');
   expect((await fetch(link)).status).toBe(404);
@@ -70,7 +78,9 @@ it('drops a reply once the key has moved', async () => {
   const [said] = await waiting();
   await manager.call(toggleKey, { id: key.id });
   expect(await waiting()).toEqual([]);
-  expect((await manager.attempt(decideContactReply, { id: said!.id, confirm: true })).body.code).toBe('reply_settled');
+  expect(
+    (await manager.attempt(decideContactReply, { id: said!.id, confirm: true })).body.code,
+  ).toBe('reply_settled');
   expect((await read(key)).holderName).toBe('Maya');
 });
 

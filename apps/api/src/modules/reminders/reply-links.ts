@@ -28,7 +28,9 @@ export class ReplyLinks {
 
   /** The key that a token claims to be for. `isFor` checks the claim. */
   keyIdIn(token: string): string | null {
-    return TOKEN.test(token) ? Buffer.from(token.slice(0, ID_LENGTH), 'base64url').toString('hex') : null;
+    return TOKEN.test(token)
+      ? Buffer.from(token.slice(0, ID_LENGTH), 'base64url').toString('hex')
+      : null;
   }
 
   isFor(token: string, key: LentKey): boolean {
@@ -37,6 +39,9 @@ export class ReplyLinks {
 
   private tokenFor({ id, holderId, movedAt }: LentKey): string {
     const signature = this.secrets.sign(`reply ${id} ${holderId} ${movedAt?.getTime()}`);
-    return Buffer.from(id.replaceAll('-', ''), 'hex').toString('base64url') + signature.slice(0, SIGNATURE_LENGTH);
+    return (
+      Buffer.from(id.replaceAll('-', ''), 'hex').toString('base64url') +
+      signature.slice(0, SIGNATURE_LENGTH)
+    );
   }
 }

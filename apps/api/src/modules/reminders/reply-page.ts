@@ -6,12 +6,18 @@ import { storeClock } from '../../infra/text/store-clock.ts';
 import { textIn } from '../../infra/text/text.ts';
 import type { ChasedLoan } from './replies.service.ts';
 
-const STYLES = '.days{display:flex;flex-wrap:wrap;gap:8px}.days .button{flex:1 1 90px;width:auto;margin:0}';
+const STYLES =
+  '.days{display:flex;flex-wrap:wrap;gap:8px}.days .button{flex:1 1 90px;width:auto;margin:0}';
 const TONES = { waiting: 'info', confirmed: 'success', declined: 'warning' };
 
 /** Names the office and the key's label, as the SMS did, and never the property. */
-export function replyPage({ key, office, reply }: ChasedLoan, language: Language, problem?: 'invalid' | 'tooMany'): PageContent {
-  const t = (name: string, values = {}) => textIn(language)(`reminders:page.${name}`, { office: office.name, ...values });
+export function replyPage(
+  { key, office, reply }: ChasedLoan,
+  language: Language,
+  problem?: 'invalid' | 'tooMany',
+): PageContent {
+  const t = (name: string, values = {}) =>
+    textIn(language)(`reminders:page.${name}`, { office: office.name, ...values });
   const state = reply && (reply.decision ?? 'waiting');
   const title = t('title');
   const body = html`<h1>${title}</h1>
@@ -39,5 +45,10 @@ export function replyPage({ key, office, reply }: ChasedLoan, language: Language
 export function endedPage(language: Language): PageContent {
   const t = textIn(language);
   const title = t('reminders:page.ended');
-  return { language, title, body: html`<h1>${title}</h1><p class="muted">${t('reminders:page.endedHint')}</p>` };
+  return {
+    language,
+    title,
+    body: html`<h1>${title}</h1>
+      <p class="muted">${t('reminders:page.endedHint')}</p>`,
+  };
 }

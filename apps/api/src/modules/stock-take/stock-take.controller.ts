@@ -1,5 +1,9 @@
 import type { InputOf } from '@latchway/shared/contracts/call';
-import { finishStockTake, getStockTake, listStockTakes } from '@latchway/shared/contracts/stock-take';
+import {
+  finishStockTake,
+  getStockTake,
+  listStockTakes,
+} from '@latchway/shared/contracts/stock-take';
 import { Controller } from '@nestjs/common';
 import { onePage } from '../../infra/database/paging.ts';
 import { Caller } from '../../infra/http/caller.ts';

@@ -3,7 +3,12 @@ import { keys } from '@latchway/db/schema/keys';
 import { properties } from '@latchway/db/schema/properties';
 import { users } from '@latchway/db/schema/users';
 import type { InputOf } from '@latchway/shared/contracts/call';
-import type { finishStockTake, StockLine, StockTake, StockTakeSummary } from '@latchway/shared/contracts/stock-take';
+import type {
+  finishStockTake,
+  StockLine,
+  StockTake,
+  StockTakeSummary,
+} from '@latchway/shared/contracts/stock-take';
 import { stockFinding, type StockFinding } from '@latchway/shared/rules/stock-take';
 import { Injectable } from '@nestjs/common';
 import { desc, eq, getTableColumns, sql } from 'drizzle-orm';
@@ -30,14 +35,22 @@ export class StockTakeService {
     private readonly clock: Clock,
   ) {}
 
-  async finish({ orgId, userId }: Caller, count: InputOf<typeof finishStockTake>): Promise<StockTake> {
+  async finish(
+    { orgId, userId }: Caller,
+    count: InputOf<typeof finishStockTake>,
+  ): Promise<StockTake> {
     if (!orgId) throw forbidden();
     const finishedAt = this.clock.now();
     const startedAt = Math.min(Date.parse(count.startedAt), finishedAt.getTime());
     const seenKeys = new Set(count.keyIds.map((id) => id.toLowerCase()));
     const unknownFobs = new Set(count.fobUids);
 
-    const lines: Record<StockFinding, StockLine[]> = { found: [], missing: [], unexpected: [], away: [] };
+    const lines: Record<StockFinding, StockLine[]> = {
+      found: [],
+      missing: [],
+      unexpected: [],
+      away: [],
+    };
     for (const { fobUid, movedAt, ...line } of await this.keysOf(orgId)) {
       const wasTapped = fobUid !== null && unknownFobs.delete(fobUid);
       const key = { status: line.status, movedAt: movedAt?.getTime() ?? null };

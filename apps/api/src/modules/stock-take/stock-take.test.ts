@@ -1,5 +1,9 @@
 import { toggleKey } from '@latchway/shared/contracts/fobs';
-import { finishStockTake, getStockTake, listStockTakes } from '@latchway/shared/contracts/stock-take';
+import {
+  finishStockTake,
+  getStockTake,
+  listStockTakes,
+} from '@latchway/shared/contracts/stock-take';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { openCabinet } from '../../../test/cabinet.ts';
 import { startServer, type TestServer } from '../../../test/harness.ts';
@@ -14,7 +18,13 @@ afterAll(() => server.stop());
 it('reports what is missing or unexpected, allows for moves during the count, and moves nothing', async () => {
   const { manager, addKey, addStaff, read } = await openCabinet(server);
   const ana = await addStaff('Ana');
-  const [seen, seenByUid, unreturned, takenMeanwhile, away] = await Promise.all([addKey('Seen'), addKey('By UID'), addKey('Unreturned'), addKey('Taken'), addKey('Away')]);
+  const [seen, seenByUid, unreturned, takenMeanwhile, away] = await Promise.all([
+    addKey('Seen'),
+    addKey('By UID'),
+    addKey('Unreturned'),
+    addKey('Taken'),
+    addKey('Away'),
+  ]);
   await Promise.all([addKey('Gone'), addKey('Personal', { personal: true })]);
   await Promise.all([unreturned, away].map(({ id }) => ana.call(toggleKey, { id })));
 
@@ -37,7 +47,9 @@ it('reports what is missing or unexpected, allows for moves during the count, an
   });
   expect((await read(unreturned)).status).toBe('out');
   expect(await ana.call(getStockTake, { id: report.id })).toEqual(report);
-  expect((await ana.call(listStockTakes)).items).toMatchObject([{ missingCount: 1, unexpectedCount: 2 }]);
+  expect((await ana.call(listStockTakes)).items).toMatchObject([
+    { missingCount: 1, unexpectedCount: 2 },
+  ]);
 
   const stranger = await server.signUp('office');
   expect((await stranger.attempt(getStockTake, { id: report.id })).status).toBe(404);
