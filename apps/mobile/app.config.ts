@@ -8,10 +8,12 @@ const config: ExpoConfig = {
   slug: 'latchway',
   scheme: 'latchway',
   version: '0.1.0',
+  icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   ios: { bundleIdentifier: APP_ID, supportsTablet: true },
   android: {
     package: APP_ID,
+    adaptiveIcon: { foregroundImage: './assets/mark.png', monochromeImage: './assets/mark.png', backgroundColor: '#FFD23F' },
     allowBackup: false,
     // The template and libraries add these; nothing in the app uses them.
     blockedPermissions: [
@@ -21,7 +23,7 @@ const config: ExpoConfig = {
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
   },
-  web: { bundler: 'metro', output: 'single' },
+  web: { bundler: 'metro', output: 'single', favicon: './assets/splash.png' },
   plugins: [
     ['expo-router', { asyncRoutes: { web: true, default: false }, sitemap: false }],
     ['expo-secure-store', { faceIDPermission: false }],
@@ -47,6 +49,7 @@ const config: ExpoConfig = {
       { nfcPermission: 'Latchway reads key fobs to book keys out and in.' },
     ],
     ['react-native-maps', { iosGoogleMapsApiKey: MAPS_KEY, androidGoogleMapsApiKey: MAPS_KEY }],
+    ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 112, backgroundColor: '#FFFFFF', dark: { backgroundColor: '#141310' } }],
     'expo-localization',
     'expo-web-browser',
   ],

@@ -14,6 +14,7 @@ import { Row } from '@/components/layout';
 import { ListRow } from '@/components/list-row';
 import { SearchSheet, useSearch } from '@/components/search-sheet';
 import { Sheet } from '@/components/sheet';
+import { useIsDesk } from '@/components/theme';
 import { useCall } from '@/lib/api';
 import { useHasRole } from '@/lib/session';
 import { useTranslation } from '@/lib/text';
@@ -25,6 +26,7 @@ type Filter = 'key' | 'person' | 'type' | 'dates';
 export function FilterBar({ params, filters, set }: ActivityFilters) {
   const { t } = useTranslation('activity');
   const inOffice = useHasRole('manager', 'staff');
+  const isDesk = useIsDesk();
   const [open, setOpen] = useState<Filter>();
   const key = useCall(getKey, { id: params.keyId ?? '' }, { enabled: Boolean(params.keyId) });
   const close = () => setOpen(undefined);
@@ -39,7 +41,7 @@ export function FilterBar({ params, filters, set }: ActivityFilters) {
     value ? (
       <Button compact icon={X} label={value} spokenLabel={t('kit:removeFilter', { name: value })} onPress={() => set(off)} />
     ) : (
-      <Button compact variant="secondary" icon={ChevronDown} label={t(`filters.${name}`)} onPress={() => setOpen(name)} />
+      <Button compact variant="secondary" icon={isDesk ? ChevronDown : undefined} label={t(`filters.${name}`)} onPress={() => setOpen(name)} />
     );
 
   return (

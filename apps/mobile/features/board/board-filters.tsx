@@ -12,6 +12,7 @@ import { Toggle } from '@/components/fields/switch-field';
 import { Row, Stack } from '@/components/layout';
 import { SearchField } from '@/components/search-field';
 import { Sheet } from '@/components/sheet';
+import { useIsDesk } from '@/components/theme';
 import { useCall } from '@/lib/api';
 import { useTranslation } from '@/lib/text';
 import { overdueText } from './overdue-text';
@@ -19,12 +20,13 @@ import type { BoardFilters } from './use-board-filters';
 
 export function BoardSearch({ search, filters, set }: BoardFilters) {
   const { t } = useTranslation('board');
+  const isDesk = useIsDesk();
   const [open, setOpen] = useState(false);
   const close = () => setOpen(false);
   return (
     <Row gap="sm">
       <Stack fill>
-        <SearchField label={t('keys:search')} placeholder={t('searchHint')} value={search.typed} onChange={search.setTyped} />
+        <SearchField label={t('keys:search')} placeholder={t(isDesk ? 'searchHint' : 'keys:search')} value={search.typed} onChange={search.setTyped} />
       </Stack>
       <IconButton icon={SlidersHorizontal} label={t('options')} onPress={() => setOpen(true)} />
       <Sheet visible={open} title={t('options')} onClose={close} footer={<Button label={t('kit:done')} onPress={close} />}>

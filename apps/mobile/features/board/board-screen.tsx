@@ -41,8 +41,8 @@ function useColumns(): Column<Key>[] {
     { key: 'label', title: t('keys:one'), flex: 6, sortable: true, cell: (key) => <TwoLines first={key.label} second={[key.propertyName, ...key.tags].join(' · ')} /> },
     { key: 'status', title: t('columns.status'), flex: 3, cell: (key) => <KeyPill keyRecord={key} /> },
     { key: 'holder', title: t('columns.holder'), flex: 4, cell: (key) => key.holderName },
-    { key: 'due', title: t('columns.due'), flex: 3.2, sortable: true, cell: (key) => key.dueAt && formatRelative(key.dueAt) },
-    { key: 'moved', title: t('columns.moved'), flex: 3.6, sortable: true, cell: (key) => key.movedAt && formatRelative(key.movedAt) },
+    { key: 'due', title: t('columns.due'), flex: 3.6, sortable: true, cell: (key) => key.dueAt && formatRelative(key.dueAt) },
+    { key: 'moved', title: t('columns.moved'), flex: 4.2, sortable: true, cell: (key) => key.movedAt && formatRelative(key.movedAt) },
     { key: 'hook', title: t('keys:fields.hook'), flex: 1.8, cell: (key) => key.hook },
   ];
 }

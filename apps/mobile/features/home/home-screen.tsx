@@ -2,10 +2,12 @@ import { getHome, type Home } from '@latchway/shared/contracts/home';
 import type { KeyStatus } from '@latchway/shared/contracts/vocabulary';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Briefcase from 'lucide-react-native/icons/briefcase';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Clock from 'lucide-react-native/icons/clock';
 import Store from 'lucide-react-native/icons/store';
-import { Banner } from '@/components/banner';
 import { AddButton, Button } from '@/components/button';
-import { StatCard } from '@/components/card';
+import { Card, StatCard } from '@/components/card';
+import { Icon } from '@/components/icon';
 import { Columns, Row, Section, Stack } from '@/components/layout';
 import { Screen } from '@/components/screen';
 import { QueryState } from '@/components/states';
@@ -19,6 +21,7 @@ import { ContactReplies } from '@/features/fobs/contact-replies';
 import { PendingTaps } from '@/features/fobs/pending-taps';
 import { KeyRow } from '@/features/keys/key-row';
 import { NoKeys } from '@/features/keys/no-keys';
+import { NoticesButton } from '@/features/notices/notices-button';
 import { GettingStarted } from '@/features/onboarding/getting-started';
 import { useCall } from '@/lib/api';
 import { useHasRole } from '@/lib/session';
@@ -45,6 +48,7 @@ export function HomeScreen() {
       title={t('title')}
       actions={
         <>
+          <NoticesButton />
           {hasKeys && <AddButton label={t('keys:add')} href="/keys/edit" />}
         </>
       }

@@ -38,15 +38,8 @@ export function KeyScreen() {
       <QueryState query={query}>
         {(key) => (
           <Columns gap="xxl">
-            <Stack gap="xl">
-              <Stack gap="md">
-                <Whereabouts keyRecord={key} />
-                {key.status !== 'lost' && <KeyBookingCard keyId={id} />}
-                <KeyCustodyActions keyRecord={key} />
-              </Stack>
-              <About keyRecord={key} />
-            </Stack>
-            <Stack gap="xl">
+<Stack gap="md"><Whereabouts keyRecord={key} /><Actions keyRecord={key} /></Stack>
+<Stack gap="xl"><About keyRecord={key} />
               <History keyId={id} />
               <DeleteButton call={deleteKey} namespace="keys" record={key} name={key.label} afterwards="/keys" />
             </Stack>
@@ -72,6 +65,20 @@ function Whereabouts({ keyRecord }: { keyRecord: Key }) {
       {dueAt && <Text>{t('dueBack', { when: formatDateTime(dueAt) })}</Text>}
       {flaggedAt && <Text>{t('flaggedBecause')}</Text>}
     </Card>
+  );
+}
+
+/** A host mostly sends keys to shops, and an office mostly books them out and in. */
+function Actions({ keyRecord }: { keyRecord: Key }) {
+  const { id, status, orgId } = keyRecord;
+  const booking = status !== 'lost' && <KeyBookingCard keyId={id} />;
+  const bookingLeads = orgId === null || status === 'in_store' || status === 'reserved';
+  return (
+    <>
+      {bookingLeads && booking}
+      <KeyCustodyActions keyRecord={keyRecord} />
+      {!bookingLeads && booking}
+    </>
   );
 }
 

@@ -1,5 +1,5 @@
 import { KEY_HOLDER_ROLES } from '@latchway/shared/contracts/key-fields';
-import { listKeys } from '@latchway/shared/contracts/keys';
+import { listKeys, type Key } from '@latchway/shared/contracts/keys';
 import { listProperties } from '@latchway/shared/contracts/properties';
 import type { Role } from '@latchway/shared/contracts/vocabulary';
 import { router } from 'expo-router';
@@ -24,6 +24,7 @@ import { closePalette, usePalette, usePaletteShortcut } from './use-palette';
 
 type Result = ComponentProps<typeof ListRow> & { href: string };
 
+const MOST_KEYS = 5;
 const MOST_RESULTS = 8;
 const STEPS: Record<string, number> = { ArrowDown: 1, ArrowUp: -1 };
 
@@ -35,7 +36,7 @@ export function Palette({ roles }: { roles: Role[] }) {
 function useResults(roles: Role[], { typed, settled: q }: ReturnType<typeof useSearch>) {
   const { t } = useTranslation('shell');
   const enabled = useHasRole(...KEY_HOLDER_ROLES) && q !== '';
-  const keys = useCall(listKeys, { q, sort: 'label', limit: 5 }, { enabled, keepPrevious: true });
+  const keys = useCall(listKeys, { q, sort: 'label', limit: 20 }, { enabled, keepPrevious: true });
   const properties = useCall(listProperties, { q, limit: 3 }, { enabled, keepPrevious: true });
 
   const wanted = typed.trim().toLowerCase();
@@ -43,7 +44,10 @@ function useResults(roles: Role[], { typed, settled: q }: ReturnType<typeof useS
     .map(({ name, icon, path }) => ({ icon, title: t(`places.${name}`), href: path }))
     .filter(({ title }) => title.toLowerCase().includes(wanted));
   if (enabled && wanted) {
-    for (const key of keys.data?.items ?? []) {
+    // A key named for the search is likelier to be meant than one that only shares its address.
+    const rank = ({ label }: Key) => (label.toLowerCase().includes(wanted) ? 0 : 1);
+    const best = [...(keys.data?.items ?? [])].sort((a, b) => rank(a) - rank(b));
+    for (const key of best.slice(0, MOST_KEYS)) {
       const subtitle = [key.propertyName, key.holderName].filter(Boolean).join(' · ');
       results.push({ icon: KeyRound, tone: KEY_STATUS_TONES[key.status], title: key.label, subtitle, value: <KeyPill keyRecord={key} />, href: `/keys/${key.id}` });
     }

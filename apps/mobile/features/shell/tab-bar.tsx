@@ -76,10 +76,14 @@ export function TabBar({ roles }: { roles: Role[] }) {
 const useStyles = makeStyles(({ colors, tones }) => ({
   dock: {
     width: '94%',
+    height: 80,
     maxWidth: 480,
     alignSelf: 'center',
     flexDirection: 'row',
     alignItems: 'flex-end',
+    // The raised button reaches up over the screen, which runs on to the pill's edge.
+    marginTop: -14,
+    pointerEvents: 'box-none',
     marginBottom: space.sm,
     paddingHorizontal: space.sm,
   },
