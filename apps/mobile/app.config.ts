@@ -10,10 +10,21 @@ const config: ExpoConfig = {
   version: '0.1.0',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    // Plain HTTP only to a server on the same network, as in development.
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
+  },
   android: {
     package: APP_ID,
-    adaptiveIcon: { foregroundImage: './assets/mark.png', monochromeImage: './assets/mark.png', backgroundColor: '#FFD23F' },
+    adaptiveIcon: {
+      foregroundImage: './assets/mark.png',
+      monochromeImage: './assets/mark.png',
+      backgroundColor: '#FFD23F',
+    },
     allowBackup: false,
     // The template and libraries add these; nothing in the app uses them.
     blockedPermissions: [
@@ -38,7 +49,8 @@ const config: ExpoConfig = {
     [
       'expo-location',
       {
-        locationWhenInUsePermission: 'Latchway uses your location to list the nearest stores.',
+        locationWhenInUsePermission:
+          'Latchway uses your location to list the nearest stores and to place a property.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
         motionUsagePermission: false,
@@ -46,10 +58,21 @@ const config: ExpoConfig = {
     ],
     [
       'react-native-nfc-manager',
-      { nfcPermission: 'Latchway reads key fobs to book keys out and in.' },
+      {
+        nfcPermission: 'Latchway reads key fobs to book keys out and in.',
+        includeNdefEntitlement: false,
+      },
     ],
     ['react-native-maps', { iosGoogleMapsApiKey: MAPS_KEY, androidGoogleMapsApiKey: MAPS_KEY }],
-    ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 112, backgroundColor: '#FFFFFF', dark: { backgroundColor: '#141310' } }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 112,
+        backgroundColor: '#FFFFFF',
+        dark: { backgroundColor: '#141310' },
+      },
+    ],
     'expo-localization',
     'expo-web-browser',
   ],

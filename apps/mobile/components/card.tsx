@@ -18,7 +18,16 @@ interface CardProps extends Pressing {
   label?: string;
 }
 
-export function Card({ children, tone, soft, selected, fill, gap = 'md', label, ...pressing }: CardProps) {
+export function Card({
+  children,
+  tone,
+  soft,
+  selected,
+  fill,
+  gap = 'md',
+  label,
+  ...pressing
+}: CardProps) {
   const styles = useStyles();
   const { tones } = useTheme();
   const colour = tone && tones[tone][soft ? 'soft' : 'solid'];
@@ -29,7 +38,9 @@ export function Card({ children, tone, soft, selected, fill, gap = 'md', label, 
     selected && styles.selected,
     fill && styles.fill,
   ];
-  const content = <SurfaceInk value={tone && !soft ? tones[tone].onSolid : null}>{children}</SurfaceInk>;
+  const content = (
+    <SurfaceInk value={tone && !soft ? tones[tone].onSolid : null}>{children}</SurfaceInk>
+  );
   if (!pressing.onPress && !pressing.href) return <View style={style}>{content}</View>;
   return (
     <Touchable
@@ -53,7 +64,7 @@ interface StatCardProps extends Pressing {
 /** One big figure. It shares a `Row` evenly with its siblings. */
 export function StatCard({ label, value, icon, ...rest }: StatCardProps) {
   return (
-    <Card {...rest} fill label={`${label}: ${value}`}>
+    <Card {...rest} fill>
       {icon && <Icon icon={icon} size={22} />}
       <Stack gap="none">
         <Text variant={String(value).length > 3 ? 'heading' : 'figure'}>{value}</Text>

@@ -19,7 +19,13 @@ export function RadioList<Value>({ label, options, value, onChange }: ChoiceProp
   return (
     <View role="radiogroup" aria-label={label}>
       {options.map((option) => (
-        <Touchable key={String(option.value)} role="radio" aria-checked={option.value === value} onPress={() => onChange(option.value)} style={styles.option}>
+        <Touchable
+          key={String(option.value)}
+          role="radio"
+          aria-checked={option.value === value}
+          onPress={() => onChange(option.value)}
+          style={styles.option}
+        >
           {option.icon && <IconTile icon={option.icon} />}
           <Stack gap="none" fill>
             <Text variant="strong">{option.label}</Text>
@@ -48,9 +54,14 @@ interface OpenerProps {
 export function Opener({ label, value, placeholder, icon = ChevronDown, onPress }: OpenerProps) {
   const { t } = useTranslation('kit');
   const control = useControlStyles();
+  const shown = value || (placeholder ?? t('choose'));
   return (
-    <Touchable aria-label={value ? `${label}: ${value}` : label} onPress={onPress} style={[control.box, control.opener]}>
-      <Text tone={value ? undefined : 'muted'}>{value || (placeholder ?? t('choose'))}</Text>
+    <Touchable
+      aria-label={`${label}: ${shown}`}
+      onPress={onPress}
+      style={[control.box, control.opener]}
+    >
+      <Text tone={value ? undefined : 'muted'}>{shown}</Text>
       <Icon icon={icon} size={18} tone="muted" />
     </Touchable>
   );
@@ -71,7 +82,11 @@ export function Select<Value>({ label, options, value, onChange }: ChoiceProps<V
   };
   return (
     <>
-      <Opener label={label} value={options.find((option) => option.value === value)?.label} onPress={() => setOpen(true)} />
+      <Opener
+        label={label}
+        value={options.find((option) => option.value === value)?.label}
+        onPress={() => setOpen(true)}
+      />
       <Sheet visible={open} title={label} anchored={searchable} onClose={close}>
         {searchable && <SearchField label={t('search')} value={search} onChange={setSearch} />}
         <RadioList
@@ -94,7 +109,9 @@ type ChoiceFieldProps<Values extends FieldValues, Output> = Bound<Values, Output
   Omit<Labelled, 'error'> &
   Pick<ChoiceProps<unknown>, 'options'> & { look?: keyof typeof LOOKS };
 
-export function ChoiceField<Values extends FieldValues, Output>(props: ChoiceFieldProps<Values, Output>) {
+export function ChoiceField<Values extends FieldValues, Output>(
+  props: ChoiceFieldProps<Values, Output>,
+) {
   const { control, name, label, hint, options, look = 'chips' } = props;
   const { value, onChange, error } = useField({ control, name });
   const Choice = LOOKS[look];

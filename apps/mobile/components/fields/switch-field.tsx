@@ -1,8 +1,7 @@
 import type { FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
-import { Stack } from '../layout';
 import { Text } from '../text';
-import { makeStyles, radius, space } from '../theme';
+import { makeStyles, radius, space, TARGET } from '../theme';
 import { Touchable } from '../touchable';
 import { FieldMessage, useField, type Bound, type Labelled } from './field-frame';
 
@@ -16,19 +15,29 @@ interface ToggleProps extends Labelled {
 export function Toggle({ label, hint, error, value, onChange, disabled }: ToggleProps) {
   const styles = useStyles();
   return (
-    <Touchable role="switch" aria-label={label} aria-checked={value} accessibilityHint={hint} disabled={disabled} onPress={() => onChange(!value)} style={styles.row}>
-      <Stack gap="none" fill>
+    <View>
+      <Touchable
+        role="switch"
+        aria-label={label}
+        aria-checked={value}
+        accessibilityHint={hint}
+        disabled={disabled}
+        onPress={() => onChange(!value)}
+        style={styles.row}
+      >
         <Text variant="strong">{label}</Text>
-        <FieldMessage hint={hint} error={error} />
-      </Stack>
-      <View style={[styles.track, value && styles.on, disabled && styles.disabled]}>
-        <View style={styles.thumb} />
-      </View>
-    </Touchable>
+        <View style={[styles.track, value && styles.on, disabled && styles.disabled]}>
+          <View style={styles.thumb} />
+        </View>
+      </Touchable>
+      <FieldMessage hint={hint} error={error} />
+    </View>
   );
 }
 
-export function SwitchField<Values extends FieldValues, Output>(props: Bound<Values, Output> & Omit<ToggleProps, 'value' | 'onChange'>) {
+export function SwitchField<Values extends FieldValues, Output>(
+  props: Bound<Values, Output> & Omit<ToggleProps, 'value' | 'onChange'>,
+) {
   const { control, name, ...toggle } = props;
   const { value, onChange, error } = useField({ control, name });
   return <Toggle {...toggle} value={Boolean(value)} onChange={onChange} error={error} />;
@@ -36,11 +45,12 @@ export function SwitchField<Values extends FieldValues, Output>(props: Bound<Val
 
 const useStyles = makeStyles(({ colors }) => ({
   row: {
-    minHeight: 52,
+    minHeight: TARGET,
+    justifyContent: 'space-between',
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.lg,
-    padding: space.sm,
+    paddingHorizontal: space.sm,
     marginHorizontal: -space.sm,
     borderRadius: radius.control,
   },

@@ -1,11 +1,16 @@
-import type { ReactNode } from 'react';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
+import { useMemo, type ReactNode } from 'react';
+import {
+  configureFonts,
+  PaperProvider,
+  ThemeProvider as PaperTheme,
+  useTheme as usePaperTheme,
+  type MD3Theme,
+} from 'react-native-paper';
 import { font } from './fonts';
-import { themes, useTheme, type Theme } from './index';
+import { useTheme, type Theme } from './index';
 import { PaperIcon } from './paper-icon';
 
-function toPaper({ colors, tones, dark }: Theme) {
-  const base = dark ? MD3DarkTheme : MD3LightTheme;
+function toPaper(base: MD3Theme, { colors, tones }: Theme): MD3Theme {
   return {
     ...base,
     fonts: configureFonts({ config: { fontFamily: font.regular.fontFamily } }),
@@ -32,10 +37,20 @@ function toPaper({ colors, tones, dark }: Theme) {
   };
 }
 
-const paperLight = toPaper(themes.light);
-const paperDark = toPaper(themes.dark);
 const settings = { icon: PaperIcon };
 
+// Reads Paper's default theme from its provider: importing it by name brings in all of Paper.
+function Repainted({ children }: { children: ReactNode }) {
+  const base = usePaperTheme();
+  const ours = useTheme();
+  const theme = useMemo(() => toPaper(base, ours), [base, ours]);
+  return <PaperTheme theme={theme}>{children}</PaperTheme>;
+}
+
 export function ThemeProvider({ children }: { children: ReactNode }) {
-  return <PaperProvider settings={settings} theme={useTheme().dark ? paperDark : paperLight}>{children}</PaperProvider>;
+  return (
+    <PaperProvider settings={settings}>
+      <Repainted>{children}</Repainted>
+    </PaperProvider>
+  );
 }

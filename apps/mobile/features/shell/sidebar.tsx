@@ -23,7 +23,7 @@ export function Sidebar({ user }: { user: User }) {
           <Logo size={32} />
           <Text variant="subheading">Latchway</Text>
         </Row>
-        <Touchable aria-label={t('palette.title')} onPress={openPalette} style={[styles.link, styles.search]}>
+        <Touchable onPress={openPalette} style={[styles.link, styles.search]}>
           <SurfaceInk value={colors.onNightMuted}>
             <Icon icon={Search} size={18} />
             <Text style={styles.grow}>{t('kit:search')}</Text>
@@ -78,7 +78,11 @@ const useStyles = makeStyles(({ colors, tones }) => ({
     paddingHorizontal: space.lg,
     borderRadius: radius.pill,
   },
-  search: { marginHorizontal: space.md, marginBottom: space.xs, backgroundColor: colors.nightRaised },
+  search: {
+    marginHorizontal: space.md,
+    marginBottom: space.xs,
+    backgroundColor: colors.nightRaised,
+  },
   grow: { flex: 1 },
   current: { backgroundColor: tones.accent.solid },
 }));
