@@ -1,0 +1,53 @@
+import { stores } from '@latchway/db/schema/stores';
+import type { InputOf } from '@latchway/shared/contracts/call';
+import { id, optionalLine, type Page } from '@latchway/shared/contracts/fields';
+import type { CountryOccupancy, listAllStores } from '@latchway/shared/contracts/network';
+import type { Store } from '@latchway/shared/contracts/stores';
+import { Injectable } from '@nestjs/common';
+import { and, count, eq, ne, sql, sum } from 'drizzle-orm';
+import { z } from 'zod';
+import { Database } from '../../infra/database/database.ts';
+import { readCursor, toPage } from '../../infra/database/paging.ts';
+import { StoresService } from '../stores/stores.service.ts';
+
+const IS_NEARLY_FULL = sql`(${stores.status} <> 'closed' and ${stores.used} >= ${stores.capacity} * 0.8)`;
+const nameAndId = z.tuple([optionalLine(80), id]);
+
+@Injectable()
+export class OverviewService {
+  constructor(private readonly db: Database, private readonly stores: StoresService) {}
+
+  async list({ q, status, nearlyFull, cursor, limit }: InputOf<typeof listAllStores>): Promise<Page<Store>> {
+    const after = readCursor(cursor, nameAndId);
+    const rows = await this.db.orm
+      .select()
+      .from(stores)
+      .where(
+        and(
+          q ? sql`(strpos(lower(${stores.name} || ' ' || ${stores.address}), lower(${q})) > 0 or ${stores.country} = ${q})` : undefined,
+          status && eq(stores.status, status),
+          nearlyFull ? IS_NEARLY_FULL : undefined,
+          after && sql`(${stores.name}, ${stores.id}) > (${after[0]}, ${after[1]})`,
+        ),
+      )
+      .orderBy(stores.name, stores.id)
+      .limit(limit + 1);
+    return toPage(rows, limit, (row) => this.stores.present(row), (row) => [row.name, row.id]);
+  }
+
+  async occupancy(): Promise<CountryOccupancy[]> {
+    const countries = await this.db.orm
+      .select({
+        country: stores.country,
+        stores: count(),
+        nearlyFull: sql`count(*) filter (where ${IS_NEARLY_FULL})`.mapWith(Number),
+        capacity: sum(stores.capacity).mapWith(Number),
+        used: sum(stores.used).mapWith(Number),
+      })
+      .from(stores)
+      .where(ne(stores.status, 'closed'))
+      .groupBy(stores.country);
+    const share = ({ used, capacity }: CountryOccupancy) => used / Math.max(1, capacity);
+    return countries.sort((a, b) => share(b) - share(a) || b.stores - a.stores || a.country.localeCompare(b.country));
+  }
+}

@@ -1,0 +1,25 @@
+import { PlaceFile } from '@latchway/places/place-files';
+import { Command } from 'commander';
+import { withApp } from '../with-app.ts';
+
+const PROGRESS_STEP = 10;
+
+export const command = new Command('load-places')
+  .description('Sharpen address search with GeoNames postal files or OpenAddresses CSV, plain or gzipped')
+  .argument('<files...>')
+  .action(async (paths: string[]) => {
+    const files = await Promise.all(paths.map(async (path) => ({ path, file: await PlaceFile.open(path) })));
+    const { PlaceLoader } = await import('../../modules/places/place-loader.service.ts');
+    await withApp(async (app) => {
+      for (const { path, file } of files) {
+        let reported = 0;
+        const { postcodes, addresses, skipped } = await app.get(PlaceLoader).load(file, () => {
+          const percent = Math.floor(file.progress * 100);
+          if (percent < reported + PROGRESS_STEP) return;
+          reported = percent;
+          console.error(`${path}: ${percent}%`);
+        });
+        console.log(`${path}: loaded ${postcodes} postcode rows and ${addresses} addresses, skipped ${skipped} unusable rows`);
+      }
+    });
+  });
