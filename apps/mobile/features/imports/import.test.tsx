@@ -3,12 +3,15 @@ import { join } from 'node:path';
 import { listKeys } from '@latchway/shared/contracts/keys';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { signUp, type Person } from '@/test/accounts';
+import { loadCodecsWithoutNode } from '@/test/codecs';
 import { phoneFiles } from '@/test/files';
 import { renderApp } from '@/test/render-app';
 
 const SAMPLES = join(__dirname, '../../../../packages/shared/src/sheets/samples');
 const sample = (name: string) => Uint8Array.from(readFileSync(join(SAMPLES, name)));
 const expected: Record<string, { rows: Record<string, string | null>[]; errorRows: number[] }> = require(join(SAMPLES, 'expected.json'));
+
+beforeAll(loadCodecsWithoutNode);
 
 async function press(name: string) {
   await waitFor(() => expect(screen.getByLabelText(name)).toBeEnabled());

@@ -5,7 +5,7 @@ import {
   listContacts,
   updateContact,
 } from '@latchway/shared/contracts/contacts';
-import { logKeyOut, toggleKey } from '@latchway/shared/contracts/fobs';
+import { logOutKey, toggleKey } from '@latchway/shared/contracts/fobs';
 import { importKeys } from '@latchway/shared/contracts/imports';
 import { getKey, listKeys } from '@latchway/shared/contracts/keys';
 import { updateOffice } from '@latchway/shared/contracts/office';
@@ -67,7 +67,7 @@ test('a contact who holds a key can be renamed but not deleted', async () => {
   const { id } = await manager.call(createContact, plumber);
   await manager.call(importKeys, { rows: [{ label: 'Front' }] });
   const key = (await manager.call(listKeys)).items[0]!;
-  await manager.call(logKeyOut, {
+  await manager.call(logOutKey, {
     id: key.id,
     contactId: id,
     dueAt: server.clock.after(DAY).toISOString(),
