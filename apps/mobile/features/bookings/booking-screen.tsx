@@ -51,7 +51,7 @@ function BookingDetail({ booking }: { booking: Booking }) {
       <Stack gap="xl">
         <CodeList booking={booking} />
         <BookingActions booking={booking} />
-        <BookingTimeline bookingId={booking.id} />
+        <BookingTimeline booking={booking} />
       </Stack>
     </Columns>
   );
@@ -59,7 +59,8 @@ function BookingDetail({ booking }: { booking: Booking }) {
 
 function NextStep({ booking }: { booking: Booking }) {
   const { t } = useTranslation('bookings');
-  if (!booking.live) return <Button label={t('bookAgain')} href={`/stores?keyId=${booking.keyId}`} />;
+  if (!booking.live)
+    return <Button label={t('bookAgain')} href={`/stores?keyId=${booking.keyId}`} />;
   return <Button label={t('addCode')} icon={Plus} href={`/bookings/${booking.id}/code`} />;
 }
 

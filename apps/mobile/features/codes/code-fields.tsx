@@ -14,7 +14,7 @@ import { TextField } from '@/components/fields/text-field';
 import { Columns, Section } from '@/components/layout';
 import { Text } from '@/components/text';
 import { useCall } from '@/lib/api';
-import { currentLanguage, useTranslation } from '@/lib/text';
+import { currentLanguage, LANGUAGE_NAMES, useTranslation } from '@/lib/text';
 import { formatStoreTime, wallClockOf } from '@/lib/time';
 
 export interface CodeValues {
@@ -67,7 +67,11 @@ function WindowWarnings({ control, booking }: CodeFieldsProps) {
       key={kind}
       tone="warning"
       message={[
-        t(`warnings.${kind}`, { store: booking.store.name, time: dailyEarliest, at: at && formatStoreTime(at) }),
+        t(`warnings.${kind}`, {
+          store: booking.store.name,
+          time: dailyEarliest,
+          at: at && formatStoreTime(at),
+        }),
         at && kind !== 'outlasts_plan' && t('warnings.opens', { at: formatStoreTime(at) }),
       ]
         .filter(Boolean)
@@ -87,9 +91,20 @@ export function CodeFields({ control, booking }: CodeFieldsProps) {
           label={t('form.type')}
           options={RECIPIENT_TYPES.map((value) => ({ value, label: t(`recipient.${value}`) }))}
         />
-        <TextField control={control} name="recipientName" label={t('form.name')} hint={t('form.nameHint')} />
+        <TextField
+          control={control}
+          name="recipientName"
+          label={t('form.name')}
+          hint={t('form.nameHint')}
+        />
         <Columns gap="lg">
-          <TextField control={control} name="recipientPhone" kind="phone" label={t('form.phone')} hint={t('form.phoneHint')} />
+          <TextField
+            control={control}
+            name="recipientPhone"
+            kind="phone"
+            label={t('form.phone')}
+            hint={t('form.phoneHint')}
+          />
           <TextField control={control} name="recipientEmail" kind="email" label={t('form.email')} />
         </Columns>
         <ChoiceField
@@ -97,10 +112,14 @@ export function CodeFields({ control, booking }: CodeFieldsProps) {
           name="language"
           look="select"
           label={t('form.language')}
-          options={LANGUAGES.map((value) => ({ value, label: t(`languages.${value}`) }))}
+          options={LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }))}
         />
       </Section>
-      <Section title={t('form.when')} hint={t('form.whenHint', { zone: booking.store.timezone.replaceAll('_', ' ') })} gap="lg">
+      <Section
+        title={t('form.when')}
+        hint={t('form.whenHint', { zone: booking.store.timezone.replaceAll('_', ' ') })}
+        gap="lg"
+      >
         {booking.plan === 'weekly' ? (
           <ChoiceField
             control={control}
@@ -118,10 +137,29 @@ export function CodeFields({ control, booking }: CodeFieldsProps) {
           </Text>
         )}
         <Columns gap="lg">
-          <DateTimeField control={control} name="validFrom" clearable label={t('form.from')} hint={t('form.fromHint')} />
-          <DateTimeField control={control} name="validTo" clearable label={t('form.to')} hint={t('form.toHint')} />
+          <DateTimeField
+            control={control}
+            name="validFrom"
+            clearable
+            label={t('form.from')}
+            hint={t('form.fromHint')}
+          />
+          <DateTimeField
+            control={control}
+            name="validTo"
+            clearable
+            label={t('form.to')}
+            hint={t('form.toHint')}
+          />
         </Columns>
-        <DateTimeField control={control} name="dailyEarliest" mode="time" clearable label={t('form.earliest')} hint={t('form.earliestHint')} />
+        <DateTimeField
+          control={control}
+          name="dailyEarliest"
+          mode="time"
+          clearable
+          label={t('form.earliest')}
+          hint={t('form.earliestHint')}
+        />
         <WindowWarnings control={control} booking={booking} />
       </Section>
     </>
