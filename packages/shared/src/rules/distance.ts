@@ -42,13 +42,6 @@ export function travel(from: Point, bearing: number, metres: number): Point {
   return { lat: (end * 180) / Math.PI, lng: ((lng + 540) % 360) - 180 };
 }
 
-/** Straight-line order between these vectors is surface order, with no seam at poles or 180°. */
-export const unitVector = ({ lat, lng }: Point): [number, number, number] => [
-  Math.cos(radians(lat)) * Math.cos(radians(lng)),
-  Math.cos(radians(lat)) * Math.sin(radians(lng)),
-  Math.sin(radians(lat)),
-];
-
 /** Whether the point stands for an area, so that distances from it are rough. */
 export const isGuessed = (precision: Precision): boolean =>
   precision !== 'exact' && precision !== 'address';

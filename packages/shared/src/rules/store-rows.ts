@@ -37,7 +37,7 @@ export function readHours(cell: string): { open24h: boolean; hours?: OpeningHour
     for (const day of days) weekly[day] = times.startsWith('closed') ? [] : times.split(',').map(periodIn);
   }
   const { data: hours } = openingHours.safeParse({ weekly });
-  return hours && text ? { open24h: false, hours } : null;
+  return hours && Object.keys(weekly).length > 0 ? { open24h: false, hours } : null;
 }
 
 const numberIn = (cell = ''): number | undefined => (cell.trim() ? Number(cell.replace(',', '.').replace('−', '-')) : undefined);

@@ -1,0 +1,4 @@
+import { adminOnly } from '@/features/admin/admin-gate';
+import { PricesScreen } from '@/features/admin/prices-screen';
+
+export default adminOnly(PricesScreen);
