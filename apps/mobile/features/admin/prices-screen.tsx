@@ -1,9 +1,13 @@
-import { listPrices, setPrice, type ListedPrice, type Price } from '@latchway/shared/contracts/prices';
+import {
+  listPrices,
+  setPrice,
+  type ListedPrice,
+  type Price,
+} from '@latchway/shared/contracts/prices';
 import Banknote from 'lucide-react-native/icons/banknote';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { Banner } from '@/components/banner';
-import { Button, IconButton } from '@/components/button';
+import { AddButton, Button } from '@/components/button';
 import { TextField } from '@/components/fields/text-field';
 import { ListRow } from '@/components/list-row';
 import { Pill } from '@/components/pill';
@@ -22,11 +26,23 @@ export function PricesScreen() {
   const { t } = useTranslation('admin');
   const query = useCall(listPrices, {});
   const [editing, setEditing] = useState<Price | 'new'>();
-  const amount = (plan: 'weekly' | 'single') => (price: Price) => formatPrice(price[plan], price.currency);
-  const source = ({ isDefault }: ListedPrice) => <Pill label={t(isDefault ? 'prices.default' : 'prices.set')} tone={isDefault ? 'neutral' : 'success'} />;
+  const amount = (plan: 'weekly' | 'single') => (price: Price) =>
+    formatPrice(price[plan], price.currency);
+  const source = ({ isDefault }: ListedPrice) => (
+    <Pill
+      label={t(isDefault ? 'prices.default' : 'prices.set')}
+      tone={isDefault ? 'neutral' : 'success'}
+    />
+  );
   return (
-    <AdminScreen section="prices" scroll={false} actions={<IconButton icon={Plus} variant="primary" label={t('prices.add')} onPress={() => setEditing('new')} />}>
-      <Text variant="small" tone="muted">{t('prices.hint')}</Text>
+    <AdminScreen
+      section="prices"
+      scroll={false}
+      actions={<AddButton label={t('prices.add')} onPress={() => setEditing('new')} />}
+    >
+      <Text variant="small" tone="muted">
+        {t('prices.hint')}
+      </Text>
       <Table
         query={{ ...query, items: query.data?.items }}
         keyOf={({ currency }) => currency}
@@ -37,10 +53,22 @@ export function PricesScreen() {
           { key: 'single', title: t('prices.single'), cell: amount('single') },
           { key: 'source', title: t('field.status'), cell: source },
         ]}
-        phoneRow={(price) => <ListRow title={price.currency} subtitle={`${amount('weekly')(price)} · ${amount('single')(price)}`} value={source(price)} onPress={() => setEditing(price)} />}
+        phoneRow={(price) => (
+          <ListRow
+            title={price.currency}
+            subtitle={`${amount('weekly')(price)} · ${amount('single')(price)}`}
+            value={source(price)}
+            onPress={() => setEditing(price)}
+          />
+        )}
         empty={<Empty icon={Banknote} title={t('prices.add')} />}
       />
-      {editing && <PriceSheet price={editing === 'new' ? undefined : editing} onClose={() => setEditing(undefined)} />}
+      {editing && (
+        <PriceSheet
+          price={editing === 'new' ? undefined : editing}
+          onClose={() => setEditing(undefined)}
+        />
+      )}
     </AdminScreen>
   );
 }
@@ -62,8 +90,22 @@ function PriceSheet({ price, onClose }: { price?: Price; onClose: () => void }) 
     },
   });
   return (
-    <Sheet visible title={price?.currency ?? t('prices.add')} onClose={onClose} footer={<Button label={t('kit:save')} loading={form.isSending} onPress={form.submit} />}>
-      {!price && <TextField control={form.control} name="currency" label={t('prices.currency')} hint={t('prices.codeHint')} autoCapitalize="characters" maxLength={3} />}
+    <Sheet
+      visible
+      title={price?.currency ?? t('prices.add')}
+      onClose={onClose}
+      footer={<Button label={t('kit:save')} loading={form.isSending} onPress={form.submit} />}
+    >
+      {!price && (
+        <TextField
+          control={form.control}
+          name="currency"
+          label={t('prices.currency')}
+          hint={t('prices.codeHint')}
+          autoCapitalize="characters"
+          maxLength={3}
+        />
+      )}
       <TextField control={form.control} name="weekly" kind="decimal" label={t('prices.weekly')} />
       <TextField control={form.control} name="single" kind="decimal" label={t('prices.single')} />
       <Banner tone="danger" message={form.reason} />

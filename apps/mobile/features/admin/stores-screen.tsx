@@ -2,10 +2,9 @@ import { listAllStores } from '@latchway/shared/contracts/network';
 import type { Store } from '@latchway/shared/contracts/stores';
 import { useLocalSearchParams } from 'expo-router';
 import FileUp from 'lucide-react-native/icons/file-up';
-import Plus from 'lucide-react-native/icons/plus';
 import StoreIcon from 'lucide-react-native/icons/store';
 import { useState } from 'react';
-import { Button, IconButton } from '@/components/button';
+import { AddButton, Button, IconButton } from '@/components/button';
 import { Select } from '@/components/fields/choice-field';
 import { Columns } from '@/components/layout';
 import { ListRow } from '@/components/list-row';
@@ -46,26 +45,54 @@ export function StoresScreen() {
       actions={
         <>
           <IconButton icon={FileUp} label={t('import.title')} href="/admin/stores/import" />
-          <IconButton icon={Plus} variant="primary" label={t('store.add')} href="/admin/stores/edit" />
+          <AddButton label={t('store.add')} href="/admin/stores/edit" />
         </>
       }
     >
       <Columns weights={[3, 1]} gap="sm">
         <SearchField label={t('stores.search')} value={text} onChange={setText} />
-        <Select label={t('stores.show')} value={view} onChange={setView} options={(Object.keys(VIEWS) as View[]).map((value) => ({ value, label: t(`stores.view.${value}`) }))} />
+        <Select
+          label={t('stores.show')}
+          value={view}
+          onChange={setView}
+          options={(Object.keys(VIEWS) as View[]).map((value) => ({
+            value,
+            label: t(`stores.view.${value}`),
+          }))}
+        />
       </Columns>
       <Table
         query={query}
         hrefOf={hrefOf}
         columns={[
           { key: 'name', title: t('field.name'), cell: ({ name }) => name, flex: 3 },
-          { key: 'address', title: t('field.address'), cell: ({ address, country }) => `${address} · ${country}`, flex: 3 },
+          {
+            key: 'address',
+            title: t('field.address'),
+            cell: ({ address, country }) => `${address} · ${country}`,
+            flex: 3,
+          },
           { key: 'kind', title: t('field.kind'), cell: describeKind, flex: 1.7 },
-          { key: 'use', title: t('section.occupancy'), cell: (store) => <Occupancy {...store} />, flex: 1.7 },
-          { key: 'status', title: t('field.status'), cell: (store) => <StoreStatusPill {...store} />, flex: 1.6 },
+          {
+            key: 'use',
+            title: t('section.occupancy'),
+            cell: (store) => <Occupancy {...store} />,
+            flex: 1.7,
+          },
+          {
+            key: 'status',
+            title: t('field.status'),
+            cell: (store) => <StoreStatusPill {...store} />,
+            flex: 1.6,
+          },
         ]}
         phoneRow={(store) => (
-          <ListRow title={store.name} subtitle={`${describeKind(store)} · ${t('inUse', { used: store.used, capacity: store.capacity })}`} href={hrefOf(store)} value={store.status === 'open' ? undefined : <StoreStatusPill {...store} />} />
+          <ListRow
+            title={store.name}
+            subtitle={`${describeKind(store)} · ${t('inUse', { used: store.used, capacity: store.capacity })}`}
+            href={hrefOf(store)}
+            value={store.status === 'open' ? undefined : <StoreStatusPill {...store} />}
+          />
         )}
         empty={
           q || view !== 'all' ? (
