@@ -78,7 +78,14 @@ function Overview({ counts, keys, events }: Home) {
     <>
       <Row gap="sm">
         {HEADLINES.map(({ status, icon }) => (
-          <StatCard key={status} icon={icon} tone={KEY_STATUS_TONES[status]} label={t(`kit:keyStatus.${status}`)} value={counts[status]} href={`/keys?status=${status}`} />
+          <StatCard
+            key={status}
+            icon={icon}
+            tone={KEY_STATUS_TONES[status]}
+            label={t(`kit:keyStatus.${status}`)}
+            value={counts[status]}
+            href={`/keys?status=${status}`}
+          />
         ))}
       </Row>
       <Columns gap="xxl">
@@ -86,17 +93,24 @@ function Overview({ counts, keys, events }: Home) {
           <RefusedGuests />
           <PendingTaps />
           <TurnoverWarnings />
-          {counts.overdue > 0 && (
-            <Banner tone="warning" title={t('overdue', { count: counts.overdue, shown: overdueText(counts) })} action={<Button compact label={t('seeOverdue')} href="/keys?overdue=true" />} />
-          )}
+          {counts.overdue > 0 && <OverdueCard counts={counts} />}
           {isManager && <ContactReplies />}
           {GROUP_ORDER.map((status) => (
-            <KeyGroup key={status} status={status} total={counts[status]} keys={keys.filter((key) => key.status === status)} />
+            <KeyGroup
+              key={status}
+              status={status}
+              total={counts[status]}
+              keys={keys.filter((key) => key.status === status)}
+            />
           ))}
         </Stack>
         <Stack gap="xl">
           <GettingStarted />
-          <Section title={t('recent')} gap="none" action={events.length > 0 && <SeeAll of={t('recent')} href="/activity" />}>
+          <Section
+            title={t('recent')}
+            gap="none"
+            action={events.length > 0 && <SeeAll of={t('recent')} href="/activity" />}
+          >
             {events.length === 0 && <Text tone="muted">{t('activity:empty.message')}</Text>}
             {events.map((event) => (
               <EventRow key={event.id} event={event} />
@@ -108,13 +122,41 @@ function Overview({ counts, keys, events }: Home) {
   );
 }
 
-function KeyGroup({ status, total, keys }: Pick<Home, 'keys'> & { status: KeyStatus; total: number }) {
+function OverdueCard({ counts }: Pick<Home, 'counts'>) {
+  const { t } = useTranslation('home');
+  return (
+    <Card tone="danger" soft href="/keys?overdue=true">
+      <Row>
+        <Icon icon={Clock} tone="danger" />
+        <Stack gap="none" fill>
+          <Text variant="strong" tone="danger">
+            {t('overdue', { count: counts.overdue, shown: overdueText(counts) })}
+          </Text>
+          <Text variant="small" tone="danger">
+            {t('seeOverdue')}
+          </Text>
+        </Stack>
+        <Icon icon={ChevronRight} size={18} tone="danger" />
+      </Row>
+    </Card>
+  );
+}
+
+function KeyGroup({
+  status,
+  total,
+  keys,
+}: Pick<Home, 'keys'> & { status: KeyStatus; total: number }) {
   const { t } = useTranslation('kit');
   const title = t(`keyStatus.${status}`);
   if (keys.length === 0) return null;
   return (
     <Stack role="group" aria-label={title}>
-      <Section title={title} gap="none" action={total > keys.length && <SeeAll of={title} href={`/keys?status=${status}`} />}>
+      <Section
+        title={title}
+        gap="none"
+        action={total > keys.length && <SeeAll of={title} href={`/keys?status=${status}`} />}
+      >
         {keys.map((key) => (
           <KeyRow key={key.id} keyRecord={key} quiet />
         ))}
@@ -125,5 +167,13 @@ function KeyGroup({ status, total, keys }: Pick<Home, 'keys'> & { status: KeySta
 
 function SeeAll({ of, href }: { of: string; href: string }) {
   const { t } = useTranslation('home');
-  return <Button compact variant="text" label={t('seeAll')} spokenLabel={`${t('seeAll')}: ${of}`} href={href} />;
+  return (
+    <Button
+      compact
+      variant="text"
+      label={t('seeAll')}
+      spokenLabel={`${t('seeAll')}: ${of}`}
+      href={href}
+    />
+  );
 }
