@@ -8,6 +8,7 @@ import { Jobs } from '../jobs/jobs.ts';
 import { Live } from '../live/live.ts';
 import { Log } from '../log.ts';
 import { Secrets } from '../security/secrets.ts';
+import { openTransports } from './open-transports.ts';
 import type { Channel } from './outbox.ts';
 import { Rejected, type Transport } from './transport.ts';
 
@@ -23,7 +24,7 @@ type Row = typeof messages.$inferSelect;
 /** Takes waiting messages to the mail and SMS servers, at least once each. */
 @Injectable()
 export class Courier {
-  private readonly transports = new Map<Channel, Transport<never>>();
+  private transports = new Map<Channel, Transport<never>>();
   private readonly rounds = new Map<Channel, Promise<void>>();
   private readonly wakeAgain = new Set<Channel>();
   private poll: NodeJS.Timeout | undefined;
@@ -45,19 +46,7 @@ export class Courier {
   }
 
   async onModuleInit(): Promise<void> {
-    const { SMTP_URL, MAIL_FROM = 'latchway@localhost', SMS_URL, SMS_FROM } = this.config.settings;
-    if (SMTP_URL) {
-      this.transports.set(
-        'email',
-        (await import('./smtp-transport.ts')).smtpTransport(SMTP_URL, MAIL_FROM),
-      );
-    }
-    if (SMS_URL) {
-      const open = SMS_URL.startsWith('http')
-        ? (await import('./gateway-transport.ts')).gatewayTransport
-        : (await import('./smpp-transport.ts')).smppTransport;
-      this.transports.set('sms', open(SMS_URL, SMS_FROM));
-    }
+    this.transports = await openTransports(this.config);
   }
 
   /** Locally a channel may have no server; its messages then end at the outbox page. */

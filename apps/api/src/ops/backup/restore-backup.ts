@@ -48,7 +48,7 @@ async function load(connection: Connection, nextLine: NextLine): Promise<number>
     throw new Error('This backup was made by a newer release. Upgrade Latchway to restore it.');
   }
   await applyMigrations(connection, migrations);
-  const rows = await withoutForeignKeys(connection, () => insertBatches(connection, nextLine));
+  const rows = await withoutKeysOrTriggers(connection, () => insertBatches(connection, nextLine));
   await resumeSequences(connection);
   await applyMigrations(connection);
   await connection.script('analyze');
@@ -70,12 +70,19 @@ async function insertBatches(connection: Connection, nextLine: NextLine): Promis
   return count;
 }
 
-/** Tables then load in any order, and each key is checked once, over all rows. */
-async function withoutForeignKeys<T>(connection: Connection, work: () => Promise<T>): Promise<T> {
+/** Tables then load in any order, and what triggers derive is not derived a second time. */
+async function withoutKeysOrTriggers<T>(
+  connection: Connection,
+  work: () => Promise<T>,
+): Promise<T> {
   const { rows } = await connection.script(`
     select format('alter table %s drop constraint %I', conrelid::regclass, conname) as remove,
       format('alter table %s add constraint %I %s', conrelid::regclass, conname, pg_get_constraintdef(oid)) as restore
-    from pg_constraint where contype = 'f' and connamespace = 'public'::regnamespace`);
+    from pg_constraint where contype = 'f' and connamespace = 'public'::regnamespace
+    union all
+    select format('alter table %s disable trigger %I', tgrelid::regclass, tgname),
+      format('alter table %s enable trigger %I', tgrelid::regclass, tgname)
+    from pg_trigger where not tgisinternal`);
   await connection.script(rows.map(({ remove }) => remove).join(';'));
   const result = await work();
   await connection.script(rows.map(({ restore }) => restore).join(';'));

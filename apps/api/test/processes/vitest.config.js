@@ -1,0 +1,6 @@
+import { fromSource } from '@latchway/config/vitest';
+
+export default {
+  ...fromSource,
+  test: { include: ['test/processes/*.test.ts'], testTimeout: 1_200_000 },
+};
