@@ -4,18 +4,37 @@ import { startServer, type Client, type TestServer } from '@latchway/api/test/ha
 import { listKeys } from '@latchway/shared/contracts/keys';
 import type { Page } from 'playwright-core';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { expectAccessible, fill, openWindow, screenshot, see, seeNo, tap, textOf } from './support/window.ts';
+import {
+  expectAccessible,
+  fill,
+  openWindow,
+  screenshot,
+  see,
+  seeNo,
+  tap,
+  textOf,
+} from './support/window.ts';
 
 let server: TestServer;
 beforeAll(async () => void (server = await startServer()));
 afterAll(() => server.stop());
 
-const sample = (name: string) => readFileSync(new URL(`../packages/shared/src/sheets/samples/${name}`, import.meta.url));
-const expected: Record<string, { rows: { label: string }[]; errorRows: number[] }> = JSON.parse(sample('expected.json').toString());
+const sample = (name: string) =>
+  readFileSync(new URL(`../packages/shared/src/sheets/samples/${name}`, import.meta.url));
+const expected: Record<string, { rows: { label: string }[]; errorRows: number[] }> = JSON.parse(
+  sample('expected.json').toString(),
+);
 
 async function choose(page: Page, name: string, content: Buffer | string) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, 'Choose a file')]);
-  await chooser.setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    tap(page, 'Choose a file'),
+  ]);
+  await chooser.setFiles({
+    name,
+    mimeType: 'application/octet-stream',
+    buffer: Buffer.from(content),
+  });
 }
 
 async function downloaded(page: Page, button: string) {
@@ -25,7 +44,12 @@ async function downloaded(page: Page, button: string) {
 
 async function keysOf(client: Client) {
   const { items } = await client.call(listKeys, { sort: 'label' });
-  return items.map((key) => ({ label: key.label, property: key.propertyName, address: key.propertyAddress || null, fobUid: key.fobUid }));
+  return items.map((key) => ({
+    label: key.label,
+    property: key.propertyName,
+    address: key.propertyAddress || null,
+    fobUid: key.fobUid,
+  }));
 }
 
 async function undo(page: Page) {
@@ -34,29 +58,34 @@ async function undo(page: Page) {
   await see(page, 'Recent imports');
 }
 
-test.each(['phone', 'desk'] as const)('acceptance 10 on a %s: three keys are created and one row error is shown', async (size) => {
-  const manager = await server.signUp('office');
-  const page = await openWindow(server, '/import', { as: manager, size });
-  await choose(page, 'keys.csv', sample('missing-label.csv'));
-  await see(page, 'Match the columns');
-  await screenshot(page, `import-columns-${size}`);
-  await tap(page, 'Preview');
-  await see(page, '3 keys will be created');
-  await expectAccessible(page);
-  await screenshot(page, `import-preview-${size}`);
-  await tap(page, 'Confirm');
+test.each(['phone', 'desk'] as const)(
+  'acceptance 10 on a %s: three keys are created and one row error is shown',
+  async (size) => {
+    const manager = await server.signUp('office');
+    const page = await openWindow(server, '/import', { as: manager, size });
+    await choose(page, 'keys.csv', sample('missing-label.csv'));
+    await see(page, 'Match the columns');
+    await screenshot(page, `import-columns-${size}`);
+    await tap(page, 'Preview');
+    await see(page, '3 keys will be created');
+    await expectAccessible(page);
+    await screenshot(page, `import-preview-${size}`);
+    await tap(page, 'Confirm');
 
-  await see(page, '3 keys created');
-  await see(page, 'The label is missing');
-  await screenshot(page, `import-result-${size}`);
-  expect(await keysOf(manager)).toHaveLength(3);
-  expect(String(await downloaded(page, 'Download rejected rows'))).toContain('"","Mill House","","","3","The label is missing"');
+    await see(page, '3 keys created');
+    await see(page, 'The label is missing');
+    await screenshot(page, `import-result-${size}`);
+    expect(await keysOf(manager)).toHaveLength(3);
+    expect(String(await downloaded(page, 'Download rejected rows'))).toContain(
+      '"","Mill House","","","3","The label is missing"',
+    );
 
-  await undo(page);
-  await see(page, 'Undone');
-  await screenshot(page, `import-start-${size}`);
-  expect(await keysOf(manager)).toEqual([]);
-});
+    await undo(page);
+    await see(page, 'Undone');
+    await screenshot(page, `import-start-${size}`);
+    expect(await keysOf(manager)).toEqual([]);
+  },
+);
 
 test('every sample file gives its keys and its rejected rows', async () => {
   const manager = await server.signUp('office');
@@ -70,7 +99,10 @@ test('every sample file gives its keys and its rejected rows', async () => {
     expect(keys, name).toHaveLength(rows.length);
     expect(keys, name).toEqual(expect.arrayContaining(rows));
     const shown = await textOf(page, /^Row \d+/).allInnerTexts();
-    expect(shown.map((text) => Number(/\d+/.exec(text))), name).toEqual(errorRows);
+    expect(
+      shown.map((text) => Number(/\d+/.exec(text))),
+      name,
+    ).toEqual(errorRows);
     await undo(page);
   }
 });
@@ -95,7 +127,11 @@ test('unknown columns are mapped by hand, a row is fixed in place, and a second 
   await see(page, '2 keys created');
 
   await tap(page, 'Import another file');
-  await choose(page, 'keys.csv', 'Label;Property\nFront;Mill House\nCellar;Old Dairy\nLoft;Old Dairy\n');
+  await choose(
+    page,
+    'keys.csv',
+    'Label;Property\nFront;Mill House\nCellar;Old Dairy\nLoft;Old Dairy\n',
+  );
   await tap(page, 'Preview');
   await see(page, '2 rows are keys you already have');
   await screenshot(page, 'import-repeat-desk');
@@ -110,12 +146,16 @@ test('5,000 rows are previewed in a virtualised list, imported, and exported fro
   const lines = Array.from({ length: 5000 }, (_, index) => `Bunch ${index},Flat ${index % 100}`);
   await choose(page, 'keys.csv', ['Label,Property', ...lines].join('\n'));
   await tap(page, 'Preview');
-  await see(page, '5000 keys will be created');
+  await see(page, '5,000 keys will be created');
   expect(await textOf(page, /^Bunch \d+$/).count()).toBeLessThan(200);
   await tap(page, 'Confirm');
   await tap(page, 'See the keys');
 
   await tap(page, 'Export');
   await tap(page, /^CSV/);
-  expect(String(await downloaded(page, 'Download')).trim().split('\r\n')).toHaveLength(5001);
+  expect(
+    String(await downloaded(page, 'Download'))
+      .trim()
+      .split('\r\n'),
+  ).toHaveLength(5001);
 });

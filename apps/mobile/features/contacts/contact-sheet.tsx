@@ -17,7 +17,10 @@ export function ContactSheet({ contact, onClose }: { contact?: Contact; onClose:
     toast.success(message);
     onClose();
   };
-  const remove = useAction(deleteContact, { inlineError: true, onSuccess: () => finish(t('deleted')) });
+  const remove = useAction(deleteContact, {
+    inlineError: true,
+    onSuccess: () => finish(t('deleted')),
+  });
 
   if (contact && isDeleting) {
     return (
@@ -41,11 +44,20 @@ export function ContactSheet({ contact, onClose }: { contact?: Contact; onClose:
           tone="warning"
           icon={KeyRound}
           message={t('holds', { count: contact.keysHeld })}
-          action={<Button compact variant="secondary" label={t('seeKeys')} href={{ pathname: '/keys', params: { holderId: contact.id } }} onPress={onClose} />}
+          action={
+            <Button
+              compact
+              label={t('seeKeys')}
+              href={{ pathname: '/keys', params: { holderId: contact.id } }}
+              onPress={onClose}
+            />
+          }
         />
       )}
       <ContactForm contact={contact} onSaved={() => finish(t('saved'))}>
-        {contact && <Button label={t('delete')} variant="dangerText" onPress={() => setIsDeleting(true)} />}
+        {contact && (
+          <Button label={t('delete')} variant="dangerText" onPress={() => setIsDeleting(true)} />
+        )}
       </ContactForm>
     </Sheet>
   );

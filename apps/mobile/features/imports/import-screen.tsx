@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { Screen } from '@/components/screen';
+import { useIsDesk } from '@/components/theme';
 import { ColumnMapper } from '@/features/sheets/column-mapper';
 import { FileChooser } from '@/features/sheets/file-chooser';
 import { useSpreadsheet, type Spreadsheet } from '@/features/sheets/use-spreadsheet';
@@ -15,13 +16,14 @@ import { PreviewStep } from './preview-step';
 
 export function ImportScreen() {
   const { t } = useTranslation('imports');
+  const isDesk = useIsDesk();
   const spreadsheet = useSpreadsheet<KeyColumn>(KEY_COLUMNS);
   const [isMapped, setIsMapped] = useState(false);
   const { file, records } = spreadsheet;
 
   if (!file) {
     return (
-      <Screen title={t('title')} subtitle={t('subtitle')} back="/keys">
+      <Screen title={t('title')} subtitle={t('subtitle')} back={!isDesk && '/keys'}>
         <FileChooser spreadsheet={spreadsheet} title={t('choose')}>
           <Button label={t('template')} variant="text" onPress={saveTemplate} />
         </FileChooser>
@@ -44,7 +46,13 @@ export function ImportScreen() {
   );
 }
 
-function ColumnsStep({ spreadsheet, onNext }: { spreadsheet: Spreadsheet<KeyColumn>; onNext: () => void }) {
+function ColumnsStep({
+  spreadsheet,
+  onNext,
+}: {
+  spreadsheet: Spreadsheet<KeyColumn>;
+  onNext: () => void;
+}) {
   const { t } = useTranslation('imports');
   const { file, records } = spreadsheet;
 
@@ -56,18 +64,29 @@ function ColumnsStep({ spreadsheet, onNext }: { spreadsheet: Spreadsheet<KeyColu
     return file?.layout.columns.label === undefined ? t('columns.needLabel') : null;
   }
   const obstacle = findObstacle();
+  const isDesk = useIsDesk();
+  const next = (
+    <Button
+      compact={isDesk}
+      label={t('columns.next')}
+      disabled={obstacle !== null}
+      onPress={onNext}
+    />
+  );
   const isInOffice = useSession(({ user }) => Boolean(user?.orgId));
-  const dropsProFields = !isInOffice && PRO_FIELDS.some((field) => file?.layout.columns[field] !== undefined);
+  const dropsProFields =
+    !isInOffice && PRO_FIELDS.some((field) => file?.layout.columns[field] !== undefined);
 
   return (
     <Screen
       title={t('columns.title')}
       subtitle={`${file?.name} · ${t('sheets:rows', { count: records.length })}`}
       back={spreadsheet.close}
-      footer={<Button label={t('columns.next')} disabled={obstacle !== null} onPress={onNext} />}
+      actions={isDesk && next}
+      footer={!isDesk && next}
     >
       <Banner tone="warning" message={obstacle} />
-{dropsProFields && <Banner message={t('columns.proOnly')} />}
+      {dropsProFields && <Banner message={t('columns.proOnly')} />}
       <ColumnMapper spreadsheet={spreadsheet} nameOf={(field) => t(`sheets:field.${field}`)} />
     </Screen>
   );

@@ -9,6 +9,7 @@ import { Chips } from '@/components/chips';
 import { Toggle } from '@/components/fields/switch-field';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
+import { useIsDesk } from '@/components/theme';
 import { reasonOf, useAction } from '@/lib/api';
 import { useSession } from '@/lib/session';
 import { useTranslation } from '@/lib/text';
@@ -30,26 +31,58 @@ const STATES = ['ready', 'rejected', 'existing'] as const;
 
 export function PreviewStep({ fileName, records, columns, onBack, onFinished }: PreviewStepProps) {
   const { t } = useTranslation('imports');
-  const hasBothModes = useSession(({ user }) => Boolean(user?.orgId && user.roles.includes('host')));
+  const isDesk = useIsDesk();
+  const hasBothModes = useSession(({ user }) =>
+    Boolean(user?.orgId && user.roles.includes('host')),
+  );
   const [personal, setPersonal] = useState(false);
   const [filter, setFilter] = useState<DraftRow['state'] | 'all'>('all');
   const [editing, setEditing] = useState<DraftRow | null>(null);
   const draft = useImportDraft(records, personal);
   const confirm = useAction(importKeys, { inlineError: true, timeoutMs: IMPORT_TIMEOUT_MS });
-  const fields = fieldsOf(KEY_COLUMNS).filter((field) => MAIN_FIELDS.includes(field) || field in columns);
+  const fields = fieldsOf(KEY_COLUMNS).filter(
+    (field) => MAIN_FIELDS.includes(field) || field in columns,
+  );
 
   if (confirm.data) {
     const rejected = rejectedRows(draft.rows, confirm.data.errors);
-    return <ResultStep result={confirm.data} rejected={rejected} fields={fields} onFinished={onFinished} />;
+    return (
+      <ResultStep
+        result={confirm.data}
+        rejected={rejected}
+        fields={fields}
+        onFinished={onFinished}
+      />
+    );
   }
 
-  const rowsIn = (state: typeof filter) => draft.rows.filter((row) => state === 'all' || row.state === state);
+  const rowsIn = (state: typeof filter) =>
+    draft.rows.filter((row) => state === 'all' || row.state === state);
   const filters = (['all', ...STATES] as const)
     .map((value) => ({ value, count: rowsIn(value).length }))
     .filter(({ value, count }) => count > 0 || value === filter)
     .map(({ value, count }) => ({ value, label: t(`preview.filter.${value}`, { count }) }));
   const failure = confirm.error ?? draft.checkError;
   const count = draft.ready.length;
+  const stage = confirm.isPending
+    ? 'importing'
+    : draft.isChecked || failure
+      ? 'willCreate'
+      : 'checking';
+  const confirmation = (
+    <>
+      <Text variant="small" tone="muted" center role="status">
+        {t(`preview.${stage}`, { count })}
+      </Text>
+      <Button
+        compact={isDesk}
+        label={t('preview.confirm')}
+        disabled={!draft.isChecked || count === 0}
+        loading={confirm.isPending}
+        onPress={() => confirm.mutate({ rows: draft.ready, personal, fileName })}
+      />
+    </>
+  );
 
   return (
     <Screen
@@ -59,41 +92,41 @@ export function PreviewStep({ fileName, records, columns, onBack, onFinished }: 
       subtitle={t('preview.subtitle')}
       back={onBack}
       unsaved={draft.isEdited}
-      footer={
-        <>
-          <Banner
-            tone="danger"
-            message={failure && reasonOf(failure)}
-            action={draft.checkError && <Button compact label={t('kit:retry')} onPress={draft.recheck} />}
-          />
-          <Text variant="small" tone="muted" center role="status">
-            {t(`preview.${confirm.isPending ? 'importing' : draft.isChecked || failure ? 'willCreate' : 'checking'}`, { count })}
-          </Text>
-          <Button
-            label={t('preview.confirm')}
-            disabled={!draft.isChecked || count === 0}
-            loading={confirm.isPending}
-            onPress={() => confirm.mutate({ rows: draft.ready, personal, fileName })}
-          />
-        </>
-      }
+      actions={isDesk && confirmation}
+      footer={!isDesk && confirmation}
     >
+      <Banner
+        tone="danger"
+        message={failure && reasonOf(failure)}
+        action={
+          draft.checkError && <Button compact label={t('kit:retry')} onPress={draft.recheck} />
+        }
+      />
       {draft.existingCount > 0 && (
         <Banner
           tone="warning"
-          message={t(draft.skipsExisting ? 'preview.existingSkipped' : 'preview.existingRepeated', { count: draft.existingCount })}
+          message={t(draft.skipsExisting ? 'preview.existingSkipped' : 'preview.existingRepeated', {
+            count: draft.existingCount,
+          })}
           action={
             <Button
               compact
-              variant="secondary"
               label={t(draft.skipsExisting ? 'preview.repeat' : 'preview.skip')}
               onPress={() => draft.setSkipsExisting(!draft.skipsExisting)}
             />
           }
         />
       )}
-      {hasBothModes && <Toggle label={t('preview.personal')} value={personal} onChange={setPersonal} />}
-      <Chips scroll label={t('preview.show')} options={filters} value={filter} onChange={setFilter} />
+      {hasBothModes && (
+        <Toggle label={t('preview.personal')} value={personal} onChange={setPersonal} />
+      )}
+      <Chips
+        scroll
+        label={t('preview.show')}
+        options={filters}
+        value={filter}
+        onChange={setFilter}
+      />
       <RowsTable rows={rowsIn(filter)} onRowPress={confirm.isPending ? undefined : setEditing} />
       {editing && (
         <RowEditor

@@ -1,6 +1,10 @@
 import { officeSettings } from '@latchway/shared/contracts/office';
 import { describeIssue } from '@latchway/shared/contracts/validation';
-import { fillChaseTemplate, measureSms } from '@latchway/shared/rules/chase-template';
+import {
+  fillChaseTemplate,
+  measureSms,
+  withPlainPunctuation,
+} from '@latchway/shared/rules/chase-template';
 import { Banner } from '@/components/banner';
 import { Card } from '@/components/card';
 import { Stack } from '@/components/layout';
@@ -9,8 +13,8 @@ import { serverUrl } from '@/lib/api';
 import { t as translate, useTranslation } from '@/lib/text';
 
 const WIDE_CHARACTERS_SHOWN = 5;
-/** As long as the real link to the reply page, which ends every chase message. */
-const EXAMPLE_LINK = `${serverUrl}/r/${'x'.repeat(38)}`;
+/** Every chase message ends with a link to the reply page. Its token is counted but not shown. */
+const TOKEN_LENGTH = 38;
 
 /** The text as a contact would get it, and how many messages it is billed as. */
 export function ChasePreview({ officeName, template }: { officeName: string; template: string }) {
@@ -20,8 +24,10 @@ export function ChasePreview({ officeName, template }: { officeName: string; tem
     key: t('chase.example.key'),
     due: t('chase.example.due'),
   };
-  const text = `${officeName}: ${fillChaseTemplate(template.trim(), example)} ${t('chase.example.reply')} ${EXAMPLE_LINK}`;
-  const { length, segments, wideCharacters } = measureSms(text);
+  const text = withPlainPunctuation(
+    `${officeName}: ${fillChaseTemplate(template.trim(), example)} ${t('chase.example.reply')} ${serverUrl}/r/`,
+  );
+  const { length, segments, wideCharacters } = measureSms(text + 'x'.repeat(TOKEN_LENGTH));
   const issue = officeSettings.shape.chaseTemplate.safeParse(template, { reportInput: true }).error
     ?.issues[0];
 
@@ -31,7 +37,7 @@ export function ChasePreview({ officeName, template }: { officeName: string; tem
         <Text variant="label" tone="muted">
           {t('chase.preview')}
         </Text>
-        <Text>{text}</Text>
+        <Text>{text}…</Text>
         <Text variant="small" tone="muted">
           {t('chase.length', { length, count: segments })}
         </Text>

@@ -61,6 +61,10 @@ export function SettingsScreen({ office }: { office: Office }) {
     value,
     label: value.replaceAll('_', ' '),
   }));
+  const refusal = <Banner tone="danger" message={form.reason} />;
+  const save = (
+    <Button compact={isDesk} label={t('save')} loading={form.isSending} onPress={form.submit} />
+  );
 
   return (
     <Screen
@@ -68,13 +72,17 @@ export function SettingsScreen({ office }: { office: Office }) {
       title={t('title')}
       back={!isDesk && '/home'}
       unsaved={formState.isDirty}
+      actions={isDesk && save}
       footer={
-        <>
-          <Banner tone="danger" message={form.reason} />
-          <Button label={t('save')} loading={form.isSending} onPress={form.submit} />
-        </>
+        !isDesk && (
+          <>
+            {refusal}
+            {save}
+          </>
+        )
       }
     >
+      {isDesk && refusal}
       <Columns gap="xxl">
         <Stack gap="xxl">
           <StaffSection />

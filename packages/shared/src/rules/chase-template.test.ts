@@ -6,6 +6,7 @@ import {
   hasUnknownPlaceholder,
   measureSms,
   templateContainsLink,
+  withPlainPunctuation,
 } from './chase-template.ts';
 
 test('values go in exactly as typed', () => {
@@ -35,10 +36,10 @@ test.each([
   'go to 192.0.2.1/pay',
 ])('%s is a link', (template) => expect(templateContainsLink(template)).toBe(true));
 
-test.each([
-  'By 5 p.m. please, e.g. at 16.30',
-  'Appelez le 01.23.45.67.89.',
-])('%s has no link', (template) => expect(templateContainsLink(template)).toBe(false));
+test.each(['By 5 p.m. please, e.g. at 16.30', 'Appelez le 01.23.45.67.89.'])(
+  '%s has no link',
+  (template) => expect(templateContainsLink(template)).toBe(false),
+);
 
 test.each([
   ['a'.repeat(160), 160, 1],
@@ -48,4 +49,8 @@ test.each([
   ['🔑'.repeat(68), 136, 3],
 ])('counts places and texts (%#)', (text, length, segments) => {
   expect(measureSms(text)).toMatchObject({ length, segments });
+});
+
+test('typographic punctuation is made plain, and letters are left alone', () => {
+  expect(withPlainPunctuation('King’s “Court” – João…')).toBe(`King's "Court" - João...`);
 });

@@ -52,3 +52,12 @@ export function measureSms(text: string): SmsLength {
   const [single, joined] = isWide ? [70, 67] : [160, 153];
   return { length, segments: length <= single ? 1 : Math.ceil(length / joined), wideCharacters };
 }
+
+/** Phone keyboards type curly quotes and long dashes, and one of them can triple the cost of a text. */
+export const withPlainPunctuation = (text: string): string =>
+  text
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”„]/g, '"')
+    .replace(/[–—]/g, '-')
+    .replace(/…/g, '...')
+    .replace(/[\u00a0\u202f]/g, ' ');
