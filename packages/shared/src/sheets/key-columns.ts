@@ -33,7 +33,11 @@ export const KEY_COLUMNS = {
     ),
     pattern: /^(?!.*(mail|owner|landlord|tenant|2|3)).*address/,
   },
-  addressLine2: { names: names('address 2, address line 2, complément d’adresse, Adresszusatz') },
+  addressLine2: {
+    names: names(
+      'address 2, address line 2, complément d’adresse, Adresszusatz, dirección 2, indirizzo 2, morada 2',
+    ),
+  },
   town: {
     names: names(
       'town, city, town/city, city/town, ville, ciudad, Ort, Stadt, città, cidade, localidade',
@@ -58,7 +62,7 @@ export const KEY_COLUMNS = {
   },
   tags: {
     names: names(
-      'tags, tag, categories, category, groups, group, labels, mots-clés, étiquettes, etiquetas, Schlagwörter, etichette',
+      'tags, tag, categories, category, groups, group, labels, mots-clés, étiquettes, etiquetas, Schlagwörter, etichette, categorie',
     ),
   },
   hook: {

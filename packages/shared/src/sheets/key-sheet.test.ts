@@ -3,7 +3,10 @@ import fc from 'fast-check';
 import { strToU8, unzipSync, zipSync } from 'fflate';
 import { describe, expect, test } from 'vitest';
 import { utils, write, type BookType, type WorkSheet } from 'xlsx';
+import { LANGUAGES } from '../contracts/vocabulary.ts';
 import { joinTags, splitTags } from '../rules/import-rows.ts';
+import { fieldsOf, guessColumns } from './columns.ts';
+import { KEY_COLUMNS } from './key-columns.ts';
 import { previewKeys } from './key-sheet.ts';
 import { readSheets } from './read.ts';
 import { MAX_FILE_BYTES, tidyCell } from './sheet.ts';
@@ -31,6 +34,19 @@ test.each(Object.entries(expected))('reads %s', async (name, { rows, errorRows }
   const { keys, errors } = await preview(sample(name));
   expect(keys).toMatchObject(rows);
   expect(errors.map(({ row }) => row)).toEqual(errorRows);
+});
+
+test.each(LANGUAGES)('the headers that we write in %s are recognised', (language) => {
+  const texts = JSON.parse(
+    readFileSync(new URL(`../../locales/${language}/sheets.json`, import.meta.url), 'utf8'),
+  );
+  const fields = fieldsOf(KEY_COLUMNS);
+  expect(
+    guessColumns(
+      fields.map((field) => texts.field[field]),
+      KEY_COLUMNS,
+    ),
+  ).toEqual(Object.fromEntries(fields.map((field, index) => [field, index])));
 });
 
 describe('text files', () => {
