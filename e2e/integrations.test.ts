@@ -39,7 +39,7 @@ test('a channel manager’s reservation ends with the guest collecting, and the 
 
   // Set up once, before any guest has booked.
   const hostPage = await openWindow(server, '/account/integrations', { as: host });
-  await tap(hostPage, 'Connect a channel manager');
+  await tap(hostPage, 'Add: Channel managers');
   await tap(hostPage, 'Smoobu');
   await see(hostPage, 'It won’t be shown again');
   await screenshot(hostPage, 'channel-setup-phone');
@@ -60,8 +60,8 @@ test('a channel manager’s reservation ends with the guest collecting, and the 
     id: 41,
     listing: 7,
     status: 'new',
-    arrival: dayIn(server, 3),
-    departure: dayIn(server, 6),
+    arrival: dayIn(3),
+    departure: dayIn(6),
     email: 'ana@example.org',
     minute: 1,
   };
@@ -109,8 +109,8 @@ test.each(['phone', 'desk'] as const)(
     const entries = [3, 9].map((day) => ({
       uid: `b${day}`,
       summary: 'CLOSED - Not available',
-      arrival: dayIn(server, day),
-      departure: dayIn(server, day + 2),
+      arrival: dayIn(day),
+      departure: dayIn(day + 2),
     }));
     platform.respond = (response) => response.end(feedOf('booking', entries));
     await tap(page, 'Connect');
@@ -154,7 +154,7 @@ test.each(['phone', 'desk'] as const)(
       as: await server.signUp(),
       size,
     });
-    await tap(page, 'New API key');
+    await tap(page, 'Add: API keys');
     await fill(page, 'Name', 'Reports');
     await tap(page, 'Read-only');
     await tap(page, 'Create');
@@ -162,7 +162,7 @@ test.each(['phone', 'desk'] as const)(
     expect((await script.attempt(getMe)).status).toBe(200);
     await tap(page, 'Done');
 
-    await tap(page, 'New webhook');
+    await tap(page, 'Add: Webhooks');
     await fill(page, 'Webhook URL', receiver.url);
     await tap(page, 'Create');
     await see(page, /^whsec_/);

@@ -93,19 +93,18 @@ export async function connect(host: Client, provider: ChannelProvider) {
     // Indented, so that only a check of the raw bytes can pass.
     const body = JSON.stringify(payload, null, 1);
     const flaw = authentic ? '' : 'x';
-    const proof = {
+    const proof: Record<string, Record<string, string>> = {
       hostaway: { authorization: `Basic ${btoa(`${setup.login}:${setup.password}${flaw}`)}` },
       hospitable: {
         signature: createHmac('sha256', HOSPITABLE_SECRET + flaw)
           .update(body)
           .digest('hex'),
       },
-      smoobu: {},
-    }[provider];
+    };
     const url = provider === 'smoobu' ? setup.url + flaw : setup.url;
     const response = await fetch(url, {
       method: 'POST',
-      headers: { 'content-type': 'application/json', ...proof },
+      headers: { 'content-type': 'application/json', ...proof[provider] },
       body,
     });
     const { outcome } = (await response.json()) as { outcome?: string };

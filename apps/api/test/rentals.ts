@@ -3,15 +3,17 @@ import { acceptKeys, releaseKeys } from '@latchway/shared/contracts/counter';
 import { createKey } from '@latchway/shared/contracts/keys';
 import { createProperty } from '@latchway/shared/contracts/properties';
 import { listStays } from '@latchway/shared/contracts/stays';
-import { wallClock } from '@latchway/shared/rules/zone';
+import { DAY_MS, wallClock } from '@latchway/shared/rules/zone';
 import { openShop, paidFor } from './bookings.ts';
 import type { Client, TestServer } from './harness.ts';
 
 const TOKYO = { address: 'Tokyo, Japan', lat: 35.68, lng: 139.69 };
 
-/** A day in Tokyo, which has no clock changes. */
-export const dayIn = (server: TestServer, days: number): string =>
-  wallClock(server.clock.after(days * 86_400_000), 'Asia/Tokyo').date;
+const STARTED_AT = Date.now();
+
+/** A day in Tokyo, which has no clock changes. Midnight passing mid-test doesn't shift it. */
+export const dayIn = (days: number): string =>
+  wallClock(new Date(STARTED_AT + days * DAY_MS), 'Asia/Tokyo').date;
 
 export async function addFlat(host: Client, name = 'Canal flat') {
   const property = await host.call(createProperty, { name, ...TOKYO });

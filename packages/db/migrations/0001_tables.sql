@@ -441,7 +441,7 @@ CREATE TABLE "reservations" (
 	"changed_at" timestamp (3) with time zone,
 	"missed_polls" integer DEFAULT 0 NOT NULL,
 	"is_orphan" boolean DEFAULT false NOT NULL,
-	CONSTRAINT "reservations_by_source" UNIQUE("source_id","external_id")
+	CONSTRAINT "reservations_by_source" UNIQUE("source_id","external_id","tenant_id")
 );
 --> statement-breakpoint
 ALTER TABLE "reservations" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint

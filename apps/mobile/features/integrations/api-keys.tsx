@@ -35,10 +35,10 @@ export function ApiKeys() {
       action={
         <Button
           compact
-          variant="secondary"
+          variant="text"
           icon={Plus}
           label={t('add')}
-          spokenLabel={t('apiKeys.new')}
+          spokenLabel={`${t('add')}: ${t('apiKeys.title')}`}
           onPress={() => setAdding(true)}
         />
       }

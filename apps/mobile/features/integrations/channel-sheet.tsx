@@ -69,7 +69,7 @@ export function ChannelSheet({ channel, onClose }: { channel: Channel; onClose: 
         {listings.map((listing) => (
           <ListRow
             key={listing.listingId}
-            title={listing.name ?? listing.listingId}
+            title={listing.name ?? `${t('listings.id')} ${listing.listingId}`}
             subtitle={listing.propertyName}
             value={
               listing.propertyId ? undefined : (

@@ -31,10 +31,10 @@ export function Channels() {
       action={
         <Button
           compact
-          variant="secondary"
+          variant="text"
           icon={Plus}
           label={t('add')}
-          spokenLabel={t('channels.new')}
+          spokenLabel={`${t('add')}: ${t('channels.title')}`}
           onPress={() => setAdding(true)}
         />
       }

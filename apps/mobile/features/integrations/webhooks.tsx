@@ -31,10 +31,10 @@ export function Webhooks() {
       action={
         <Button
           compact
-          variant="secondary"
+          variant="text"
           icon={Plus}
           label={t('add')}
-          spokenLabel={t('webhooks.new')}
+          spokenLabel={`${t('add')}: ${t('webhooks.title')}`}
           onPress={() => setAdding(true)}
         />
       }

@@ -17,7 +17,6 @@ import { Row, Section } from '@/components/layout';
 import { ListRow } from '@/components/list-row';
 import { ConfirmSheet, Sheet } from '@/components/sheet';
 import { QueryState, Skeleton } from '@/components/states';
-import { Text } from '@/components/text';
 import { useAction, useCall } from '@/lib/api';
 import { useCallForm } from '@/lib/forms';
 import { useTranslation } from '@/lib/text';
@@ -38,7 +37,7 @@ export function Calendars({ propertyId }: { propertyId: string }) {
       action={
         <Button
           compact
-          variant="secondary"
+          variant="text"
           icon={Plus}
           label={t('calendars.add')}
           onPress={() => setAdding(true)}
@@ -87,13 +86,8 @@ function CalendarRow({
             />
           </Row>
         }
-      >
-        {error && (
-          <Text variant="small" tone="danger">
-            {t(`calendarError.${error}`)}
-          </Text>
-        )}
-      </ListRow>
+      />
+      <Banner tone="danger" message={error && t(`calendarError.${error}`)} />
       <ConfirmSheet
         visible={removing}
         destructive

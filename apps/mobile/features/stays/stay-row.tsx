@@ -2,7 +2,7 @@ import type { Stay, StayStep } from '@latchway/shared/contracts/stays';
 import { ListRow } from '@/components/list-row';
 import { Pill } from '@/components/pill';
 import type { Tone } from '@/components/theme';
-import { useTranslation } from '@/lib/text';
+import { t } from '@/lib/text';
 import { formatWallClock } from '@/lib/time';
 
 export const STEP_TONES: Record<StayStep, Tone> = {
@@ -11,10 +11,18 @@ export const STEP_TONES: Record<StayStep, Tone> = {
   share: 'warning',
   scheduled: 'info',
   sent: 'success',
+  undelivered: 'danger',
   collected: 'success',
   code_revoked: 'danger',
   cancelled: 'neutral',
 };
+
+export const guestOf = ({ guestName, sources }: Stay): string =>
+  guestName ?? t('stays:unnamedGuest', { source: t(`stays:source.${sources[0]}`) });
+
+export const StepPill = ({ step }: { step: StayStep }) => (
+  <Pill label={t(`stays:step.${step}`)} tone={STEP_TONES[step]} />
+);
 
 interface StayRowProps {
   stay: Stay;
@@ -23,13 +31,12 @@ interface StayRowProps {
 }
 
 export function StayRow({ stay, showProperty, onPress }: StayRowProps) {
-  const { t } = useTranslation('stays');
   const days = `${formatWallClock(stay.checkIn, 'date')} – ${formatWallClock(stay.checkOut, 'date')}`;
   return (
     <ListRow
-      title={stay.guestName ?? t('unnamedGuest', { source: t(`source.${stay.sources[0]}`) })}
+      title={guestOf(stay)}
       subtitle={showProperty ? `${days} · ${stay.propertyName}` : days}
-      value={<Pill label={t(`step.${stay.step}`)} tone={STEP_TONES[stay.step]} />}
+      value={<StepPill step={stay.step} />}
       onPress={onPress}
     />
   );

@@ -24,7 +24,7 @@ export function StaySheet({ stay, onClose }: { stay: Stay; onClose: () => void }
     onClose();
     router.push(href);
   };
-  const isLive = step === 'share' || step === 'scheduled' || step === 'sent';
+  const isLive = ['share', 'scheduled', 'sent', 'undelivered'].includes(step);
   const footer = (
     <>
       {step === 'confirm' && (
@@ -71,6 +71,10 @@ export function StaySheet({ stay, onClose }: { stay: Stay; onClose: () => void }
         title={t(`step.${step}`)}
         message={t(`stepHint.${step}`, { time: formatWallClock(stay.toldAt ?? stay.tellAt) })}
       />
+      {isLive &&
+        code?.deliveries.map(({ channel, reason }) => (
+          <Banner key={channel} tone="warning" message={reason} />
+        ))}
       <Details
         rows={[
           { label: t('property'), value: stay.propertyName },

@@ -89,7 +89,7 @@ export const reservations = pgTable(
     isOrphan: boolean('is_orphan').notNull().default(false),
   },
   (table) => [
-    unique('reservations_by_source').on(table.sourceId, table.externalId),
+    unique('reservations_by_source').on(table.sourceId, table.externalId, table.tenantId),
     index('reservations_by_stay').on(table.stayId),
     index('reservations_by_property').on(table.propertyId),
     tenantAccess(),

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { defineCall } from './call.ts';
+import { collectionCode } from './codes.ts';
 import { byId, done, email, id, instant, line, optionalLine, pageOf, paging } from './fields.ts';
 import { clockTime } from './hours.ts';
 
@@ -25,6 +26,7 @@ export const STAY_STEPS = [
   'share',
   'scheduled',
   'sent',
+  'undelivered',
   'collected',
   'code_revoked',
   'cancelled',
@@ -54,8 +56,15 @@ export const stay = z.object({
   toldAt: instant.nullable(),
   /** The key that guests collect, if the property has one. */
   keyId: id.nullable(),
-  code: z
-    .object({ id, bookingId: id, code: z.string(), passUrl: z.string(), shareText: z.string() })
+  code: collectionCode
+    .pick({
+      id: true,
+      bookingId: true,
+      code: true,
+      passUrl: true,
+      shareText: true,
+      deliveries: true,
+    })
     .nullable(),
 });
 export type Stay = z.infer<typeof stay>;

@@ -1,3 +1,4 @@
+import type { CodeStatus, CollectionCode } from '../contracts/codes.ts';
 import {
   CALENDAR_PLATFORMS,
   type ReservationOutcome,
@@ -114,7 +115,9 @@ export function afterMissedPoll(
 
 export interface StayCode {
   bookingId: string;
-  status: 'active' | 'used' | 'revoked' | 'expired';
+  status: CodeStatus;
+  /** How the pass's messages fared, where that has been looked up. */
+  deliveries?: CollectionCode['deliveries'];
 }
 
 /** What must happen to a stay's code. `bookingId` is the booking that can take codes now. */
@@ -141,6 +144,10 @@ export function stayStep(
   if (stay.code?.status === 'used') return 'collected';
   if (stay.code?.bookingId !== bookingId) return 'needs_booking';
   if (stay.code.status !== 'active') return 'code_revoked';
-  if (stay.toldAt) return 'sent';
+  if (stay.toldAt) {
+    const { deliveries = [] } = stay.code;
+    const stuck = deliveries.filter(({ status }) => status === 'held' || status === 'failed');
+    return stuck.length > 0 && stuck.length === deliveries.length ? 'undelivered' : 'sent';
+  }
   return stay.guestEmail || stay.guestPhone ? 'scheduled' : 'share';
 }

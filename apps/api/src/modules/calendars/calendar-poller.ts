@@ -17,7 +17,7 @@ import { readFeed, type Feed } from './read-feed.ts';
 export type CalendarRow = typeof calendars.$inferSelect;
 
 export const POLL_INTERVAL = 15 * MINUTE;
-const MAX_FEED_BYTES = 1_000_000;
+const MAX_FEED_BYTES = 500_000;
 const FEEDS_AT_ONCE = 8;
 const SWEEP_TIME = 45 * SECOND;
 const FAILURES_BEFORE_NOTICE = 4;

@@ -13,7 +13,7 @@ import { ReservationsService } from '../stays/reservations.service.ts';
 import { CalendarPoller, POLL_INTERVAL, type CalendarRow } from './calendar-poller.ts';
 
 const MAX_A_PROPERTY = 10;
-const FETCH_LIMIT = { max: 60, windowMs: MINUTE };
+const FETCH_LIMIT = { max: 30, windowMs: MINUTE };
 
 const toCalendar = ({
   id,

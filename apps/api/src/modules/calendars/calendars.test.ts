@@ -32,8 +32,8 @@ beforeEach(async () => {
 const entry = (from: number, to: number, summary = 'Reserved'): FeedEntry => ({
   uid: `uid-${from}`,
   summary,
-  arrival: dayIn(server, from),
-  departure: dayIn(server, to),
+  arrival: dayIn(from),
+  departure: dayIn(to),
 });
 
 function publish(entries: FeedEntry[], maker: Parameters<typeof feedOf>[0] = 'airbnb') {
@@ -66,8 +66,8 @@ it('gives each stay one single-use code, and a block none', async () => {
   expect(stays).toMatchObject([{ step: 'share', sources: ['airbnb'] }, { step: 'share' }]);
   expect(await codeOf(stays[0])).toMatchObject({
     usesLeft: 1,
-    validFrom: `${dayIn(server, 3)}T15:00:00+09:00`,
-    validTo: `${dayIn(server, 5)}T11:00:00+09:00`,
+    validFrom: `${dayIn(3)}T15:00:00+09:00`,
+    validTo: `${dayIn(5)}T11:00:00+09:00`,
   });
   expect(await rental.notices()).toEqual(['stay_share']);
   const listed = await rental.host.call(listCalendars, { propertyId: rental.propertyId });

@@ -130,7 +130,7 @@ export class ChannelsService {
 
   async disconnect(id: string): Promise<void> {
     found(await this.db.orm.delete(channels).where(eq(channels.id, id)).returning());
-    await this.db.asSystem(() => this.reservations.forget(id));
+    await this.reservations.forget(id);
   }
 
   /** Deliveries take the same lock, so none can start waiting just after its listing was linked. */

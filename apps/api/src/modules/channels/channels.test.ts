@@ -37,8 +37,8 @@ beforeEach(async () => {
     id: 41,
     listing: 7,
     status: 'new',
-    arrival: dayIn(server, 5),
-    departure: dayIn(server, 8),
+    arrival: dayIn(5),
+    departure: dayIn(8),
     email,
     minute: 1,
   };
@@ -65,7 +65,7 @@ describe.each(CHANNEL_PROVIDERS)('%s', (provider) => {
     const longer = {
       ...booked,
       status: 'changed',
-      departure: dayIn(server, 9),
+      departure: dayIn(9),
       minute: 2,
     } as const;
     expect([await send(booked), await send(booked)]).toEqual(['applied', 'repeat']);
@@ -109,7 +109,7 @@ describe.each(CHANNEL_PROVIDERS)('%s', (provider) => {
     const { post } = await linked(provider);
     expect((await post(BODIES[provider](booked), { authentic: false })).status).toBe(401);
     expect(await channelState()).toMatchObject({ lastOutcome: 'bad_credentials' });
-    for (const arrival of ['soon', dayIn(server, 20)]) {
+    for (const arrival of ['soon', dayIn(20)]) {
       expect((await post(BODIES[provider]({ ...booked, arrival }))).status).toBe(400);
     }
     expect(await channelState()).toMatchObject({ lastOutcome: 'unreadable' });
@@ -137,7 +137,7 @@ describe.each(CHANNEL_PROVIDERS)('%s', (provider) => {
 
 it('holds an unlinked listing’s reservations until the host links it', async () => {
   const { id, send } = await connect(rental.host, 'smoobu');
-  const longer = { ...booked, status: 'changed', departure: dayIn(server, 9), minute: 2 } as const;
+  const longer = { ...booked, status: 'changed', departure: dayIn(9), minute: 2 } as const;
   expect([await send(longer), await send(booked)]).toEqual(['unmapped', 'stale']);
   expect(await channelState()).toMatchObject({
     url: null,
@@ -210,10 +210,14 @@ it('makes one code from deliveries that arrive at the same moment', async () => 
   expect(await liveCodes()).toHaveLength(1);
 });
 
-it('takes nothing once disconnected, and keeps the codes already made', async () => {
+it('takes nothing once disconnected, and hands the codes already made to a new connection', async () => {
   const { id, post, send } = await linked('hostaway');
   await send(booked);
   await rental.host.call(disconnectChannel, { id });
   expect((await post(BODIES.hostaway(booked))).status).toBe(404);
   expect(await liveCodes()).toHaveLength(1);
+
+  const again = await linked('hostaway');
+  await again.send({ ...booked, status: 'cancelled', minute: 2 });
+  expect(await liveCodes()).toEqual([]);
 });

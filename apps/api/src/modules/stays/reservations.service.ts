@@ -34,34 +34,30 @@ export class ReservationsService {
     private readonly settler: StaySettler,
   ) {}
 
-  /** The caller's scope must reach the property. */
   async record(propertyId: string, origin: Origin, sent: Reservation) {
     const rental = await this.rentals.lock(propertyId);
-    // The reservation may be moving here from a property that the caller can no longer see.
-    return this.db.asSystem(async () => {
-      const known = await this.find(origin, sent);
-      const left =
-        known && known.propertyId !== propertyId
-          ? await this.rentals.lock(known.propertyId)
-          : undefined;
-      const result = await this.apply(rental, origin, sent, known);
-      for (const changed of left ? [left, rental] : [rental])
-        await this.settler.settle(changed, { including: [known?.stayId, result.stayId] });
-      return result;
-    });
+    const known =
+      (await this.find(origin, sent)) ?? (await this.findInherited(propertyId, origin, sent));
+    const left =
+      known && known.propertyId !== propertyId
+        ? await this.rentals.lock(known.propertyId)
+        : undefined;
+    const result = await this.apply(rental, origin, sent, known);
+    for (const changed of left ? [left, rental] : [rental]) {
+      await this.settler.settle(changed, { including: [known?.stayId, result.stayId] });
+    }
+    return result;
   }
 
   /** A reservation whose listing leads to no property now must not keep a code at its old one. */
-  withdraw(origin: Origin, sent: Reservation): Promise<ReservationOutcome> {
-    return this.db.asSystem(async () => {
-      const known = await this.find(origin, sent);
-      const verdict = judgeDelivery(known, sent);
-      if (!known || verdict === 'stale') return verdict;
-      const rental = await this.rentals.lock(known.propertyId);
-      await this.db.orm.delete(reservations).where(eq(reservations.id, known.id));
-      await this.settler.settle(rental, { including: [known.stayId] });
-      return verdict;
-    });
+  async withdraw(origin: Origin, sent: Reservation): Promise<ReservationOutcome> {
+    const known = await this.find(origin, sent);
+    const verdict = judgeDelivery(known, sent);
+    if (!known || verdict === 'stale') return verdict;
+    const rental = await this.rentals.lock(known.propertyId);
+    await this.db.orm.delete(reservations).where(eq(reservations.id, known.id));
+    await this.settler.settle(rental, { including: [known.stayId] });
+    return verdict;
   }
 
   /** Takes the whole of one good poll, so that what is missing counts too. */
@@ -146,6 +142,7 @@ export class ReservationsService {
       propertyId: rental.id,
       stayId,
       missedPolls: 0,
+      isOrphan: false,
     };
     await (known ? this.update(known, values) : this.db.orm.insert(reservations).values(values));
     return { outcome: here ? verdict : 'applied', stayId };
@@ -200,6 +197,25 @@ export class ReservationsService {
       .select()
       .from(reservations)
       .where(and(eq(reservations.sourceId, sourceId), eq(reservations.externalId, externalId)));
+    return known;
+  }
+
+  /** A channel manager that was connected afresh goes on where its earlier connection stopped. */
+  private async findInherited(
+    propertyId: string,
+    { source }: Origin,
+    { externalId }: Reservation,
+  ): Promise<ReservationRow | undefined> {
+    const [known] = await this.db.orm
+      .select()
+      .from(reservations)
+      .where(
+        and(
+          eq(reservations.propertyId, propertyId),
+          eq(reservations.source, source),
+          eq(reservations.externalId, externalId),
+        ),
+      );
     return known;
   }
 

@@ -4,7 +4,13 @@ import { Notifier } from '../../infra/messages/notifier.ts';
 import type { Rental } from './rentals.ts';
 import type { StayRow } from './stay-records.ts';
 
-const STEPS_FOR_THE_HOST = ['confirm', 'needs_booking', 'share', 'cancelled'] as const;
+const STEPS_FOR_THE_HOST = [
+  'confirm',
+  'needs_booking',
+  'share',
+  'undelivered',
+  'cancelled',
+] as const;
 const DATES_NAMED = 3;
 
 function listArrivals(stays: StayRow[], language: Language): string {

@@ -1,6 +1,7 @@
 import { bookings, storeCodes } from '@latchway/db/schema/bookings';
 import { reservations, stays } from '@latchway/db/schema/stays';
 import { hasLapsed } from '@latchway/shared/rules/booking';
+import type { StayCode } from '@latchway/shared/rules/stays';
 import { eq, inArray, type SQL } from 'drizzle-orm';
 import type { Database } from '../../infra/database/database.ts';
 
@@ -8,7 +9,7 @@ export type StayRow = typeof stays.$inferSelect;
 export type ReservationRow = typeof reservations.$inferSelect;
 
 export interface StayRecord extends StayRow {
-  code: Pick<typeof storeCodes.$inferSelect, 'id' | 'bookingId' | 'status'> | null;
+  code: (StayCode & { id: string }) | null;
   /** Those that speak for the stay. */
   reservations: ReservationRow[];
 }

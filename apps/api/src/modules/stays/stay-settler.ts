@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { stays } from '@latchway/db/schema/stays';
+import { CODE_CHANNELS } from '@latchway/shared/contracts/codes';
 import { stayWindow } from '@latchway/shared/rules/stay-times';
 import {
   combineReservations,
@@ -150,8 +151,11 @@ export class StaySettler {
     const works =
       code?.status === 'active' && code.bookingId === bookingId && stay.checkOut > this.clock.now();
     if (toldAt || !works || !(guestEmail || guestPhone)) return;
-    if (guestEmail) await this.codes.send(code.id, 'email');
-    if (guestPhone) await this.codes.send(code.id, 'sms');
+    for (const channel of CODE_CHANNELS) {
+      if (!(channel === 'sms' ? guestPhone : guestEmail)) continue;
+      const { deliveries } = await this.codes.send(code.id, channel);
+      stay.code = { ...code, deliveries };
+    }
     stay.toldAt = this.clock.now();
   }
 }

@@ -19,7 +19,7 @@ const DRIFTED = {
     select s.property_id as id from stays s
     left join store_codes c on c.id = s.code_id
     left join bookings b on b.id = c.booking_id
-    where s.step in ('share', 'scheduled', 'sent') and s.check_out > $1
+    where s.step in ('share', 'scheduled', 'sent', 'undelivered') and s.check_out > $1
       and (c.status is distinct from 'active' or b.stopped_at is not null or b.plan_ends_at <= $1)
     union
     select s.property_id from stays s

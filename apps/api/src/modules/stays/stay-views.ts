@@ -51,18 +51,19 @@ export class StayViews {
     const codes = await this.codes.byIds(records.flatMap(({ code }) => code?.id ?? []));
     return (record) => {
       const rental = rentals.find(({ id }) => id === record.propertyId)!;
+      const code = codes.find(({ id }) => id === record.code?.id) ?? null;
       const local = (at: Date) => toZonedIso(at, record.timezone);
       return {
         ...record,
         propertyName: rental.name,
         keyId: rental.keyId,
-        step: stayStep(record, rental.bookingId),
+        step: stayStep({ ...record, code }, rental.bookingId),
         sources: [...new Set(record.reservations.map(({ source }) => source))].sort(),
         checkIn: local(record.checkIn),
         checkOut: local(record.checkOut),
         tellAt: local(record.tellAt),
         toldAt: record.toldAt && local(record.toldAt),
-        code: codes.find(({ id }) => id === record.code?.id) ?? null,
+        code,
       };
     };
   }

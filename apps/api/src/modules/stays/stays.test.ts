@@ -1,4 +1,4 @@
-import { cancelBooking } from '@latchway/shared/contracts/bookings';
+import { cancelBooking, restartBooking } from '@latchway/shared/contracts/bookings';
 import type { RequestOf } from '@latchway/shared/contracts/call';
 import { getCollectionCode, revokeCollectionCode } from '@latchway/shared/contracts/codes';
 import { createKey } from '@latchway/shared/contracts/keys';
@@ -13,6 +13,7 @@ import { afterAll, beforeAll, beforeEach, expect, it } from 'vitest';
 import { startServer, type TestServer } from '../../../test/harness.ts';
 import { addFlat, dayIn, newRental, type Rental } from '../../../test/rentals.ts';
 import { DAY, MINUTE } from '../../infra/clock.ts';
+import { Limits } from '../../infra/security/limits.ts';
 
 let server: TestServer;
 let rental: Rental;
@@ -29,8 +30,8 @@ type Changes = Partial<RequestOf<typeof putReservation>>;
 const reservation = (changes: Changes = {}) => ({
   externalId: 'R-1',
   propertyId: rental.propertyId,
-  arrival: dayIn(server, 4),
-  departure: dayIn(server, 6),
+  arrival: dayIn(4),
+  departure: dayIn(6),
   guestName: 'Ana Silva',
   guestEmail,
   ...changes,
@@ -51,7 +52,7 @@ it('tells the guest once, at the host’s lead time, and the code opens at check
     checkInTime: '14:00',
   });
   const stay = await put();
-  expect(stay).toMatchObject({ step: 'scheduled', tellAt: `${dayIn(server, 2)}T14:00:00+09:00` });
+  expect(stay).toMatchObject({ step: 'scheduled', tellAt: `${dayIn(2)}T14:00:00+09:00` });
   server.clock.set(new Date(Date.parse(stay.tellAt) - 30 * MINUTE));
   expect(await guestMail()).toEqual([]);
 
@@ -68,7 +69,7 @@ it('tells the guest once, at the host’s lead time, and the code opens at check
 });
 
 it('tells a guest nothing until the code exists', async () => {
-  expect(await put({ arrival: dayIn(server, 0) })).toMatchObject({ step: 'needs_booking' });
+  expect(await put({ arrival: dayIn(0) })).toMatchObject({ step: 'needs_booking' });
   expect(await guestMail()).toEqual([]);
   await rental.reserve();
   const [stay] = await rental.stays();
@@ -77,11 +78,11 @@ it('tells a guest nothing until the code exists', async () => {
 
 it('tells a guest again when their dates change, and not when a delivery repeats', async () => {
   await rental.storeKey();
-  const arrival = dayIn(server, 0);
+  const arrival = dayIn(0);
   const { code } = await put({ arrival });
   await put({ arrival });
   expect(await guestMail()).toHaveLength(1);
-  expect(await put({ arrival, departure: dayIn(server, 7) })).toMatchObject({
+  expect(await put({ arrival, departure: dayIn(7) })).toMatchObject({
     step: 'sent',
     code: { code: code!.code },
   });
@@ -102,13 +103,45 @@ it('sends the pass once the host adds the guest’s details, which no source ove
   expect(await guestMail()).toHaveLength(1);
 });
 
+it('tells the host when the guest’s only message is held back', async () => {
+  await rental.storeKey();
+  await server.app.get(Limits).count(Array(1000).fill(`sms-from:${rental.host.user.id}`), DAY);
+  const stay = await put({ arrival: dayIn(0), guestEmail: undefined, guestPhone: '+12025550147' });
+  expect(stay).toMatchObject({
+    step: 'undelivered',
+    code: { deliveries: [{ status: 'held', reason: expect.any(String) }] },
+  });
+  expect(await rental.notices()).toEqual(['stay_undelivered']);
+});
+
+it('carries later stays over to the next booking when a one-time use is spent', async () => {
+  await rental.storeKey('single');
+  const now = await put({ arrival: dayIn(-1), departure: dayIn(2) });
+  await put({ externalId: 'R-2' });
+  expect((await rental.release(now.code!.code)).status).toBe(200);
+  await server.runJobs();
+  expect(await rental.stays()).toMatchObject([{ step: 'collected' }, { step: 'needs_booking' }]);
+  await rental.reserve('single');
+  expect(await rental.stays()).toMatchObject([{ step: 'collected' }, { step: 'scheduled' }]);
+});
+
+it('holds a pass back while the booking is for retrieval only, and sends it once restarted', async () => {
+  const booking = await rental.storeKey();
+  const { code } = await put();
+  await rental.host.call(cancelBooking, booking);
+  expect(await put({ arrival: dayIn(0) })).toMatchObject({ step: 'needs_booking' });
+  expect(await guestMail()).toEqual([]);
+  await rental.host.call(restartBooking, booking);
+  expect(await guestMail()).toEqual([expect.stringContaining(code!.passUrl)]);
+});
+
 it('moves codes with the property’s times, and to the key that the host picks', async () => {
   await rental.storeKey();
   const { code } = await put();
   const settings = { id: rental.propertyId };
   await rental.host.call(updateStaySettings, { ...settings, checkOutTime: '12:30' });
   expect((await rental.host.call(getCollectionCode, code!)).validTo).toBe(
-    `${dayIn(server, 6)}T12:30:00+09:00`,
+    `${dayIn(6)}T12:30:00+09:00`,
   );
 
   const spare = await rental.host.call(createKey, {
@@ -146,13 +179,13 @@ it('pages through stays, and keeps them from other accounts', async () => {
   for (const day of [9, 3, 6])
     await put({
       externalId: `R-${day}`,
-      arrival: dayIn(server, day),
-      departure: dayIn(server, day + 1),
+      arrival: dayIn(day),
+      departure: dayIn(day + 1),
     });
   const first = await rental.host.call(listStays, { limit: 2 });
   const rest = await rental.host.call(listStays, { limit: 2, cursor: first.nextCursor! });
   expect([...first.items, ...rest.items].map(({ checkIn }) => checkIn.slice(0, 10))).toEqual(
-    [3, 6, 9].map((day) => dayIn(server, day)),
+    [3, 6, 9].map((day) => dayIn(day)),
   );
 
   const stranger = await server.signUp();

@@ -18,13 +18,15 @@ const TURN = 30 * SECOND;
 const LEASE = 2 * MINUTE;
 const LOG_KEPT_FOR = 30 * DAY;
 
-// The one statement that webhooks add to a tap or a handover.
+// The one statement that webhooks add to a tap or a handover. The sub-selects hide the arrays'
+// sizes from PostgreSQL, which would otherwise plan it afresh each time.
 const ENQUEUE = {
   name: 'enqueue_webhooks',
   text: `
     insert into webhook_deliveries (endpoint_id, event_id, type, next_attempt_at, created_at)
     select w.id, e.id, 'key.' || e.type, $4, $4
-    from unnest($1::uuid[], $2::uuid[], $3::text[]) with ordinality as e (id, tenant_id, type, position)
+    from unnest((select $1::uuid[]), (select $2::uuid[]), (select $3::text[]))
+      with ordinality as e (id, tenant_id, type, position)
     cross join lateral (
       select id from users where id = e.tenant_id union all select id from users where org_id = e.tenant_id
     ) as member
@@ -53,7 +55,10 @@ export class DeliveryQueue {
   ) {
     events.onRecorded((recorded) => this.enqueue(recorded));
     this.wakeUps = jobs.queue('deliver-webhooks', { retryLimit: 0 }, () => this.deliverDue());
-    jobs.every('retry-webhooks', '* * * * *', () => this.deliverDue());
+    jobs.every('retry-webhooks', '* * * * *', async () => {
+      await this.deliverDue();
+      await Promise.allSettled(this.turns.values());
+    });
     jobs.every('forget-webhook-deliveries', '41 3 * * *', async () => {
       await db.orm
         .delete(webhookDeliveries)
