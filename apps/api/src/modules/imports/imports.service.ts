@@ -14,7 +14,16 @@ import type { Caller } from '../../infra/http/caller.ts';
 import { Secrets } from '../../infra/security/secrets.ts';
 import { PlacesService } from '../places/places.service.ts';
 import { ImportHistoryService } from './import-history.service.ts';
-import { DELETE_UNUSED_PROPERTIES, KEYS_BY_FOB, LOCK_TENANT, TENANT_KEYS, TENANT_PROPERTIES } from './imports.queries.ts';
+import {
+  DELETE_UNUSED_PROPERTIES,
+  FORGET_PLANS,
+  KEYS_BY_FOB,
+  LOCK_TENANT,
+  TENANT_KEYS,
+  TENANT_PROPERTIES,
+} from './imports.queries.ts';
+
+const MANY_PROPERTIES = 200;
 
 interface Property {
   id: string;
@@ -33,19 +42,34 @@ export class ImportsService {
     private readonly secrets: Secrets,
   ) {}
 
-  async check(caller: Caller, input: InputOf<typeof checkImport>, t: Translate): Promise<OutputOf<typeof checkImport>> {
+  async check(
+    caller: Caller,
+    input: InputOf<typeof checkImport>,
+    t: Translate,
+  ): Promise<OutputOf<typeof checkImport>> {
     const { keys: rows, errors } = checkImportRows(input.rows, t);
-    const existing = await this.db.query<{ label: string; property: string; address: string }>(TENANT_KEYS, [tenantOf(caller, input)]);
-    const known = new Set(existing.rows.map(({ label, property, address }) => identityOf(label, property, address)));
+    const existing = await this.db.query<{ label: string; property: string; address: string }>(
+      TENANT_KEYS,
+      [tenantOf(caller, input)],
+    );
+    const known = new Set(
+      existing.rows.map(({ label, property, address }) => identityOf(label, property, address)),
+    );
     const owners = await this.ownersOfFobs(caller, rows);
     const taken = rows.filter(({ fobUid }) => owners.has(fobUid));
     return {
       errors: inRowOrder(errors, fobErrors(taken, owners, t)),
-      existingRows: rows.filter((row) => known.has(identityOf(row.label, ...placeOf(row, t)))).map(({ row }) => row),
+      existingRows: rows
+        .filter((row) => known.has(identityOf(row.label, ...placeOf(row, t))))
+        .map(({ row }) => row),
     };
   }
 
-  async run(caller: Caller, input: InputOf<typeof importKeys>, t: Translate): Promise<OutputOf<typeof importKeys>> {
+  async run(
+    caller: Caller,
+    input: InputOf<typeof importKeys>,
+    t: Translate,
+  ): Promise<OutputOf<typeof importKeys>> {
     const tenantId = tenantOf(caller, input);
     const { keys: rows, errors } = checkImportRows(input.rows, t);
     await this.db.query(LOCK_TENANT, [tenantId]);
@@ -54,9 +78,18 @@ export class ImportsService {
     const unlocated = await this.insertProperties(caller, tenantId, newProperties);
     const keyIds = await this.insertKeys(caller, tenantId, placed);
     const refused = placed.filter(({ id }) => !keyIds.has(id));
-    const propertyIds = await this.keepUsed(newProperties, placed.filter(({ id }) => keyIds.has(id)));
+    const propertyIds = await this.keepUsed(
+      newProperties,
+      placed.filter(({ id }) => keyIds.has(id)),
+    );
 
-    const record = { tenantId, makerId: caller.userId, fileName: input.fileName || null, keyIds: [...keyIds], propertyIds };
+    const record = {
+      tenantId,
+      makerId: caller.userId,
+      fileName: input.fileName || null,
+      keyIds: [...keyIds],
+      propertyIds,
+    };
     return {
       importId: keyIds.size > 0 ? await this.history.record(record) : null,
       created: keyIds.size,
@@ -68,7 +101,9 @@ export class ImportsService {
 
   private async matchProperties(tenantId: string, rows: KeyRow[], t: Translate) {
     const existing = await this.db.query<Property>(TENANT_PROPERTIES, [tenantId]);
-    const ids = new Map(existing.rows.map(({ id, name, address }) => [identityOf(name, address), id]));
+    const ids = new Map(
+      existing.rows.map(({ id, name, address }) => [identityOf(name, address), id]),
+    );
     const newProperties: Property[] = [];
     const placed = rows.map((row): PlacedRow => {
       const [name, address] = placeOf(row, t);
@@ -84,20 +119,35 @@ export class ImportsService {
   }
 
   /** Gives the ids of those whose address couldn't be located. */
-  private async insertProperties(caller: Caller, tenantId: string, wanted: Property[]): Promise<Set<string>> {
+  private async insertProperties(
+    caller: Caller,
+    tenantId: string,
+    wanted: Property[],
+  ): Promise<Set<string>> {
     if (wanted.length === 0) return new Set();
-    const [office] = await this.db.orm.select({ country: orgs.country }).from(orgs).where(eq(orgs.id, tenantId));
-    const located = await this.places.locateAll(wanted.map(({ address }) => address), office?.country);
+    const [office] = await this.db.orm
+      .select({ country: orgs.country })
+      .from(orgs)
+      .where(eq(orgs.id, tenantId));
+    const located = await this.places.locateAll(
+      wanted.map(({ address }) => address),
+      office?.country,
+    );
     const rows = wanted.map((property, index) => {
       const { lat = null, lng = null, timezone = null, precision = null } = located[index] ?? {};
       return { ...property, tenantId, ownerId: caller.userId, lat, lng, timezone, precision };
     });
     await this.db.query(...insertRows(properties, rows));
+    if (rows.length >= MANY_PROPERTIES) await this.db.query(FORGET_PLANS);
     return new Set(rows.filter(({ address, lat }) => address && lat === null).map(({ id }) => id));
   }
 
   /** The unique index decides who gets a fob. Gives the ids of the keys that it let in. */
-  private async insertKeys(caller: Caller, tenantId: string, placed: PlacedRow[]): Promise<Set<string>> {
+  private async insertKeys(
+    caller: Caller,
+    tenantId: string,
+    placed: PlacedRow[],
+  ): Promise<Set<string>> {
     if (placed.length === 0) return new Set();
     const isPro = caller.orgId !== null;
     // Racing imports claim UIDs in the same order, so neither waits for the other in a circle.
@@ -116,7 +166,9 @@ export class ImportsService {
       keyCount: isPro ? row.keyCount : null,
       sealedAlarmNote: isPro && row.alarmNote ? this.secrets.seal(row.alarmNote) : null,
     }));
-    const inserted = await this.db.query<{ id: string }>(...insertRows(keys, rows, 'on conflict (fob_uid) do nothing returning id'));
+    const inserted = await this.db.query<{ id: string }>(
+      ...insertRows(keys, rows, 'on conflict (fob_uid) do nothing returning id'),
+    );
     return new Set(inserted.rows.map(({ id }) => id));
   }
 
@@ -133,26 +185,38 @@ export class ImportsService {
   private async ownersOfFobs(caller: Caller, rows: KeyRow[]): Promise<FobOwners> {
     const uids = rows.flatMap(({ fobUid }) => fobUid ?? []);
     if (uids.length === 0) return new Map();
-    const owners = await this.db.asSystem(() => this.db.query<{ fobUid: string; label: string | null }>(KEYS_BY_FOB, [uids, caller.tenantIds]));
+    const owners = await this.db.asSystem(() =>
+      this.db.query<{ fobUid: string; label: string | null }>(KEYS_BY_FOB, [
+        uids,
+        caller.tenantIds,
+      ]),
+    );
     return new Map(owners.rows.map(({ fobUid, label }) => [fobUid, label]));
   }
 }
 
 type FobOwners = Map<string | null, string | null>;
 
-const tenantOf = ({ orgId, userId }: Caller, { personal }: { personal?: boolean }): string => (!personal && orgId) || userId;
+const tenantOf = ({ orgId, userId }: Caller, { personal }: { personal?: boolean }): string =>
+  (!personal && orgId) || userId;
 
 const placeOf = ({ property, address }: KeyRow, t: Translate): [name: string, address: string] => [
   property || t('sheets:unassigned'),
   address ?? '',
 ];
 
-const byFobUid = ({ fobUid: a }: KeyRow, { fobUid: b }: KeyRow): number => Number((a ?? '') > (b ?? '')) - Number((a ?? '') < (b ?? ''));
+const byFobUid = ({ fobUid: a }: KeyRow, { fobUid: b }: KeyRow): number =>
+  Number((a ?? '') > (b ?? '')) - Number((a ?? '') < (b ?? ''));
 
 const fobErrors = (rows: KeyRow[], owners: FobOwners, t: Translate): RowError[] =>
   rows.map(({ row, fobUid }) => {
     const label = owners.get(fobUid);
-    return { row, field: 'fobUid', reason: t(label ? 'sheets:row.uidOnKey' : 'sheets:row.uidInUse', { label }) };
+    return {
+      row,
+      field: 'fobUid',
+      reason: t(label ? 'sheets:row.uidOnKey' : 'sheets:row.uidInUse', { label }),
+    };
   });
 
-const inRowOrder = (...lists: RowError[][]): RowError[] => lists.flat().sort((a, b) => a.row - b.row);
+const inRowOrder = (...lists: RowError[][]): RowError[] =>
+  lists.flat().sort((a, b) => a.row - b.row);
