@@ -24,7 +24,7 @@ export function AdminScreen({ section, children, ...screen }: AdminScreenProps) 
   const options = (Object.keys(SECTIONS) as SectionName[]).map((value) => ({ value, label: t(`section.${value}`) }));
   return (
     <Screen wide title={t('title')} {...screen}>
-      <Chips scroll label={t('title')} options={options} value={section} onChange={(name) => router.replace(SECTIONS[name])} />
+      <Chips label={t('title')} options={options} value={section} onChange={(name) => router.replace(SECTIONS[name])} />
       {children}
     </Screen>
   );

@@ -1,7 +1,7 @@
 import { WEEKDAYS, type Weekday } from '@latchway/shared/contracts/hours';
 import Copy from 'lucide-react-native/icons/copy';
+import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import X from 'lucide-react-native/icons/x';
 import { useFieldArray, useWatch, type Control, type UseFormReturn } from 'react-hook-form';
 import { Button, IconButton } from '@/components/button';
 import { Card } from '@/components/card';
@@ -51,16 +51,16 @@ function DayHours({ control, day }: { control: Control<StoreValues>; day: Weekda
           <Text variant="strong">{dayName}</Text>
           {fields.length === 0 && <Text tone="muted">{t('stores:opening.closed')}</Text>}
         </Row>
-        <IconButton icon={Plus} variant="text" label={t('hours.add', { day: dayName })} disabled={fields.length >= MOST_PERIODS} onPress={() => append(NEW_PERIOD)} />
+        {fields.length > 0 && <IconButton icon={Minus} variant="text" label={t('hours.remove', { day: dayName })} onPress={() => remove(fields.length - 1)} />}
+<IconButton icon={Plus} variant="text" label={t('hours.add', { day: dayName })} disabled={fields.length >= MOST_PERIODS} onPress={() => append(NEW_PERIOD)} />
       </Row>
       {fields.map(({ id }, index) => (
-        <Row key={id} gap="sm" align="flex-end">
+        <Row key={id} gap="sm" align="flex-start">
           {(['open', 'close'] as const).map((edge) => (
             <Stack key={edge} fill>
               <DateTimeField control={control} name={`${name}.${index}.${edge}`} mode="time" label={t(`hours.${edge}`)} />
             </Stack>
           ))}
-          <IconButton icon={X} variant="text" label={t('hours.remove', { day: dayName })} onPress={() => remove(index)} />
         </Row>
       ))}
     </Stack>

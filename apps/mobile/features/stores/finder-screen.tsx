@@ -18,7 +18,7 @@ import { useOrigin } from './use-origin';
 export function FinderScreen() {
   const { t } = useTranslation('stores');
   const isSignedIn = useSession((session) => Boolean(session.user));
-  const { origin, keyId, searchFrom, locate, isLoading, problem } = useOrigin();
+  const { origin, keyId, choose, locate, isLoading, problem } = useOrigin();
   const [text, setText] = useState('');
 
   function body() {
@@ -28,7 +28,7 @@ export function FinderScreen() {
           <PlaceSuggestions
             text={text}
             onChoose={(place) => {
-              searchFrom(place, place.label);
+              choose(place);
               setText('');
             }}
           />

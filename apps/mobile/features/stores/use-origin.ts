@@ -1,5 +1,6 @@
 import { latitude, longitude, queryNumber } from '@latchway/shared/contracts/fields';
 import { getKey } from '@latchway/shared/contracts/keys';
+import type { Place } from '@latchway/shared/contracts/places';
 import { getProperty } from '@latchway/shared/contracts/properties';
 import { PRECISIONS } from '@latchway/shared/contracts/vocabulary';
 import { router, useLocalSearchParams } from 'expo-router';
@@ -37,7 +38,7 @@ export function useOrigin() {
   const key = useCall(getKey, { id: keyId! }, { enabled: Boolean(keyId) });
   const propertyId = isSignedIn ? (key.data?.propertyId ?? params.propertyId) : undefined;
   const property = useCall(getProperty, { id: propertyId! }, { enabled: Boolean(propertyId) });
-  const { locate, isLocating, problem } = usePosition((pin) => searchFrom(pin));
+  const { locate, forget, isLocating, problem } = usePosition((pin) => searchFrom(pin));
 
   const findOrigin = (): Origin | undefined => {
     const { data: place } = searched.safeParse(params);
@@ -53,5 +54,10 @@ export function useOrigin() {
     if (needsPosition) locate();
   }, [needsPosition, locate]);
 
-  return { origin, keyId, searchFrom, locate, isLoading: isLoading || isLocating, problem };
+  const choose = (place: Place) => {
+ forget();
+ searchFrom(place, place.label);
+ };
+
+  return { origin, keyId, choose, locate, isLoading: isLoading || isLocating, problem };
 }

@@ -3,11 +3,10 @@ import { View } from 'react-native';
 
 /** Draws no tiles; its markers are plain views. */
 export default class MapView extends Component<PropsWithChildren> {
-  fitToCoordinates() {}
   animateToRegion() {}
 
   override render() {
-    return <View {...this.props} />;
+    return <View testID="google-map" {...this.props} />;
   }
 }
 
