@@ -15,7 +15,10 @@ export const PROPERTY_ADDRESS = '14 Hidden Mews, London';
 export const paidFor = (plan: Plan): string => localPaymentRef(plan, randomUUID());
 
 /** A new 24-hour shop in London, with someone at its counter. */
-export async function openShop({ url }: { url: string }, fields: Partial<RequestOf<typeof createStore>> = {}) {
+export async function openShop(
+  { url }: { url: string },
+  fields: Partial<RequestOf<typeof createStore>> = {},
+) {
   const partnerEmail = `partner-${randomUUID().slice(0, 8)}@example.org`;
   const admin = await signIn(url, 'admin@example.com');
   const store = await admin.call(createStore, {
@@ -35,22 +38,44 @@ export async function openShop({ url }: { url: string }, fields: Partial<Request
 export type Shop = Awaited<ReturnType<typeof openShop>>;
 
 export async function addKey(owner: Client, label = 'Mews front door') {
-  const property = await owner.call(createProperty, { name: 'The Mews', address: PROPERTY_ADDRESS, lat: 51.5, lng: -0.12 });
+  const property = await owner.call(createProperty, {
+    name: 'The Mews',
+    address: PROPERTY_ADDRESS,
+    lat: 51.5,
+    lng: -0.12,
+  });
   return owner.call(createKey, { label, propertyId: property.id });
 }
 
 /** Reserves for a new key, with a new payment. */
-export async function reserve(owner: Client, { storeId }: { storeId: string }, plan: Plan = 'weekly'): Promise<Booking> {
+export async function reserve(
+  owner: Client,
+  { storeId }: { storeId: string },
+  plan: Plan = 'weekly',
+): Promise<Booking> {
   const { id: keyId } = await addKey(owner);
   return owner.call(createBooking, { keyId, storeId, plan, paymentRef: paidFor(plan) });
 }
 
 /** Reserves and drops off. The answer is the booking as it was reserved. */
-export async function storeKeys(owner: Client, shop: Shop, plan: Plan = 'weekly'): Promise<Booking> {
+export async function storeKeys(
+  owner: Client,
+  shop: Shop,
+  plan: Plan = 'weekly',
+): Promise<Booking> {
   const booking = await reserve(owner, shop, plan);
   await shop.partner.call(acceptKeys, { storeId: shop.storeId, code: booking.dropCode });
   return booking;
 }
 
-export const addCode = (owner: Client, booking: Booking, fields: Partial<RequestOf<typeof createCollectionCode>> = {}) =>
-  owner.call(createCollectionCode, { bookingId: booking.id, recipientName: 'Ana Guest', reusable: false, ...fields });
+export const addCode = (
+  owner: Client,
+  booking: Booking,
+  fields: Partial<RequestOf<typeof createCollectionCode>> = {},
+) =>
+  owner.call(createCollectionCode, {
+    bookingId: booking.id,
+    recipientName: 'Ana Guest',
+    reusable: false,
+    ...fields,
+  });

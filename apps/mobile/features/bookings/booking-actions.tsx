@@ -42,17 +42,38 @@ export function BookingActions({ booking }: { booking: Booking }) {
         />
       )}
       {actions.includes('restart') && (
-        <Button label={t('actions.restart')} variant="secondary" loading={restart.isPending} onPress={() => restart.mutate({ id })} />
+        <Button
+          label={t('actions.restart')}
+          variant="secondary"
+          loading={restart.isPending}
+          onPress={() => restart.mutate({ id })}
+        />
       )}
       {actions.includes('have_keys') && (
-        <Button label={t('actions.haveKeys')} variant="secondary" onPress={() => setSheet('have_keys')} />
+        <Button
+          label={t('actions.haveKeys')}
+          variant="secondary"
+          onPress={() => setSheet('have_keys')}
+        />
       )}
       {actions.includes('cancel') && (
-        <Button label={t('actions.cancel')} variant="dangerText" onPress={() => setSheet('cancel')} />
+        <Button
+          label={t('actions.cancel')}
+          variant="dangerText"
+          onPress={() => setSheet('cancel')}
+        />
       )}
 
-      <Sheet visible={sheet === 'retrieve' && actions.includes('retrieve')} title={t('actions.retrieve')} onClose={close}>
-        {booking.retrievalCode ? <BookingTicket booking={booking} kind="retrieval" /> : <Skeleton rows={3} />}
+      <Sheet
+        visible={sheet === 'retrieve' && actions.includes('retrieve')}
+        title={t('actions.retrieve')}
+        onClose={close}
+      >
+        {booking.retrievalCode ? (
+          <BookingTicket booking={booking} kind="retrieval" />
+        ) : (
+          <Skeleton rows={3} />
+        )}
       </Sheet>
       <ConfirmSheet
         visible={sheet === 'have_keys' && actions.includes('have_keys')}

@@ -1,36 +1,23 @@
 import { getBooking, type Booking } from '@latchway/shared/contracts/bookings';
 import { useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { Columns, Stack } from '@/components/layout';
 import { Screen } from '@/components/screen';
 import { QueryState } from '@/components/states';
 import { Text } from '@/components/text';
+import { useIsDesk } from '@/components/theme';
 import { CodeList } from '@/features/codes/code-list';
 import { RefusedGuests } from '@/features/counter/refused-guests';
 import { useCall } from '@/lib/api';
 import { useTranslation } from '@/lib/text';
-import { formatStoreTime } from '@/lib/time';
 import { BookingActions } from './booking-actions';
 import { BookingPill, useBookingSummary } from './booking-stage';
 import { BookingTicket } from './booking-ticket';
 import { BookingTimeline } from './booking-timeline';
+import { PlanEndBanner } from './plan-end-banner';
 import { StoreCard } from './store-card';
 import { TurnoverWarnings } from './turnover-warnings';
-
-function PlanEndBanner({ planEndsAt }: { planEndsAt: string }) {
-  const { t } = useTranslation('bookings');
-  return (
-    <Banner
-      tone="warning"
-      message={t(new Date(planEndsAt) > new Date() ? 'planEnds' : 'planEnded', {
-        end: formatStoreTime(planEndsAt),
-      })}
-      action={<Button compact label={t('seePlan')} href="/account/plan" />}
-    />
-  );
-}
 
 function BookingDetail({ booking }: { booking: Booking }) {
   const summary = useBookingSummary(booking);
@@ -43,7 +30,7 @@ function BookingDetail({ booking }: { booking: Booking }) {
         </Stack>
         <RefusedGuests bookingId={booking.id} />
         <TurnoverWarnings bookingId={booking.id} />
-        {booking.live && booking.planEndsAt && <PlanEndBanner planEndsAt={booking.planEndsAt} />}
+        {booking.live && <PlanEndBanner booking={booking} />}
         {booking.status === 'reserved' && <BookingTicket booking={booking} kind="drop" />}
         <BookingTicket booking={booking} kind="return" />
         <StoreCard booking={booking} />
@@ -57,11 +44,20 @@ function BookingDetail({ booking }: { booking: Booking }) {
   );
 }
 
-function NextStep({ booking }: { booking: Booking }) {
+function NextStep({ booking, compact }: { booking: Booking; compact: boolean }) {
   const { t } = useTranslation('bookings');
   if (!booking.live)
-    return <Button label={t('bookAgain')} href={`/stores?keyId=${booking.keyId}`} />;
-  return <Button label={t('addCode')} icon={Plus} href={`/bookings/${booking.id}/code`} />;
+    return (
+      <Button compact={compact} label={t('bookAgain')} href={`/stores?keyId=${booking.keyId}`} />
+    );
+  return (
+    <Button
+      compact={compact}
+      label={t('addCode')}
+      icon={Plus}
+      href={`/bookings/${booking.id}/code`}
+    />
+  );
 }
 
 export function BookingScreen() {
@@ -69,12 +65,17 @@ export function BookingScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useCall(getBooking, { id });
   const booking = query.data;
+  const isDesk = useIsDesk();
+  const nextStep = booking && !booking.retrievalOnly && (
+    <NextStep booking={booking} compact={isDesk} />
+  );
   return (
     <Screen
       title={booking?.keyLabel ?? t('title')}
       back={booking ? `/keys/${booking.keyId}` : '/home'}
       wide
-      footer={booking && !booking.retrievalOnly && <NextStep booking={booking} />}
+      actions={isDesk && nextStep}
+      footer={!isDesk && nextStep}
     >
       <QueryState query={query}>{(loaded) => <BookingDetail booking={loaded} />}</QueryState>
     </Screen>

@@ -28,14 +28,22 @@ export function BookingTicket({ booking, kind }: { booking: Booking; kind: keyof
       note={t(`ticket.${kind}.note`)}
     >
       <Row gap="sm" justify="center" wrap>
-        <Button compact variant="text" icon={Copy} label={t('ticket.copy')} onPress={() => copyText(code)} />
+        <Button
+          compact
+          variant="text"
+          icon={Copy}
+          label={t('ticket.copy')}
+          onPress={() => copyText(code)}
+        />
         <Button
           compact
           variant="text"
           icon={Share}
           label={t('ticket.share')}
           onPress={() =>
-            shareText(t('ticket.shareText', { title, code, store: store.name, address: store.address }))
+            shareText(
+              t('ticket.shareText', { title, code, store: store.name, address: store.address }),
+            )
           }
         />
       </Row>

@@ -34,7 +34,12 @@ export function KeyBookingCard({ keyId }: { keyId: string }) {
         booking ? (
           <LiveBooking booking={booking} />
         ) : (
-          <Button label={t('storeAtShop')} icon={Store} variant="secondary" href={`/stores?keyId=${keyId}`} />
+          <Button
+            label={t('storeAtShop')}
+            icon={Store}
+            variant="secondary"
+            href={`/stores?keyId=${keyId}`}
+          />
         )
       }
     </QueryState>

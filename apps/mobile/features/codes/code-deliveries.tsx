@@ -39,7 +39,7 @@ function Delivery({ code, channel }: { code: CollectionCode; channel: CodeChanne
         }
       />
       {delivery && isUndelivered(delivery) && (
-        <Banner tone="danger" title={t(`undelivered.${channel}`)} message={delivery.reason} />
+        <Banner tone="danger" message={delivery.reason ?? t(`undelivered.${channel}`)} />
       )}
       <Banner tone="danger" message={send.error?.reason} />
     </Stack>

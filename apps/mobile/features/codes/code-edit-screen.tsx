@@ -14,21 +14,25 @@ import { QueryState } from '@/components/states';
 import { useCall } from '@/lib/api';
 import { useCallForm } from '@/lib/forms';
 import { useTranslation } from '@/lib/text';
-import { CodeFields, valuesOf, type CodeValues } from './code-fields';
+import { CodeFields, valuesOf, WindowWarnings, type CodeValues } from './code-fields';
 import { useOpenCode } from './open-code';
 
 type SaveCall = typeof createCollectionCode | typeof updateCollectionCode;
 
 function CodeForm({ booking, code }: { booking: Booking; code?: CollectionCode }) {
   const { t } = useTranslation('codes');
-  const form = useCallForm<SaveCall, CodeValues>(code ? updateCollectionCode : createCollectionCode, {
-    defaultValues: valuesOf(code),
-    toInput: (values) => (code ? { ...values, id: code.id } : { ...values, bookingId: booking.id }),
-    onSuccess: ({ id }) => {
-      useOpenCode.setState({ id });
-      router.dismissTo(`/bookings/${booking.id}`);
+  const form = useCallForm<SaveCall, CodeValues>(
+    code ? updateCollectionCode : createCollectionCode,
+    {
+      defaultValues: valuesOf(code),
+      toInput: (values) =>
+        code ? { ...values, id: code.id } : { ...values, bookingId: booking.id },
+      onSuccess: ({ id }) => {
+        useOpenCode.setState({ id });
+        router.dismissTo(`/bookings/${booking.id}`);
+      },
     },
-  });
+  );
   const contacts = useWatch({ control: form.control, name: ['recipientPhone', 'recipientEmail'] });
   const createLabel = t(contacts.some(Boolean) ? 'form.createAndSend' : 'form.create');
 
@@ -40,8 +44,13 @@ function CodeForm({ booking, code }: { booking: Booking; code?: CollectionCode }
       unsaved={form.formState.isDirty}
       footer={
         <>
+          <WindowWarnings control={form.control} booking={booking} />
           <Banner tone="danger" message={form.reason} />
-          <Button label={code ? t('kit:save') : createLabel} loading={form.isSending} onPress={form.submit} />
+          <Button
+            label={code ? t('kit:save') : createLabel}
+            loading={form.isSending}
+            onPress={form.submit}
+          />
         </>
       }
     >
@@ -56,9 +65,14 @@ export function CodeEditScreen() {
   const { id, codeId } = useLocalSearchParams<{ id: string; codeId?: string }>();
   const booking = useCall(getBooking, { id });
   // Never from the cache: the form takes its values once.
-  const code = useCall(getCollectionCode, { id: codeId ?? '' }, { enabled: Boolean(codeId), secret: true });
+  const code = useCall(
+    getCollectionCode,
+    { id: codeId ?? '' },
+    { enabled: Boolean(codeId), secret: true },
+  );
 
-  if (booking.data && (!codeId || code.data)) return <CodeForm booking={booking.data} code={code.data} />;
+  if (booking.data && (!codeId || code.data))
+    return <CodeForm booking={booking.data} code={code.data} />;
   return (
     <Screen title={t(codeId ? 'form.editTitle' : 'form.newTitle')} back={`/bookings/${id}`}>
       <QueryState<unknown> query={booking.data ? code : booking}>{() => null}</QueryState>

@@ -46,7 +46,7 @@ interface CodeFieldsProps {
   booking: Booking;
 }
 
-function WindowWarnings({ control, booking }: CodeFieldsProps) {
+export function WindowWarnings({ control, booking }: CodeFieldsProps) {
   const { t } = useTranslation('codes');
   const [validFrom, validTo, dailyEarliest] = useWatch({
     control,
@@ -160,7 +160,6 @@ export function CodeFields({ control, booking }: CodeFieldsProps) {
           label={t('form.earliest')}
           hint={t('form.earliestHint')}
         />
-        <WindowWarnings control={control} booking={booking} />
       </Section>
     </>
   );

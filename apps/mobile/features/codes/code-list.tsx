@@ -55,7 +55,9 @@ export function CodeList({ booking }: { booking: Booking }) {
           })
         }
       </QueryState>
-      {query.hasNextPage && <Button label={t('list.more')} variant="text" onPress={query.loadMore} />}
+      {query.hasNextPage && (
+        <Button label={t('list.more')} variant="text" onPress={query.loadMore} />
+      )}
       {open && <CodeSheet code={open} booking={booking} onClose={() => setOpenId(null)} />}
     </Section>
   );

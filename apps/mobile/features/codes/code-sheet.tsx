@@ -67,7 +67,11 @@ export function CodeSheet({ code, booking, onClose }: CodeSheetProps) {
                   }}
                 />
               )}
-              <Button label={t('sheet.revoke')} variant="dangerText" onPress={() => setRevoking(true)} />
+              <Button
+                label={t('sheet.revoke')}
+                variant="dangerText"
+                onPress={() => setRevoking(true)}
+              />
             </Row>
           )}
         </>
@@ -82,8 +86,20 @@ export function CodeSheet({ code, booking, onClose }: CodeSheetProps) {
       >
         {works && (
           <Row gap="none" justify="center" wrap>
-            <Button compact variant="text" icon={Copy} label={t('sheet.copyCode')} onPress={() => copyText(code.code)} />
-            <Button compact variant="text" icon={Link} label={t('sheet.copyLink')} onPress={() => copyText(code.passUrl)} />
+            <Button
+              compact
+              variant="text"
+              icon={Copy}
+              label={t('sheet.copyCode')}
+              onPress={() => copyText(code.code)}
+            />
+            <Button
+              compact
+              variant="text"
+              icon={Link}
+              label={t('sheet.copyLink')}
+              onPress={() => copyText(code.passUrl)}
+            />
             <Button
               compact
               variant="text"

@@ -43,7 +43,9 @@ function PlanChoice({ keyId, storeId }: { keyId: string; storeId: string }) {
 
   const footer = () => {
     if (obstacle === 'booked') {
-      return <Button label={t('choice.openBooking')} href={`/bookings/${quote?.key.liveBookingId}`} />;
+      return (
+        <Button label={t('choice.openBooking')} href={`/bookings/${quote?.key.liveBookingId}`} />
+      );
     }
     if (obstacle === 'lost') return <Button label={t('choice.openKey')} href={`/keys/${keyId}`} />;
     if (obstacle) return <Button label={t('choice.otherStore')} href={`/stores?keyId=${keyId}`} />;

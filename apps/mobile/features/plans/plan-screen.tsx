@@ -37,7 +37,9 @@ function Payments() {
           ))
         }
       </QueryState>
-      {query.hasNextPage && <Button label={t('account.more')} variant="text" onPress={query.loadMore} />}
+      {query.hasNextPage && (
+        <Button label={t('account.more')} variant="text" onPress={query.loadMore} />
+      )}
     </Section>
   );
 }
@@ -62,7 +64,10 @@ export function PlanScreen() {
                 key={plan}
                 tone="success"
                 icon={Gift}
-                title={t('account.credit', { number: overview.credit[plan], plan: t(`name.${plan}`) })}
+                title={t('account.credit', {
+                  number: overview.credit[plan],
+                  plan: t(`name.${plan}`),
+                })}
                 message={t(`account.creditHint.${plan}`)}
               />
             ))}

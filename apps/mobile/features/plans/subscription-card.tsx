@@ -28,7 +28,13 @@ function coverOf({ credit, billing: mode }: PlanOverview): PlanOffer['cover'] {
   return mode === 'invoice' ? 'invoice' : 'payment';
 }
 
-export function SubscriptionCard({ overview, plan }: { overview: PlanOverview; plan: Subscription }) {
+export function SubscriptionCard({
+  overview,
+  plan,
+}: {
+  overview: PlanOverview;
+  plan: Subscription;
+}) {
   const { t } = useTranslation('plans');
   const [sheet, setSheet] = useState<'cancel' | 'pay' | null>(null);
   const close = () => setSheet(null);
@@ -61,7 +67,10 @@ export function SubscriptionCard({ overview, plan }: { overview: PlanOverview; p
             },
             {
               label: t('account.keys'),
-              value: t('account.keysOf', { used: overview.weeklyBookings, cap: overview.weeklyCap }),
+              value: t('account.keysOf', {
+                used: overview.weeklyBookings,
+                cap: overview.weeklyCap,
+              }),
             },
           ]}
         />
@@ -73,12 +82,22 @@ export function SubscriptionCard({ overview, plan }: { overview: PlanOverview; p
         />
       )}
       <Stack gap="xs">
-        {status !== 'active' && <Button label={t('account.restart')} onPress={() => setSheet('pay')} />}
+        {status !== 'active' && (
+          <Button label={t('account.restart')} onPress={() => setSheet('pay')} />
+        )}
         {status === 'active' && plan.cancelAtPeriodEnd && (
-          <Button label={t('account.resume')} loading={resume.isPending} onPress={() => resume.mutate({})} />
+          <Button
+            label={t('account.resume')}
+            loading={resume.isPending}
+            onPress={() => resume.mutate({})}
+          />
         )}
         {status !== 'cancelled' && !plan.cancelAtPeriodEnd && (
-          <Button label={t('account.cancel')} variant="dangerText" onPress={() => setSheet('cancel')} />
+          <Button
+            label={t('account.cancel')}
+            variant="dangerText"
+            onPress={() => setSheet('cancel')}
+          />
         )}
       </Stack>
       <ConfirmSheet

@@ -2,15 +2,11 @@ import { z } from 'zod';
 import { defineCall } from './call.ts';
 import { keyEvent } from './events.ts';
 import { byId, id, instant, line, pageOf, paging, queryFlag } from './fields.ts';
-import {
-  BOOKING_STATUSES,
-  PLANS,
-  STORE_KINDS,
-  STORE_STATUSES,
-} from './vocabulary.ts';
+import { KEY_HOLDER_ROLES } from './key-fields.ts';
+import { BOOKING_STATUSES, PLANS, STORE_KINDS, STORE_STATUSES } from './vocabulary.ts';
 
-/** The roles that own keys, and so may book, share and pay for them. */
-export const KEY_OWNERS = ['host', 'manager', 'staff'] as const;
+/** Whoever may hold keys may also book, share and pay for them. */
+export const KEY_OWNERS = KEY_HOLDER_ROLES;
 
 export const paymentRef = line(200);
 
@@ -38,6 +34,8 @@ export const booking = z.object({
   plan: z.enum(PLANS),
   status: z.enum(BOOKING_STATUSES),
   slot: z.number(),
+  /** Whose plan or payment covers it. */
+  userId: id,
   /** A live booking holds its slot. */
   live: z.boolean(),
   /** The keys are in the store, but collection codes have stopped. */
@@ -122,6 +120,15 @@ export const issueRetrievalCode = bookingAction(
   'retrieval-code',
   'Get the free code with which the owner takes the keys out of the store',
 );
+
+export const takeOverBooking = defineCall({
+  method: 'POST',
+  path: '/bookings/:id/take-over',
+  summary: 'Move a colleague’s weekly booking onto the caller’s own plan',
+  ...forOwners,
+  input: z.object({ id, paymentRef: paymentRef.nullish() }),
+  output: booking,
+});
 
 export const getBookingTimeline = defineCall({
   method: 'GET',

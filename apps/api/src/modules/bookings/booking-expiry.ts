@@ -28,7 +28,10 @@ export class BookingExpiry {
   /** Within a request it joins that transaction. */
   expire(among?: SQL): Promise<void> {
     return this.db.asSystem(async () => {
-      const lapsed = await this.db.orm.select({ id: bookings.id }).from(bookings).where(and(lapsedBy(this.clock.now()), among));
+      const lapsed = await this.db.orm
+        .select({ id: bookings.id })
+        .from(bookings)
+        .where(and(lapsedBy(this.clock.now()), among));
       await eachApart(this.db, lapsed, ({ id }) => this.expireOne(id));
     });
   }

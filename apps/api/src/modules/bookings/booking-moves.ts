@@ -77,7 +77,10 @@ export class BookingMoves {
     if (!change) throw new Refusal(409, 'not_allowed_now', 'bookings:notAllowedNow');
     const booking: BookingRow = { ...before, ...change, heldByCodeId: takenBy?.id ?? null };
     const { event, key: keyStatus } = EFFECTS[move];
-    const holder = keyStatus === 'in_store' ? ['store', store.id, store.name] : [null, null, takenBy?.recipientName ?? null];
+    const holder =
+      keyStatus === 'in_store'
+        ? ['store', store.id, store.name]
+        : [null, null, takenBy?.recipientName ?? null];
 
     await this.db.asSystem(async () => {
       const { id, status, stoppedAt, endedAt, heldByCodeId, paymentId } = booking;
@@ -86,7 +89,8 @@ export class BookingMoves {
         keyStatus
           ? this.db.query(PLACE_KEY, [key.id, keyStatus, ...holder, now])
           : this.db.query(UNRESERVE_KEY, [key.id]),
-        endedAt && this.db.query(RETIRE_CODES, [id, status === 'cancelled' ? 'revoked' : 'expired', now]),
+        endedAt &&
+          this.db.query(RETIRE_CODES, [id, status === 'cancelled' ? 'revoked' : 'expired', now]),
         endedAt && this.db.query(FREE_SLOT, [store.id]),
       ]);
       if (paymentId && earnsCredit(before, change)) await this.payments.returnToCredit(paymentId);

@@ -20,10 +20,16 @@ export const ownersOf = ({ booking, bookerIsColleague }: BookingRecord): string[
 
 @Injectable()
 export class BookingNoticesService {
-  constructor(private readonly clock: Clock, private readonly notifier: Notifier) {}
+  constructor(
+    private readonly clock: Clock,
+    private readonly notifier: Notifier,
+  ) {}
 
   /** A push notice and an email. */
-  tell(record: BookingRecord, { kind, wording = kind, name, at = this.clock.now() }: BookingNotice) {
+  tell(
+    record: BookingRecord,
+    { kind, wording = kind, name, at = this.clock.now() }: BookingNotice,
+  ) {
     const { booking, key, store } = record;
     const valuesIn = (language: Language) => ({
       key: key.label,

@@ -23,7 +23,12 @@ export const STORE_FIELDS = {
   hours: stores.hours,
 };
 
-export const KEY_FIELDS = { id: keys.id, tenantId: keys.tenantId, label: keys.label, description: keys.description };
+export const KEY_FIELDS = {
+  id: keys.id,
+  tenantId: keys.tenantId,
+  label: keys.label,
+  description: keys.description,
+};
 
 const RECORD_FIELDS = {
   booking: bookings,

@@ -1,10 +1,21 @@
 import type { Booking, BookingAction } from '@latchway/shared/contracts/bookings';
 import type { CodeKind } from '@latchway/shared/contracts/codes';
-import { bookingAt, canMove, isLive, isRetrievalOnly, takesCodes } from '@latchway/shared/rules/booking';
+import {
+  bookingAt,
+  canMove,
+  isLive,
+  isRetrievalOnly,
+  takesCodes,
+} from '@latchway/shared/rules/booking';
 import { toZonedIso } from '@latchway/shared/rules/zone';
 import type { BookingRecord, CodeRow } from './booking-records.service.ts';
 
-const OWNER_MOVES = ['cancel', 'restart', 'have_keys', 'retrieve'] as const satisfies BookingAction[];
+const OWNER_MOVES = [
+  'cancel',
+  'restart',
+  'have_keys',
+  'retrieve',
+] as const satisfies BookingAction[];
 
 /** `codes` holds the booking's drop code, its active return and retrieval codes, and the one that has the keys. */
 export function toBooking(record: BookingRecord, codes: CodeRow[], now: Date): Booking {
@@ -12,7 +23,8 @@ export function toBooking(record: BookingRecord, codes: CodeRow[], now: Date): B
   const booking = bookingAt(record.booking, now);
   const live = isLive(booking);
   const inStoreTime = (at: Date) => toZonedIso(at, store.timezone);
-  const own = (kind: CodeKind) => codes.find((code) => code.bookingId === booking.id && code.kind === kind);
+  const own = (kind: CodeKind) =>
+    codes.find((code) => code.bookingId === booking.id && code.kind === kind);
   const drop = own('drop')!;
   const returning = live ? own('return') : undefined;
   const retrieval = live ? own('retrieval') : undefined;

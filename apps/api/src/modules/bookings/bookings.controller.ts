@@ -7,6 +7,7 @@ import {
   issueRetrievalCode,
   listBookings,
   restartBooking,
+  takeOverBooking,
 } from '@latchway/shared/contracts/bookings';
 import type { InputOf } from '@latchway/shared/contracts/call';
 import { getQuote } from '@latchway/shared/contracts/plans';
@@ -15,12 +16,17 @@ import { actorOf, Caller } from '../../infra/http/caller.ts';
 import { Input, Route } from '../../infra/http/route.ts';
 import { BookingsService } from './bookings.service.ts';
 import { ReservationsService } from './reservations.service.ts';
+import { TakeOvers } from './take-overs.ts';
 
 type ById = InputOf<typeof getBooking>;
 
 @Controller()
 export class BookingsController {
-  constructor(private readonly bookings: BookingsService, private readonly reservations: ReservationsService) {}
+  constructor(
+    private readonly bookings: BookingsService,
+    private readonly reservations: ReservationsService,
+    private readonly takeOvers: TakeOvers,
+  ) {}
 
   @Route(getQuote)
   quote(@Caller() caller: Caller, @Input() input: InputOf<typeof getQuote>) {
@@ -55,6 +61,11 @@ export class BookingsController {
   @Route(restartBooking)
   restart(@Caller() caller: Caller, @Input() { id }: ById) {
     return this.bookings.move(actorOf(caller), id, 'restart');
+  }
+
+  @Route(takeOverBooking)
+  takeOver(@Caller() caller: Caller, @Input() input: InputOf<typeof takeOverBooking>) {
+    return this.takeOvers.takeOver(caller, input);
   }
 
   @Route(confirmKeysBack)

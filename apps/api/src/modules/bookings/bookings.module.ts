@@ -10,13 +10,21 @@ import { BookingsService } from './bookings.service.ts';
 import { HandoverService } from './handover.service.ts';
 import { ReservationsService } from './reservations.service.ts';
 import { StoreCodesService } from './store-codes.service.ts';
+import { TakeOvers } from './take-overs.ts';
 
-const services = [BookingNoticesService, BookingRecordsService, BookingsService, HandoverService, ReservationsService, StoreCodesService];
+const services = [
+  BookingNoticesService,
+  BookingRecordsService,
+  BookingsService,
+  HandoverService,
+  ReservationsService,
+  StoreCodesService,
+];
 
 @Module({
   imports: [EventsModule, PlansModule],
   controllers: [BookingsController],
-  providers: [...services, BookingExpiry, BookingMoves],
+  providers: [...services, BookingExpiry, BookingMoves, TakeOvers],
   exports: services,
 })
 export class BookingsModule {}

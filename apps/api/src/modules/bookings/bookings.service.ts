@@ -1,5 +1,9 @@
 import { bookings, storeCodes } from '@latchway/db/schema/bookings';
-import type { Booking, getBookingTimeline, listBookings } from '@latchway/shared/contracts/bookings';
+import type {
+  Booking,
+  getBookingTimeline,
+  listBookings,
+} from '@latchway/shared/contracts/bookings';
 import type { InputOf } from '@latchway/shared/contracts/call';
 import type { KeyEvent } from '@latchway/shared/contracts/events';
 import { id as uuid, instant, type Page } from '@latchway/shared/contracts/fields';
@@ -43,7 +47,10 @@ export class BookingsService {
     return this.describe(await this.records.get(id));
   }
 
-  async list({ tenantIds }: Caller, { keyId, live, cursor, limit }: InputOf<typeof listBookings>): Promise<Page<Booking>> {
+  async list(
+    { tenantIds }: Caller,
+    { keyId, live, cursor, limit }: InputOf<typeof listBookings>,
+  ): Promise<Page<Booking>> {
     const now = this.clock.now();
     const after = readCursor(cursor, z.tuple([instant, uuid]));
     const isLiveNow = sql`(${isLiveBooking} and ${lapsedBy(now)} is not true)`;
@@ -54,13 +61,19 @@ export class BookingsService {
           inArray(bookings.tenantId, [...tenantIds]),
           keyId ? eq(bookings.keyId, keyId) : undefined,
           live === undefined ? undefined : live ? isLiveNow : not(isLiveNow),
-          after && sql`(${bookings.reservedAt}, ${bookings.id}) < (${new Date(after[0])}, ${after[1]})`,
+          after &&
+            sql`(${bookings.reservedAt}, ${bookings.id}) < (${new Date(after[0])}, ${after[1]})`,
         ),
       )
       .orderBy(desc(bookings.reservedAt), desc(bookings.id))
       .limit(limit + 1);
     const codes = await this.shownCodes(records);
-    return toPage(records, limit, (record) => toBooking(record, codes, now), ({ booking }) => [booking.reservedAt, booking.id]);
+    return toPage(
+      records,
+      limit,
+      (record) => toBooking(record, codes, now),
+      ({ booking }) => [booking.reservedAt, booking.id],
+    );
   }
 
   async liveForKey(keyId: string): Promise<BookingRow | undefined> {
@@ -70,14 +83,23 @@ export class BookingsService {
 
   /** Counts a booking that has lapsed but still holds its slot. */
   async unendedForKey(keyId: string): Promise<BookingRow | undefined> {
-    const [booking] = await this.db.orm.select().from(bookings).where(and(eq(bookings.keyId, keyId), isLiveBooking));
+    const [booking] = await this.db.orm
+      .select()
+      .from(bookings)
+      .where(and(eq(bookings.keyId, keyId), isLiveBooking));
     return booking;
   }
 
-  async timeline(caller: Caller, { id, ...paging }: InputOf<typeof getBookingTimeline>): Promise<Page<KeyEvent>> {
+  async timeline(
+    caller: Caller,
+    { id, ...paging }: InputOf<typeof getBookingTimeline>,
+  ): Promise<Page<KeyEvent>> {
     const { store, key } = await this.records.get(id);
     const page = await this.events.list(caller, { keyId: key.id, bookingId: id, ...paging });
-    const items = page.items.map((event) => ({ ...event, at: toZonedIso(new Date(event.at), store.timezone) }));
+    const items = page.items.map((event) => ({
+      ...event,
+      at: toZonedIso(new Date(event.at), store.timezone),
+    }));
     return { ...page, items };
   }
 
@@ -109,8 +131,12 @@ export class BookingsService {
         const now = this.clock.now();
         const { status } = record.booking;
         if (hasLapsed(record.booking, now)) continue;
-        if (status !== 'stored') await this.moves.apply(record, 'cancel', { actor: SYSTEM_ACTOR, now });
-        await this.notices.tell(record, { kind: 'store_closed', wording: `store_closed_${status}` });
+        if (status !== 'stored')
+          await this.moves.apply(record, 'cancel', { actor: SYSTEM_ACTOR, now });
+        await this.notices.tell(record, {
+          kind: 'store_closed',
+          wording: `store_closed_${status}`,
+        });
       }
     });
   }
@@ -126,11 +152,17 @@ export class BookingsService {
       .from(storeCodes)
       .where(
         and(
-          inArray(bookingId, records.map(({ booking }) => booking.id)),
+          inArray(
+            bookingId,
+            records.map(({ booking }) => booking.id),
+          ),
           or(
             eq(kind, 'drop'),
             and(ne(kind, 'collection'), eq(status, 'active')),
-            inArray(id, records.flatMap(({ booking }) => booking.heldByCodeId ?? [])),
+            inArray(
+              id,
+              records.flatMap(({ booking }) => booking.heldByCodeId ?? []),
+            ),
           ),
         ),
       );

@@ -1,6 +1,11 @@
 import { bookings, storeCodes } from '@latchway/db/schema/bookings';
 import { canMove, type BookingMove } from '@latchway/shared/rules/booking';
-import { decideEntry, type EntryAction, type EntrySide, type Refusal } from '@latchway/shared/rules/entry';
+import {
+  decideEntry,
+  type EntryAction,
+  type EntrySide,
+  type Refusal,
+} from '@latchway/shared/rules/entry';
 import { Injectable } from '@nestjs/common';
 import { and, eq, sql } from 'drizzle-orm';
 import { Clock } from '../../infra/clock.ts';
@@ -8,7 +13,11 @@ import { Database } from '../../infra/database/database.ts';
 import type { Actor } from '../../infra/http/caller.ts';
 import { BookingMoves } from './booking-moves.ts';
 import { BookingNoticesService } from './booking-notices.service.ts';
-import { BookingRecordsService, isLiveBooking, type CodeRecord } from './booking-records.service.ts';
+import {
+  BookingRecordsService,
+  isLiveBooking,
+  type CodeRecord,
+} from './booking-records.service.ts';
 import { StoreCodesService } from './store-codes.service.ts';
 
 /** An entered code with its booking, store and key. The key's label is not for the store's eyes. */
@@ -45,16 +54,20 @@ export class HandoverService {
   ) {
     const lookUpBy = (field: 'code' | 'token') => {
       const select = () =>
-        records.selectWithCode().where(
-          and(
-            eq(storeCodes.storeId, sql.placeholder('storeId')),
-            eq(storeCodes[field], sql.placeholder('entry')),
-            sql`${storeCodes.holdsDigits}`,
-          ),
-        );
+        records
+          .selectWithCode()
+          .where(
+            and(
+              eq(storeCodes.storeId, sql.placeholder('storeId')),
+              eq(storeCodes[field], sql.placeholder('entry')),
+              sql`${storeCodes.holdsDigits}`,
+            ),
+          );
       return {
         read: select().prepare(`entry_by_${field}`),
-        lock: select().for('update', { of: [bookings, storeCodes] }).prepare(`lock_entry_by_${field}`),
+        lock: select()
+          .for('update', { of: [bookings, storeCodes] })
+          .prepare(`lock_entry_by_${field}`),
       };
     };
     this.lookUps = { code: lookUpBy('code'), token: lookUpBy('token') };
@@ -104,7 +117,11 @@ export class HandoverService {
     });
   }
 
-  private async lookUp(storeId: string, entry: string, how: 'read' | 'lock'): Promise<Found | null> {
+  private async lookUp(
+    storeId: string,
+    entry: string,
+    how: 'read' | 'lock',
+  ): Promise<Found | null> {
     const statement = this.lookUps[isSixDigits(entry) ? 'code' : 'token'][how];
     const [found] = await this.db.asSystem(() => statement.execute({ storeId, entry }));
     return found ?? null;
@@ -123,7 +140,9 @@ export class HandoverService {
     if (action === 'release') return this.release(found, now);
 
     const actor = action === 'return' ? returner : operator;
-    await (action === 'return' ? this.codes.spendReturnCode(found.booking.id) : this.codes.spend(found.code));
+    await (action === 'return'
+      ? this.codes.spendReturnCode(found.booking.id)
+      : this.codes.spend(found.code));
     const moved = await this.moves.apply(found, action, { actor, now });
     await this.notices.tell(moved, { kind: action === 'drop' ? 'drop_off' : action });
     return { found: moved, action, returnCode: null };
@@ -132,13 +151,29 @@ export class HandoverService {
   private async release(found: Found, now: Date): Promise<Handover> {
     const { code, store } = found;
     const move: BookingMove = store.status === 'closed' ? 'collect_for_good' : 'collect';
-    await this.codes.spend(code);
-    const moved = await this.moves.apply(found, move, { actor: collectorOf(found), now, takenBy: code });
+    const [moved] = await Promise.all([
+      this.moves.apply(found, move, {
+        actor: collectorOf(found),
+        now,
+        takenBy: code,
+      }),
+      this.codes.spend(code),
+    ]);
     const { recipientType, recipientName, language } = code;
     const returnCode = moved.booking.endedAt
       ? null
-      : await this.codes.issue(moved.booking, { kind: 'return', issuedForCodeId: code.id, recipientType, recipientName, language });
-    await this.notices.tell(moved, { kind: 'collect', wording: returnCode ? 'collect' : 'collect_last', name: recipientName });
+      : await this.codes.issue(moved.booking, {
+          kind: 'return',
+          issuedForCodeId: code.id,
+          recipientType,
+          recipientName,
+          language,
+        });
+    await this.notices.tell(moved, {
+      kind: 'collect',
+      wording: returnCode ? 'collect' : 'collect_last',
+      name: recipientName,
+    });
     return { found: moved, action: 'release', returnCode: returnCode?.code ?? null };
   }
 

@@ -13,6 +13,7 @@ import { actorOf, type Caller } from '../../infra/http/caller.ts';
 import { found, Refusal } from '../../infra/http/refusal.ts';
 import { Live } from '../../infra/live/live.ts';
 import { EventsService } from '../events/events.service.ts';
+import { keepPayment } from '../plans/payments.service.ts';
 import { PlansService } from '../plans/plans.service.ts';
 import { BookingExpiry } from './booking-expiry.ts';
 import { KEY_FIELDS, lapsedBy, STORE_FIELDS } from './booking-records.service.ts';
@@ -62,7 +63,11 @@ export class ReservationsService {
       this.db.orm.$count(bookings, and(eq(bookings.storeId, storeId), lapsedBy(this.clock.now()))),
     );
     return {
-      key: { label: key.label, isLost: key.status === 'lost', liveBookingId: liveBooking?.id ?? null },
+      key: {
+        label: key.label,
+        isLost: key.status === 'lost',
+        liveBookingId: liveBooking?.id ?? null,
+      },
       store: { ...store, free: store.capacity - store.used + lapsed },
       offers: await this.plans.offers(userId, store.country),
       weeklyCap: this.plans.weeklyCap,
@@ -70,10 +75,7 @@ export class ReservationsService {
   }
 
   async reserve(caller: Caller, input: InputOf<typeof createBooking>): Promise<Booking> {
-    const { store, key, order, cover, slot } = await this.admit(caller, input).catch((error: unknown) => {
-      // The money has been taken whatever the answer, so its redemption stays, as credit.
-      throw error instanceof Refusal ? error.keepWrites() : error;
-    });
+    const { store, key, order, cover, slot } = await this.admit(caller, input).catch(keepPayment);
     const now = this.clock.now();
     const booking = found(
       await this.db.orm
@@ -96,21 +98,29 @@ export class ReservationsService {
       this.codes.issue(booking, { kind: 'drop' }),
       this.db.query(RESERVE_KEY, [key.id]),
     ]);
-    await this.events.record([{ key, type: 'reserve', actor: actorOf(caller), party: store, bookingId: booking.id }]);
+    await this.events.record([
+      { key, type: 'reserve', actor: actorOf(caller), party: store, bookingId: booking.id },
+    ]);
     this.live.changed(store.id);
     return toBooking({ booking, store, key, bookerIsColleague: false }, [dropCode], now);
   }
 
   /** Every check that can refuse. Taking the spot comes last, so a refusal leaves nothing to undo. */
-  private async admit({ userId }: Caller, { keyId, storeId, plan, paymentRef }: InputOf<typeof createBooking>) {
+  private async admit(
+    { userId }: Caller,
+    { keyId, storeId, plan, paymentRef }: InputOf<typeof createBooking>,
+  ) {
     const store = await this.findStore(storeId);
     // A lapsed booking may be holding this key, this store's last spot, or a payment that is now credit.
-    await this.expiry.expire(or(eq(bookings.keyId, keyId), eq(bookings.storeId, storeId), eq(bookings.userId, userId)));
+    await this.expiry.expire(
+      or(eq(bookings.keyId, keyId), eq(bookings.storeId, storeId), eq(bookings.userId, userId)),
+    );
     const order = { userId, plan, country: store.country };
     await this.plans.accept(order, paymentRef);
 
     const key = found(await this.selectKey(keyId).for('no key update'));
-    if (await this.bookings.unendedForKey(keyId)) throw new Refusal(409, 'key_already_booked', 'bookings:alreadyBooked');
+    if (await this.bookings.unendedForKey(keyId))
+      throw new Refusal(409, 'key_already_booked', 'bookings:alreadyBooked');
     if (key.status === 'lost') throw new Refusal(409, 'key_lost', 'bookings:keyLost');
     // Nobody is asked to pay for a store that can't take the key.
     this.checkRoom(await this.findStore(storeId));
@@ -118,7 +128,15 @@ export class ReservationsService {
     return { store, key, order, cover, slot: await this.takeSlot(storeId) };
   }
 
-  private checkRoom({ status, used, capacity }: { status: string; used: number; capacity: number }): void {
+  private checkRoom({
+    status,
+    used,
+    capacity,
+  }: {
+    status: string;
+    used: number;
+    capacity: number;
+  }): void {
     if (status !== 'open') throw new Refusal(409, 'store_unavailable', 'bookings:storeUnavailable');
     if (used >= capacity) throw storeFull();
   }
@@ -127,13 +145,19 @@ export class ReservationsService {
     return this.db.asSystem(async () => {
       const [spot] = (await this.db.query<{ used: number }>(TAKE_SPOT, [storeId])).rows;
       if (!spot) throw storeFull();
-      const { rows } = await this.db.query<{ slot: number }>(FREE_SLOT_NUMBER, [storeId, spot.used]);
+      const { rows } = await this.db.query<{ slot: number }>(FREE_SLOT_NUMBER, [
+        storeId,
+        spot.used,
+      ]);
       return rows[0]!.slot;
     });
   }
 
   private selectKey(id: string) {
-    return this.db.orm.select({ ...KEY_FIELDS, status: keys.status }).from(keys).where(eq(keys.id, id));
+    return this.db.orm
+      .select({ ...KEY_FIELDS, status: keys.status })
+      .from(keys)
+      .where(eq(keys.id, id));
   }
 
   private async findStore(id: string) {

@@ -31,14 +31,24 @@ const SPEND_RETURN_CODE = {
 /** The six digits of every kind of code. One unique index keeps a store's live and resting codes apart. */
 @Injectable()
 export class StoreCodesService {
-  constructor(private readonly db: Database, private readonly clock: Clock, jobs: Jobs) {
+  constructor(
+    private readonly db: Database,
+    private readonly clock: Clock,
+    jobs: Jobs,
+  ) {
     jobs.every('free-rested-codes', '41 3 * * *', async () => {
       const rested = lt(storeCodes.retiredAt, clock.after(-CODE_REST_DAYS * DAY));
-      await db.orm.update(storeCodes).set({ holdsDigits: false }).where(and(eq(storeCodes.holdsDigits, true), rested));
+      await db.orm
+        .update(storeCodes)
+        .set({ holdsDigits: false })
+        .where(and(eq(storeCodes.holdsDigits, true), rested));
     });
   }
 
-  async issue(booking: BookingRow, fields: Pick<CodeRow, 'kind'> & Partial<CodeRow>): Promise<CodeRow> {
+  async issue(
+    booking: BookingRow,
+    fields: Pick<CodeRow, 'kind'> & Partial<CodeRow>,
+  ): Promise<CodeRow> {
     const now = this.clock.now();
     for (let draw = 0; draw < DRAWS; draw++) {
       const code: CodeRow = {
@@ -67,7 +77,9 @@ export class StoreCodesService {
         createdAt: now,
         ...fields,
       };
-      const { rowCount } = await this.db.query(...insertRows(storeCodes, [code], 'on conflict do nothing'));
+      const { rowCount } = await this.db.query(
+        ...insertRows(storeCodes, [code], 'on conflict do nothing'),
+      );
       if (rowCount) return code;
     }
     throw new Refusal(409, 'no_free_code', 'bookings:noFreeCode');

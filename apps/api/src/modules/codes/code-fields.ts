@@ -20,12 +20,15 @@ export const fieldsOf = (code: CodeRow): CodeFields => ({
 
 /** Checks the fields against their booking and turns them into columns. */
 export function readFields(fields: CodeFields, { booking, store }: BookingRecord, now: Date) {
-  if (fields.reusable && booking.plan === 'single') throw new FieldRefusal('reusable', 'codes:singlePlan');
+  if (fields.reusable && booking.plan === 'single')
+    throw new FieldRefusal('reusable', 'codes:singlePlan');
   const window = readWindow(fields, store.timezone, now);
-  if (window.validTo && window.validTo <= window.validFrom) throw new FieldRefusal('validTo', 'codes:endsBeforeStart');
+  if (window.validTo && window.validTo <= window.validFrom)
+    throw new FieldRefusal('validTo', 'codes:endsBeforeStart');
   // Guests come from anywhere: guessing a country would text the code to a stranger.
   const recipientPhone = fields.recipientPhone ? toE164(fields.recipientPhone) : null;
-  if (fields.recipientPhone && !recipientPhone) throw new FieldRefusal('recipientPhone', 'validation:phone');
+  if (fields.recipientPhone && !recipientPhone)
+    throw new FieldRefusal('recipientPhone', 'validation:phone');
   return {
     ...window,
     recipientType: fields.recipientType ?? 'guest',

@@ -1,4 +1,5 @@
 import type { CodeChannel } from '@latchway/shared/contracts/codes';
+import { withPlainPunctuation } from '@latchway/shared/rules/chase-template';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../../infra/clock.ts';
 import { Config } from '../../infra/config/config.ts';
@@ -10,7 +11,11 @@ import type { CodeRecord } from '../bookings/booking-records.service.ts';
 /** What a collector is told, in their language. It names the store, never the key or its property. */
 @Injectable()
 export class CodeMessages {
-  constructor(private readonly clock: Clock, private readonly config: Config, private readonly outbox: Outbox) {}
+  constructor(
+    private readonly clock: Clock,
+    private readonly config: Config,
+    private readonly outbox: Outbox,
+  ) {}
 
   passUrl({ code }: CodeRecord): string {
     return `${this.config.publicUrl}/p/${code.token}`;
@@ -31,7 +36,7 @@ export class CodeMessages {
     const { code, store } = record;
     const envelope = { to, tenantId: code.tenantId, aboutId: code.id };
     if (channel === 'sms') {
-      await this.outbox.sms([{ ...envelope, text: this.text(record) }]);
+      await this.outbox.sms([{ ...envelope, text: withPlainPunctuation(this.text(record)) }]);
       return;
     }
     const t = textIn(code.language);
@@ -41,7 +46,10 @@ export class CodeMessages {
         language: code.language,
         subject: t('codes:message.subject', { store: store.name }),
         code: code.code,
-        paragraphs: [t('codes:message.greeting', { name: code.recipientName }), ...this.details(record)],
+        paragraphs: [
+          t('codes:message.greeting', { name: code.recipientName }),
+          ...this.details(record),
+        ],
         action: { label: t('codes:message.openPass'), url: this.passUrl(record) },
       },
     ]);

@@ -36,10 +36,16 @@ export class CodeViews {
 
   async byIds(ids: string[], language: Language): Promise<CollectionCode[]> {
     if (ids.length === 0) return [];
-    return this.describe(await this.records.selectWithCode().where(and(inArray(storeCodes.id, ids), isCollectionCode)), language);
+    return this.describe(
+      await this.records.selectWithCode().where(and(inArray(storeCodes.id, ids), isCollectionCode)),
+      language,
+    );
   }
 
-  async list({ bookingId, cursor, limit }: InputOf<typeof listCollectionCodes>, language: Language): Promise<Page<CollectionCode>> {
+  async list(
+    { bookingId, cursor, limit }: InputOf<typeof listCollectionCodes>,
+    language: Language,
+  ): Promise<Page<CollectionCode>> {
     const after = readCursor(cursor, z.tuple([instant, uuid]));
     const records = await this.records
       .selectWithCode()
@@ -47,28 +53,45 @@ export class CodeViews {
         and(
           eq(storeCodes.bookingId, bookingId),
           isCollectionCode,
-          after && sql`(${storeCodes.createdAt}, ${storeCodes.id}) < (${new Date(after[0])}, ${after[1]})`,
+          after &&
+            sql`(${storeCodes.createdAt}, ${storeCodes.id}) < (${new Date(after[0])}, ${after[1]})`,
         ),
       )
       .orderBy(desc(storeCodes.createdAt), desc(storeCodes.id))
       .limit(limit + 1);
     // Tells another tenant's booking, which is not found, from one with no codes.
     if (records.length === 0) await this.records.get(bookingId);
-    const page = toPage(records, limit, (record) => record, ({ code }) => [code.createdAt, code.id]);
+    const page = toPage(
+      records,
+      limit,
+      (record) => record,
+      ({ code }) => [code.createdAt, code.id],
+    );
     return { ...page, items: await this.describe(page.items, language) };
   }
 
   async warnings({ id, ...window }: InputOf<typeof checkCodeWindow>): Promise<WindowWarning[]> {
     const { booking, store } = await this.records.get(id);
     const now = this.clock.now();
-    return windowWarnings(readWindow(window, store.timezone, now), { store, planEndsAt: booking.planEndsAt }, now);
+    return windowWarnings(
+      readWindow(window, store.timezone, now),
+      { store, planEndsAt: booking.planEndsAt },
+      now,
+    );
   }
 
   async describe(records: CodeRecord[], language: Language): Promise<CollectionCode[]> {
-    const deliveries = await this.outbox.deliveriesAbout(records.map(({ code }) => code.id), language);
+    const deliveries = await this.outbox.deliveriesAbout(
+      records.map(({ code }) => code.id),
+      language,
+    );
     const now = this.clock.now();
     return records.map((record) => {
-      const { code, booking, store: { timezone } } = record;
+      const {
+        code,
+        booking,
+        store: { timezone },
+      } = record;
       const addresses = { sms: code.recipientPhone, email: code.recipientEmail };
       const status = codeStatus(code, now);
       return {
@@ -80,7 +103,10 @@ export class CodeViews {
         passUrl: this.messages.passUrl(record),
         shareText: this.messages.text(record),
         deliveries: CODE_CHANNELS.flatMap(
-          (channel) => deliveries.find(({ aboutId, to }) => aboutId === code.id && to === addresses[channel]) ?? [],
+          (channel) =>
+            deliveries.find(
+              ({ aboutId, to }) => aboutId === code.id && to === addresses[channel],
+            ) ?? [],
         ),
       };
     });

@@ -19,10 +19,17 @@ import { CodesService } from './codes.service.ts';
 
 @Controller()
 export class CodesController {
-  constructor(private readonly codes: CodesService, private readonly views: CodeViews) {}
+  constructor(
+    private readonly codes: CodesService,
+    private readonly views: CodeViews,
+  ) {}
 
   @Route(createCollectionCode)
-  create(@Caller() caller: Caller, @Input() input: InputOf<typeof createCollectionCode>, @RequestLanguage() language: Language) {
+  create(
+    @Caller() caller: Caller,
+    @Input() input: InputOf<typeof createCollectionCode>,
+    @RequestLanguage() language: Language,
+  ) {
     return this.codes.create(actorOf(caller), { language: caller.language, ...input }, language);
   }
 
@@ -32,22 +39,35 @@ export class CodesController {
   }
 
   @Route(getCollectionCode)
-  async get(@Input() { id }: InputOf<typeof getCollectionCode>, @RequestLanguage() language: Language) {
+  async get(
+    @Input() { id }: InputOf<typeof getCollectionCode>,
+    @RequestLanguage() language: Language,
+  ) {
     return found(await this.views.byIds([id], language));
   }
 
   @Route(updateCollectionCode)
-  update(@Input() { id, ...changes }: InputOf<typeof updateCollectionCode>, @RequestLanguage() language: Language) {
+  update(
+    @Input() { id, ...changes }: InputOf<typeof updateCollectionCode>,
+    @RequestLanguage() language: Language,
+  ) {
     return this.codes.update(id, changes, language);
   }
 
   @Route(revokeCollectionCode)
-  revoke(@Caller() caller: Caller, @Input() { id }: InputOf<typeof revokeCollectionCode>, @RequestLanguage() language: Language) {
+  revoke(
+    @Caller() caller: Caller,
+    @Input() { id }: InputOf<typeof revokeCollectionCode>,
+    @RequestLanguage() language: Language,
+  ) {
     return this.codes.revoke(actorOf(caller), id, language);
   }
 
   @Route(sendCollectionCode)
-  send(@Input() { id, channel }: InputOf<typeof sendCollectionCode>, @RequestLanguage() language: Language) {
+  send(
+    @Input() { id, channel }: InputOf<typeof sendCollectionCode>,
+    @RequestLanguage() language: Language,
+  ) {
     return this.codes.send(id, channel, language);
   }
 

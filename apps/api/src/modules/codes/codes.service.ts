@@ -1,5 +1,10 @@
 import { bookings, storeCodes } from '@latchway/db/schema/bookings';
-import { CODE_CHANNELS, type CodeChannel, type CodeFields, type CollectionCode } from '@latchway/shared/contracts/codes';
+import {
+  CODE_CHANNELS,
+  type CodeChannel,
+  type CodeFields,
+  type CollectionCode,
+} from '@latchway/shared/contracts/codes';
 import type { KeyEventType, Language } from '@latchway/shared/contracts/vocabulary';
 import { bookingAt, isLive, takesCodes } from '@latchway/shared/rules/booking';
 import { codeStatus, LET_IN_MINUTES } from '@latchway/shared/rules/codes';
@@ -10,7 +15,11 @@ import { Database } from '../../infra/database/database.ts';
 import type { Actor } from '../../infra/http/caller.ts';
 import { found, Refusal } from '../../infra/http/refusal.ts';
 import { Live } from '../../infra/live/live.ts';
-import { BookingRecordsService, type CodeRecord, type CodeRow } from '../bookings/booking-records.service.ts';
+import {
+  BookingRecordsService,
+  type CodeRecord,
+  type CodeRow,
+} from '../bookings/booking-records.service.ts';
 import { StoreCodesService } from '../bookings/store-codes.service.ts';
 import { EventsService } from '../events/events.service.ts';
 import { fieldsOf, readFields } from './code-fields.ts';
@@ -58,7 +67,10 @@ export class CodesService {
     if ((await this.db.orm.$count(storeCodes, active)) >= MAX_ACTIVE_CODES) {
       throw new Refusal(409, 'too_many_codes', 'codes:tooMany');
     }
-    const record = { ...booked, code: await this.digits.issue(booked.booking, { kind: 'collection', ...columns }) };
+    const record = {
+      ...booked,
+      code: await this.digits.issue(booked.booking, { kind: 'collection', ...columns }),
+    };
     await this.log(record, 'code_created', actor);
     for (const channel of send ? CODE_CHANNELS : []) {
       const to = addressOf(record.code, channel);
@@ -68,11 +80,18 @@ export class CodesService {
   }
 
   /** Keeps the digits and the pass link. A field left out keeps its value. */
-  async update(id: string, changes: Partial<CodeFields>, language: Language = 'en'): Promise<CollectionCode> {
+  async update(
+    id: string,
+    changes: Partial<CodeFields>,
+    language: Language = 'en',
+  ): Promise<CollectionCode> {
     const record = await this.lock(id);
     const now = this.clock.now();
-    if (record.code.status !== 'active' || !isLive(bookingAt(record.booking, now))) throw codeClosed();
-    const given = Object.fromEntries(Object.entries(changes).filter(([, value]) => value !== undefined));
+    if (record.code.status !== 'active' || !isLive(bookingAt(record.booking, now)))
+      throw codeClosed();
+    const given = Object.fromEntries(
+      Object.entries(changes).filter(([, value]) => value !== undefined),
+    );
     const columns = readFields({ ...fieldsOf(record.code), ...given }, record, now);
     return this.describe(await this.save(record, { ...columns, letInUntil: null }), language);
   }
@@ -80,7 +99,8 @@ export class CodesService {
   async revoke(actor: Actor, id: string, language: Language = 'en'): Promise<CollectionCode> {
     const record = await this.lock(id);
     // A used code stays used, but loses any let-in.
-    if (record.code.status !== 'active') return this.describe(await this.save(record, { letInUntil: null }), language);
+    if (record.code.status !== 'active')
+      return this.describe(await this.save(record, { letInUntil: null }), language);
     const revoked = await this.save(record, { status: 'revoked', retiredAt: this.clock.now() });
     await this.log(revoked, 'code_revoked', actor);
     return this.describe(revoked, language);
@@ -105,7 +125,9 @@ export class CodesService {
     const record = await this.lock(id);
     if (record.code.status === 'revoked' || record.code.status === 'expired') throw codeClosed();
     if (!takesCodes(record.booking, this.clock.now())) throw takesNoCodes();
-    const { code } = await this.save(record, { letInUntil: this.clock.after(LET_IN_MINUTES * MINUTE) });
+    const { code } = await this.save(record, {
+      letInUntil: this.clock.after(LET_IN_MINUTES * MINUTE),
+    });
     await this.log(record, 'let_in', actor);
     return code;
   }

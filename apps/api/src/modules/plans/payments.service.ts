@@ -27,6 +27,11 @@ export interface Order {
 export const declined = (why: 'needed' | 'unverified' | 'alreadyUsed' | 'unpaid'): Refusal =>
   new Refusal(402, 'payment_declined', `plans:declined.${why}`);
 
+/** The money has been taken whatever the answer, so a refusal must not undo its redemption. */
+export function keepPayment(error: unknown): never {
+  throw error instanceof Refusal ? error.keepWrites() : error;
+}
+
 const toPayment = (row: PaymentRow): Payment => ({
   ...row,
   state: row.spentAt === null && row.settlement !== 'unpaid' ? 'credit' : row.settlement,
@@ -63,7 +68,13 @@ export class PaymentsService {
     return this.db.orm
       .select()
       .from(payments)
-      .where(and(eq(payments.userId, userId), isNull(payments.spentAt), ne(payments.settlement, 'unpaid')))
+      .where(
+        and(
+          eq(payments.userId, userId),
+          isNull(payments.spentAt),
+          ne(payments.settlement, 'unpaid'),
+        ),
+      )
       .orderBy(payments.createdAt);
   }
 
@@ -94,7 +105,10 @@ export class PaymentsService {
     return (await this.change(paymentId, { settlement })).length > 0;
   }
 
-  async list(userId: string, { cursor, limit }: { cursor?: string; limit: number }): Promise<Page<Payment>> {
+  async list(
+    userId: string,
+    { cursor, limit }: { cursor?: string; limit: number },
+  ): Promise<Page<Payment>> {
     const after = readCursor(cursor, z.tuple([instant, id]));
     const rows = await this.db.orm
       .select()
@@ -102,7 +116,8 @@ export class PaymentsService {
       .where(
         and(
           eq(payments.userId, userId),
-          after && sql`(${payments.createdAt}, ${payments.id}) < (${new Date(after[0])}, ${after[1]})`,
+          after &&
+            sql`(${payments.createdAt}, ${payments.id}) < (${new Date(after[0])}, ${after[1]})`,
         ),
       )
       .orderBy(desc(payments.createdAt), desc(payments.id))
@@ -118,7 +133,11 @@ export class PaymentsService {
       .leftJoin(users, eq(users.id, payments.userId))
       .where(and(from && gte(payments.createdAt, from), to && lt(payments.createdAt, to)))
       .orderBy(payments.createdAt);
-    return rows.map(({ payment, email }) => ({ ...toPayment(payment), state: payment.settlement, email }));
+    return rows.map(({ payment, email }) => ({
+      ...toPayment(payment),
+      state: payment.settlement,
+      email,
+    }));
   }
 
   private async add(
@@ -130,7 +149,15 @@ export class PaymentsService {
     const [added] = await this.db.asSystem(() =>
       this.db.orm
         .insert(payments)
-        .values({ userId, plan, paymentRef, amount, currency, settlement, createdAt: this.clock.now() })
+        .values({
+          userId,
+          plan,
+          paymentRef,
+          amount,
+          currency,
+          settlement,
+          createdAt: this.clock.now(),
+        })
         .onConflictDoNothing()
         .returning(),
     );
@@ -139,7 +166,11 @@ export class PaymentsService {
 
   private change(paymentId: string, values: Partial<PaymentRow>): Promise<unknown[]> {
     return this.db.asSystem(() =>
-      this.db.orm.update(payments).set(values).where(eq(payments.id, paymentId)).returning({ id: payments.id }),
+      this.db.orm
+        .update(payments)
+        .set(values)
+        .where(eq(payments.id, paymentId))
+        .returning({ id: payments.id }),
     );
   }
 }

@@ -8,7 +8,10 @@ import { PlansService } from './plans.service.ts';
 
 @Controller()
 export class PlansController {
-  constructor(private readonly plans: PlansService, private readonly payments: PaymentsService) {}
+  constructor(
+    private readonly plans: PlansService,
+    private readonly payments: PaymentsService,
+  ) {}
 
   @Route(getPlan)
   get(@Caller() caller: Caller) {

@@ -1,6 +1,11 @@
 import type { PlanOffer, PlanOverview, Subscription } from '@latchway/shared/contracts/plans';
 import { PLANS, type Plan } from '@latchway/shared/contracts/vocabulary';
-import { coversNewBookings, nextPeriodEnd, planEndsAt, planStatusAt } from '@latchway/shared/rules/plans';
+import {
+  coversNewBookings,
+  nextPeriodEnd,
+  planEndsAt,
+  planStatusAt,
+} from '@latchway/shared/rules/plans';
 import { Injectable } from '@nestjs/common';
 import { z } from 'zod';
 import { Clock } from '../../infra/clock.ts';
@@ -58,7 +63,10 @@ export class PlansService {
   }
 
   /** Pays for one booking from a secured cover, starting the weekly plan if need be. */
-  async pay(order: Order, cover: Cover): Promise<{ paymentId: string | null; planEndsAt: Date | null }> {
+  async pay(
+    order: Order,
+    cover: Cover,
+  ): Promise<{ paymentId: string | null; planEndsAt: Date | null }> {
     if (cover.kind === 'plan') return { paymentId: null, planEndsAt: cover.endsAt };
     const payment = cover.kind === 'credit' ? cover.payment : await this.payments.charge(order);
     await this.payments.spend(payment.id);
@@ -93,7 +101,8 @@ export class PlansService {
 
   async cancel(userId: string): Promise<PlanOverview> {
     const plan = await this.lockPlan(userId);
-    if (!plan.cancelAtPeriodEnd) await this.subscriptions.save({ ...plan, cancelAtPeriodEnd: true });
+    if (!plan.cancelAtPeriodEnd)
+      await this.subscriptions.save({ ...plan, cancelAtPeriodEnd: true });
     return this.overview(userId);
   }
 
@@ -123,7 +132,8 @@ export class PlansService {
         this.subscriptions.countBookings(userId),
       ]);
       if (covered >= this.weeklyCap) return { kind: 'cap_reached' };
-      if (plan && coversNewBookings(plan, this.clock.now())) return { kind: 'plan', endsAt: planEndsAt(plan) };
+      if (plan && coversNewBookings(plan, this.clock.now()))
+        return { kind: 'plan', endsAt: planEndsAt(plan) };
     }
     return this.fundsFor(userId, wanted);
   }
@@ -139,7 +149,8 @@ export class PlansService {
       throw new Refusal(409, 'weekly_cap_reached', 'plans:capReached', { cap: this.weeklyCap });
     }
     if (cover.kind === 'payment') throw declined('needed');
-    if (cover.kind === 'invoice' && (await this.payments.owesMoney(userId))) throw declined('unpaid');
+    if (cover.kind === 'invoice' && (await this.payments.owesMoney(userId)))
+      throw declined('unpaid');
     return cover;
   }
 

@@ -3,6 +3,7 @@ import {
   getBooking,
   issueRetrievalCode,
   listBookings,
+  takeOverBooking,
 } from '@latchway/shared/contracts/bookings';
 import { releaseKeys } from '@latchway/shared/contracts/counter';
 import {
@@ -157,4 +158,30 @@ it('lets guests in for three days after a failed renewal, then ends the plan', a
   await runJobsAt(periodEnd, 72 * HOUR);
   expect((await planOf(host)).status).toBe('cancelled');
   expect((await host.call(getBooking, { id: booking.id })).status).toBe('expired');
+});
+
+it('warns an office whose keys are on a colleague’s plan, and lets it take them over', async () => {
+  const [staff, manager] = [
+    await server.signIn('staff@example.com'),
+    await server.signIn('manager@example.com'),
+  ];
+  const shop = await openShop(server);
+  const booking = await storeKeys(staff, shop);
+  const { id } = booking;
+  const { code } = await addCode(staff, booking);
+  const { periodEnd } = (await staff.call(cancelPlan)).subscription!;
+  await runJobsAt(periodEnd, -24 * HOUR);
+  expect(await pushesAbout(manager, 'Move to my plan')).toHaveLength(1);
+  await runJobsAt(periodEnd);
+
+  expect((await (await server.signUp()).attempt(takeOverBooking, { id })).status).toBe(404);
+  expect((await manager.attempt(takeOverBooking, { id })).body.code).toBe('payment_declined');
+  expect(await manager.call(takeOverBooking, { id, paymentRef: paidFor('weekly') })).toMatchObject({
+    userId: manager.user.id,
+    retrievalOnly: false,
+  });
+  expect((await shop.partner.call(releaseKeys, { storeId: shop.storeId, code })).action).toBe(
+    'release',
+  );
+  expect((await staff.call(getPlan)).weeklyBookings).toBe(0);
 });

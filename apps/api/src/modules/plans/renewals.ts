@@ -14,7 +14,7 @@ import { Clock, HOUR } from '../../infra/clock.ts';
 import { Database } from '../../infra/database/database.ts';
 import { eachApart } from '../../infra/jobs/each-apart.ts';
 import { Jobs } from '../../infra/jobs/jobs.ts';
-import { Notifier } from '../../infra/messages/notifier.ts';
+import { Notifier, type NewNotice } from '../../infra/messages/notifier.ts';
 import { PaymentsService } from './payments.service.ts';
 import { Subscriptions, type SubscriptionRow } from './subscriptions.ts';
 
@@ -35,7 +35,10 @@ export class Renewals {
   private async sweep(): Promise<void> {
     const { status, periodEnd, cancelAtPeriodEnd, warnedHours, userId } = subscriptions;
     const owesWarning = WARNING_HOURS.map((hours) =>
-      and(lte(periodEnd, this.clock.after(hours * HOUR)), sql`coalesce(${warnedHours} > ${hours}, true)`),
+      and(
+        lte(periodEnd, this.clock.after(hours * HOUR)),
+        sql`coalesce(${warnedHours} > ${hours}, true)`,
+      ),
     );
     const due = await this.db.orm
       .select({ userId })
@@ -43,7 +46,10 @@ export class Renewals {
       .where(
         and(
           ne(status, 'cancelled'),
-          or(lte(periodEnd, this.clock.now()), and(eq(cancelAtPeriodEnd, true), or(...owesWarning))),
+          or(
+            lte(periodEnd, this.clock.now()),
+            and(eq(cancelAtPeriodEnd, true), or(...owesWarning)),
+          ),
         ),
       );
     await eachApart(this.db, due, (plan) => this.advance(plan.userId));
@@ -91,20 +97,28 @@ export class Renewals {
     return true;
   }
 
-  private tell(userId: string, kind: `plan_${'ending' | 'ended' | 'past_due'}`, end?: Date | null) {
+  private async tell(
+    userId: string,
+    kind: `plan_${'ending' | 'ended' | 'past_due'}`,
+    end?: Date | null,
+  ) {
     // Hours, since a plan has no time zone of its own.
-    const hours = end && Math.max(1, Math.round((end.getTime() - this.clock.now().getTime()) / HOUR));
-    return this.notifier.send([
-      {
-        to: [userId],
-        kind,
-        link: '/account/plan',
-        email: true,
-        text: (t) => ({
-          title: t(`plans:notices.${kind}.title`, { hours }),
-          body: t(`plans:notices.${kind}.body`, { hours }),
-        }),
-      },
+    const hours =
+      end && Math.max(1, Math.round((end.getTime() - this.clock.now().getTime()) / HOUR));
+    const notice = (to: string[], wording: string, link: string): NewNotice => ({
+      to,
+      kind,
+      link,
+      email: true,
+      text: (t) => ({
+        title: t(`plans:notices.${wording}.title`, { hours }),
+        body: t(`plans:notices.${wording}.body`, { hours }),
+      }),
+    });
+    const offices = await this.subscriptions.dependentOffices(userId);
+    await this.notifier.send([
+      notice([userId], kind, '/account/plan'),
+      notice(offices, end ? 'office_plan_ending' : 'office_plan_ended', '/keys?status=in_store'),
     ]);
   }
 }

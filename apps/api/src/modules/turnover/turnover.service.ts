@@ -1,6 +1,10 @@
 import { bookings, sentTurnoverWarnings, storeCodes } from '@latchway/db/schema/bookings';
 import type { TurnoverWarning } from '@latchway/shared/contracts/turnover';
-import { TURNOVER_HORIZON_MS, turnoverRisks, type TurnoverRisk } from '@latchway/shared/rules/turnover';
+import {
+  TURNOVER_HORIZON_MS,
+  turnoverRisks,
+  type TurnoverRisk,
+} from '@latchway/shared/rules/turnover';
 import { toZonedIso } from '@latchway/shared/rules/zone';
 import { Injectable } from '@nestjs/common';
 import { and, eq, gte, inArray, isNull, lte, or, type SQL } from 'drizzle-orm';
@@ -59,7 +63,12 @@ export class TurnoverService {
         .onConflictDoNothing()
         .returning();
       if (claimed.length === 0) return;
-      await this.notices.tell(record, { kind: 'turnover', wording: kind, name: code?.recipientName, at });
+      await this.notices.tell(record, {
+        kind: 'turnover',
+        wording: kind,
+        name: code?.recipientName,
+        at,
+      });
     });
   }
 
@@ -68,9 +77,16 @@ export class TurnoverService {
     const now = this.clock.now();
     const horizon = this.clock.after(TURNOVER_HORIZON_MS);
     const { kind, status, lastUsedAt, validFrom, validTo } = storeCodes;
-    const awaited = and(eq(kind, 'collection'), isNull(lastUsedAt), lte(validFrom, horizon), or(isNull(validTo), gte(validTo, now)));
+    const awaited = and(
+      eq(kind, 'collection'),
+      isNull(lastUsedAt),
+      lte(validFrom, horizon),
+      or(isNull(validTo), gte(validTo, now)),
+    );
     const expiring = and(eq(kind, 'drop'), lte(bookings.expiresAt, horizon));
-    const rows = await this.records.selectWithCode().where(and(among, isLiveBooking, eq(status, 'active'), or(awaited, expiring)));
+    const rows = await this.records
+      .selectWithCode()
+      .where(and(among, isLiveBooking, eq(status, 'active'), or(awaited, expiring)));
 
     const turnovers = new Map<string, BookingRecord & { codes: CodeRow[] }>();
     for (const { code, ...record } of rows) {
@@ -78,6 +94,8 @@ export class TurnoverService {
       if (code.kind === 'collection') turnover.codes.push(code);
       turnovers.set(code.bookingId, turnover);
     }
-    return [...turnovers.values()].flatMap((record) => turnoverRisks(record, now).map((risk) => ({ ...risk, record })));
+    return [...turnovers.values()].flatMap((record) =>
+      turnoverRisks(record, now).map((risk) => ({ ...risk, record })),
+    );
   }
 }

@@ -3,7 +3,8 @@ import { z } from 'zod';
 import { withApp } from '../with-app.ts';
 
 function utcDay(text: string): Date {
-  if (!z.iso.date().safeParse(text).success) throw new InvalidArgumentError('Write it like 2027-03-01.');
+  if (!z.iso.date().safeParse(text).success)
+    throw new InvalidArgumentError('Write it like 2027-03-01.');
   return new Date(text);
 }
 

@@ -8,7 +8,9 @@ export const command = new Command('mark-charge')
   .addArgument(new Argument('<state>').choices(['paid', 'unpaid']))
   .action(async (id: string, state: 'paid' | 'unpaid') => {
     const { PaymentsService } = await import('../../modules/plans/payments.service.ts');
-    const isMarked = z.uuid().safeParse(id).success && (await withApp((app) => app.get(PaymentsService).settle(id, state)));
+    const isMarked =
+      z.uuid().safeParse(id).success &&
+      (await withApp((app) => app.get(PaymentsService).settle(id, state)));
     if (!isMarked) throw new Error(`There is no charge ${id}`);
     console.log(`Marked ${state}.`);
   });
