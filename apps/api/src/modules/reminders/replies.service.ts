@@ -105,7 +105,7 @@ export class RepliesService {
           email: true,
           text: (t) => ({
             title: t(`reminders:replied.${kind}`, values),
-            body: t('reminders:replied.body', values),
+            body: t('reminders:replied.body'),
           }),
         },
       ]);
