@@ -59,7 +59,7 @@ test('a tap books the key out in the tapper’s name, and shows in a colleague�
   await desk.keyboard.press('Enter');
   await see(desk, 'Was with Ana Lima');
   await screenshot(desk, 'scan-transfer-desk');
-  await expectAccessible(phone);
+  await Promise.all([desk, phone].map(expectAccessible));
   await tap(desk, 'Book in instead');
   await eventually(() => office.read(key)).toMatchObject({ status: 'in_office' });
   await seeNo(phone, 'Out · Ana Lima');
@@ -109,7 +109,7 @@ test('an overdue contractor is chased, replies without an account, and the manag
   await tap(page, 'Log out to contact');
   await tap(page, 'Log out key');
   await see(page, 'Fill this in');
-  await tap(page, /^Contact/);
+  await tap(page, /^Contact:/);
   await tap(page, /Dev Patel/);
   await fill(page, 'Due back', '2020-01-06T17:00');
   await screenshot(page, 'log-out-phone');
@@ -143,7 +143,7 @@ test('Web NFC sends a bunch of keys out to one contact', async () => {
   await page.reload();
   await see(page, 'Flat 2');
   await page.getByRole('radio', { name: 'Contact' }).click();
-  await tap(page, /^Contact/);
+  await tap(page, /^Contact:/);
   await tap(page, /Clean Team/);
   await tap(page, 'Scan a fob');
   await see(page, 'Hold a fob to the phone');

@@ -1,4 +1,4 @@
-import { randomBytes, randomInt, randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import type { RequestOf } from '@latchway/shared/contracts/call';
 import { createContact } from '@latchway/shared/contracts/contacts';
 import { listEvents } from '@latchway/shared/contracts/events';
@@ -7,6 +7,10 @@ import { createProperty } from '@latchway/shared/contracts/properties';
 import type { TestServer } from './harness.ts';
 
 export const newFobUid = () => `04${randomBytes(6).toString('hex').toUpperCase()}`;
+
+// Tests read the outbox by number, so no two contacts may share one.
+let lastLine = 2000;
+const newPhone = () => `+1202555${++lastLine}`;
 
 /** An office with one property, its manager Maya, and ways to add people and keys. */
 export async function openCabinet(server: TestServer) {
@@ -37,7 +41,7 @@ export async function openCabinet(server: TestServer) {
     addKey: (label: string, fields: Partial<RequestOf<typeof createKey>> = {}) =>
       manager.call(createKey, { label, propertyId: property.id, fobUid: newFobUid(), ...fields }),
 
-    addContact: (name: string, phone: string | null = `+1202555${randomInt(1000, 10_000)}`) =>
+    addContact: (name: string, phone: string | null = newPhone()) =>
       manager.call(createContact, { name, kind: 'contractor', phone }),
 
     read: (key: { id: string }) => manager.call(getKey, { id: key.id }),

@@ -6,7 +6,7 @@ import { toast } from '@/components/toast';
 import { useAction } from '@/lib/api';
 import { useCallForm } from '@/lib/forms';
 import { useTranslation } from '@/lib/text';
-import { defaultDueTime, DueInput, dueInstant } from './due-input';
+import { DueInput, dueInstant, upcomingDueTime } from './due-input';
 import { rememberKey } from './fob-map';
 
 interface SheetProps {
@@ -21,10 +21,10 @@ const closeWith =
     onClose();
   };
 
-export function DueSheet({ id, onClose }: SheetProps) {
+export function DueSheet({ id, dueAt, onClose }: SheetProps & { dueAt: string | null }) {
   const { t } = useTranslation('fobs');
   const form = useCallForm(changeDueTime, {
-    defaultValues: { id, dueAt: defaultDueTime() },
+    defaultValues: { id, dueAt: upcomingDueTime(dueAt) },
     toInput: (values) => ({ id, dueAt: dueInstant(values.dueAt) }),
     onSuccess: closeWith(t('due.changed'), onClose),
   });

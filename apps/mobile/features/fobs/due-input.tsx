@@ -13,6 +13,10 @@ const closingTimeIn = (days: number): string =>
 
 export const defaultDueTime = (): string => closingTimeIn(PRESETS.tomorrow);
 
+/** Where an extension starts from: the current due time, unless that has passed. */
+export const upcomingDueTime = (dueAt: string | null): string =>
+  dueAt && dayjs(dueAt).isAfter() ? dayjs(dueAt).format('YYYY-MM-DDTHH:mm') : defaultDueTime();
+
 /** Empty for a field that is not filled in, which the call's schema then reports. */
 export function dueInstant(wallClock: string): string {
   const due = dayjs(wallClock);

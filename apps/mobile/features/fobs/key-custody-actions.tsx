@@ -91,7 +91,7 @@ export function KeyCustodyActions({
           <ListRow icon={SearchX} title={t('lost.mark')} onPress={() => setSheet('lost')} />
         )}
       </Stack>
-      {OpenSheet && <OpenSheet id={id} onClose={() => setSheet(null)} />}
+      {OpenSheet && <OpenSheet id={id} dueAt={key.dueAt} onClose={() => setSheet(null)} />}
     </Stack>
   );
 }

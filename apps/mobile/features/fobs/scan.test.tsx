@@ -1,5 +1,5 @@
 import { radio } from '@/test/nfc-radio';
-import { randomBytes, randomInt } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import { request } from 'node:http';
 import { createContact } from '@latchway/shared/contracts/contacts';
 import { listEvents } from '@latchway/shared/contracts/events';
@@ -154,7 +154,8 @@ test('without NFC it says why, and search has Out and In', async () => {
 test('a key logged out to a contractor is chased by SMS once it is overdue', async () => {
   const { person, addKey, becomes } = await openOffice();
   const key = await addKey('Boiler room');
-  const phone = `+1202555${randomInt(1000, 10_000)}`;
+  // Both platforms' runs share one outbox.
+  const phone = Platform.OS === 'ios' ? '+12025557101' : '+12025557102';
   await person.call(createContact, { name: 'Dev Patel', kind: 'contractor', phone });
   await renderApp(`/keys/${key.id}/log-out`, person);
   fireEvent.press(await screen.findByLabelText(/^Contact/));

@@ -1,4 +1,8 @@
-import { containsLink, fillChaseTemplate } from '@latchway/shared/rules/chase-template';
+import {
+  containsLink,
+  fillChaseTemplate,
+  withPlainPunctuation,
+} from '@latchway/shared/rules/chase-template';
 import type { NewNotice } from '../../infra/messages/notifier.ts';
 import { storeClock } from '../../infra/text/store-clock.ts';
 import { textIn } from '../../infra/text/text.ts';
@@ -16,12 +20,14 @@ export const withoutLinks = (text: string): string =>
 
 export function chaseText(key: OverdueKey, office: Office, replyUrl: string): string {
   const t = textIn(office.language);
-  const chase = fillChaseTemplate(office.chaseTemplate ?? t('office:defaultChaseTemplate'), {
+  // The contact's name and the key's label stay exactly as they were typed.
+  const template = withPlainPunctuation(office.chaseTemplate ?? t('office:defaultChaseTemplate'));
+  const chase = fillChaseTemplate(template, {
     name: key.holderName,
     key: key.label,
     due: storeClock(office.timezone, office.language).dayAndTime(key.dueAt),
   });
-  return `${withoutLinks(`${office.name}: ${chase}`)} ${t('reminders:sms.reply')} ${replyUrl}`;
+  return `${withoutLinks(`${withPlainPunctuation(office.name)}: ${chase}`)} ${t('reminders:sms.reply')} ${replyUrl}`;
 }
 
 export type NoticeName = 'overdue' | 'flagged' | 'noPhone' | 'held';

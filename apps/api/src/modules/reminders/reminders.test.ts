@@ -85,7 +85,7 @@ it('reminds staff by push after the office’s delay, and starts afresh for a ne
 
 it('fills the office’s template on its own clock, after its quiet hours', async () => {
   await server.sql(
-    `update orgs set name = 'Oak Lets', timezone = 'Asia/Tokyo', quiet_hours = '{"from":"21:00","to":"08:00"}',
+    `update orgs set name = 'Oak’s Lets', timezone = 'Asia/Tokyo', quiet_hours = '{"from":"21:00","to":"08:00"}',
       chase_template = '{name}, {key} was due {due}' where id = $1`,
     [office.orgId],
   );
@@ -95,7 +95,7 @@ it('fills the office’s template on its own clock, after its quiet hours', asyn
   expect(await texts()).toEqual([]);
   await runAfter(HOUR);
   expect(await texts()).toEqual([
-    expect.stringMatching(/^Oak Lets: Kenji, \{name\} evil\. example was due .*, 22:0\d Reply/),
+    expect.stringMatching(/^Oak's Lets: Kenji, \{name\} evil\. example was due .*, 22:0\d Reply/),
   ]);
 });
 

@@ -3,6 +3,7 @@ import { contacts } from '@latchway/db/schema/contacts';
 import { contactReplies } from '@latchway/db/schema/fobs';
 import { keys } from '@latchway/db/schema/keys';
 import type { ContactReply, ReplyForm } from '@latchway/shared/contracts/contact-replies';
+import { withPlainPunctuation } from '@latchway/shared/rules/chase-template';
 import { Injectable } from '@nestjs/common';
 import { and, eq, getTableColumns, isNull, type SQL } from 'drizzle-orm';
 import { Clock, DAY } from '../../infra/clock.ts';
@@ -148,7 +149,7 @@ export class RepliesService {
     // Someone who asked for more time needs to hear the answer.
     const { name, timezone, language } = await this.officeOf(key.tenantId);
     const values = {
-      office: name,
+      office: withPlainPunctuation(name),
       label: key.label,
       time: storeClock(timezone, language).dayAndTime(dueAt),
     };
