@@ -10,5 +10,7 @@ export interface PickedDocument {
 /** Null if the person backs out. Any type can be picked, since phones disagree on what a CSV file is. */
 export async function pickDocument(): Promise<PickedDocument | null> {
   const asset = (await getDocumentAsync({ base64: false })).assets?.[0];
-  return asset ? { name: asset.name, size: asset.size ?? 0, read: () => readDocument(asset) } : null;
+  return asset
+    ? { name: asset.name, size: asset.size ?? 0, read: () => readDocument(asset) }
+    : null;
 }

@@ -30,7 +30,11 @@ export function ContactPicker({ value, onChange, label, error }: ContactPickerPr
   const [view, setView] = useState<'closed' | 'search' | 'add'>('closed');
   const [search, setSearch] = useState('');
   const q = useDebounced(search.trim());
-  const matches = useCall(listContacts, { q, limit: MATCHES_SHOWN }, { enabled: view === 'search', keepPrevious: true });
+  const matches = useCall(
+    listContacts,
+    { q, limit: MATCHES_SHOWN },
+    { enabled: view === 'search', keepPrevious: true },
+  );
   const title = label ?? t('contact');
 
   function close() {
@@ -44,9 +48,23 @@ export function ContactPicker({ value, onChange, label, error }: ContactPickerPr
   }
 
   return (
-    <FieldFrame label={title} error={error} hint={value ? (value.phone ?? t('cannotChase')) : undefined}>
-      <Opener label={title} value={value?.name} placeholder={t('pick')} onPress={() => setView('search')} />
-      <Sheet visible={view !== 'closed'} anchored title={t(view === 'add' ? 'new' : 'pick')} onClose={close}>
+    <FieldFrame
+      label={title}
+      error={error}
+      hint={value ? (value.phone ?? t('cannotChase')) : undefined}
+    >
+      <Opener
+        label={title}
+        value={value?.name}
+        placeholder={t('pick')}
+        onPress={() => setView('search')}
+      />
+      <Sheet
+        visible={view !== 'closed'}
+        anchored
+        title={t(view === 'add' ? 'new' : 'pick')}
+        onClose={close}
+      >
         {view === 'add' ? (
           <ContactForm suggestedName={search.trim()} onSaved={pick}>
             <Button label={t('kit:back')} variant="text" onPress={() => setView('search')} />
@@ -55,12 +73,21 @@ export function ContactPicker({ value, onChange, label, error }: ContactPickerPr
           <>
             <SearchField label={t('search')} value={search} onChange={setSearch} />
             <Stack gap="none">
-              <ListRow icon={UserPlus} tone="accent" title={t('new')} onPress={() => setView('add')} />
+              <ListRow
+                icon={UserPlus}
+                tone="accent"
+                title={t('new')}
+                onPress={() => setView('add')}
+              />
               <QueryState query={matches}>
                 {({ items, nextCursor }) => (
                   <>
                     {items.map((contact) => (
-                      <ListRow key={contact.id} {...describeContact(contact)} onPress={() => pick(contact)} />
+                      <ListRow
+                        key={contact.id}
+                        {...describeContact(contact)}
+                        onPress={() => pick(contact)}
+                      />
                     ))}
                     {nextCursor && <Text tone="muted">{t('typeForMore')}</Text>}
                     {q !== '' && items.length === 0 && <Text tone="muted">{t('noMatch')}</Text>}

@@ -51,19 +51,37 @@ export function ContactsScreen() {
       actions={<Button compact icon={Plus} label={t('add')} onPress={() => setOpen('new')} />}
     >
       <SearchField label={t('search')} value={search} onChange={setSearch} />
-      <Chips<ContactKind | undefined> scroll label={t('kind')} options={kinds} value={kind} onChange={setKind} />
+      <Chips<ContactKind | undefined>
+        scroll
+        label={t('kind')}
+        options={kinds}
+        value={kind}
+        onChange={setKind}
+      />
       <Table
         query={query}
         columns={columns}
         onRowPress={setOpen}
-        phoneRow={(contact) => <ListRow {...describeContact(contact)} value={keysPill(contact)} onPress={() => setOpen(contact)} />}
+        phoneRow={(contact) => (
+          <ListRow
+            {...describeContact(contact)}
+            value={keysPill(contact)}
+            onPress={() => setOpen(contact)}
+          />
+        )}
         empty={
-          <Empty icon={Users} title={t(isFiltered ? 'noMatch' : 'empty')} message={t(isFiltered ? 'noMatchHint' : 'emptyHint')}>
+          <Empty
+            icon={Users}
+            title={t(isFiltered ? 'noMatch' : 'empty')}
+            message={t(isFiltered ? 'noMatchHint' : 'emptyHint')}
+          >
             <Button label={t('new')} variant="secondary" onPress={() => setOpen('new')} />
           </Empty>
         }
       />
-      {open && <ContactSheet contact={open === 'new' ? undefined : open} onClose={() => setOpen(null)} />}
+      {open && (
+        <ContactSheet contact={open === 'new' ? undefined : open} onClose={() => setOpen(null)} />
+      )}
     </Screen>
   );
 }

@@ -6,7 +6,13 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import User from 'lucide-react-native/icons/user';
 import { t } from '@/lib/text';
 
-const ICONS = { tenant: House, contractor: HardHat, cleaner: Sparkles, landlord: Landmark, other: User };
+const ICONS = {
+  tenant: House,
+  contractor: HardHat,
+  cleaner: Sparkles,
+  landlord: Landmark,
+  other: User,
+};
 
 /** A contact as a list row shows it. */
 export const describeContact = ({ name, kind, phone, email }: Contact) => ({

@@ -1,5 +1,10 @@
 import type { EventFilters } from '@latchway/shared/contracts/events';
-import { EXPORT_FORMATS, exportEvents, exportKeys, type ExportFormat } from '@latchway/shared/contracts/exports';
+import {
+  EXPORT_FORMATS,
+  exportEvents,
+  exportKeys,
+  type ExportFormat,
+} from '@latchway/shared/contracts/exports';
 import type { KeyFilters } from '@latchway/shared/contracts/keys';
 import { getCalendars } from 'expo-localization';
 import Download from 'lucide-react-native/icons/download';
@@ -15,7 +20,8 @@ import { useTranslation } from '@/lib/text';
 
 const EXPORT_TIMEOUT_MS = 120_000;
 
-type ExportButtonProps = { of: 'keys'; filters: KeyFilters } | { of: 'events'; filters: EventFilters };
+type ExportButtonProps =
+  { of: 'keys'; filters: KeyFilters } | { of: 'events'; filters: EventFilters };
 
 /** Saves everything that a list's filters match, not only the pages loaded so far. */
 export function ExportButton({ of, filters }: ExportButtonProps) {
@@ -31,8 +37,14 @@ export function ExportButton({ of, filters }: ExportButtonProps) {
     setFailure(null);
     try {
       const input = { ...filters, format, timezone: getCalendars()[0]?.timeZone ?? undefined };
-      const file = await send(of === 'keys' ? exportKeys : exportEvents, input, { timeoutMs: EXPORT_TIMEOUT_MS });
-      await saveFile({ name: file.fileName, mimeType: file.mediaType, content: fromBase64(file.base64) });
+      const file = await send(of === 'keys' ? exportKeys : exportEvents, input, {
+        timeoutMs: EXPORT_TIMEOUT_MS,
+      });
+      await saveFile({
+        name: file.fileName,
+        mimeType: file.mediaType,
+        content: fromBase64(file.base64),
+      });
       setIsOpen(false);
       toast.success(t('done', { count: file.rows }));
     } catch (error) {
@@ -58,7 +70,11 @@ export function ExportButton({ of, filters }: ExportButtonProps) {
       >
         <RadioList
           label={t('format')}
-          options={EXPORT_FORMATS.map((value) => ({ value, label: t(`${value}.label`), hint: t(`${value}.hint`) }))}
+          options={EXPORT_FORMATS.map((value) => ({
+            value,
+            label: t(`${value}.label`),
+            hint: t(`${value}.hint`),
+          }))}
           value={format}
           onChange={setFormat}
         />
@@ -67,4 +83,5 @@ export function ExportButton({ of, filters }: ExportButtonProps) {
   );
 }
 
-const fromBase64 = (text: string): Uint8Array => Uint8Array.from(atob(text), (character) => character.charCodeAt(0));
+const fromBase64 = (text: string): Uint8Array =>
+  Uint8Array.from(atob(text), (character) => character.charCodeAt(0));

@@ -7,7 +7,8 @@ export const MAIN_FIELDS: KeyColumn[] = ['label', 'property', 'address', 'fobUid
 export const PRO_FIELDS: KeyColumn[] = ['ownerReference', 'keyCount', 'alarmNote'];
 const TEMPLATE_FIELDS: KeyColumn[] = [...MAIN_FIELDS, 'tags', 'hook', ...PRO_FIELDS];
 
-const headerFor = (fields: KeyColumn[]): string[] => fields.map((field) => t(`sheets:field.${field}`));
+const headerFor = (fields: KeyColumn[]): string[] =>
+  fields.map((field) => t(`sheets:field.${field}`));
 
 export const saveTemplate = () => saveCsv('keys-template.csv', [headerFor(TEMPLATE_FIELDS)]);
 
@@ -15,5 +16,9 @@ export const saveTemplate = () => saveCsv('keys-template.csv', [headerFor(TEMPLA
 export const saveRejectedRows = (rows: DraftRow[], fields: KeyColumn[]) =>
   saveCsv('rejected-rows.csv', [
     [...headerFor(fields), t('imports:preview.row'), t('imports:preview.problem')],
-    ...rows.map(({ row, values, error }) => [...fields.map((field) => values[field]), String(row), error?.reason ?? '']),
+    ...rows.map(({ row, values, error }) => [
+      ...fields.map((field) => values[field]),
+      String(row),
+      error?.reason ?? '',
+    ]),
   ]);

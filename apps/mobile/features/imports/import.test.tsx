@@ -9,7 +9,10 @@ import { renderApp } from '@/test/render-app';
 
 const SAMPLES = join(__dirname, '../../../../packages/shared/src/sheets/samples');
 const sample = (name: string) => Uint8Array.from(readFileSync(join(SAMPLES, name)));
-const expected: Record<string, { rows: Record<string, string | null>[]; errorRows: number[] }> = require(join(SAMPLES, 'expected.json'));
+const expected: Record<
+  string,
+  { rows: Record<string, string | null>[]; errorRows: number[] }
+> = require(join(SAMPLES, 'expected.json'));
 
 beforeAll(loadCodecsWithoutNode);
 
@@ -28,7 +31,12 @@ async function choose(name: string, bytes: Uint8Array): Promise<Person> {
 
 async function keysOf(manager: Person) {
   const { items } = await manager.call(listKeys, {});
-  return items.map((key) => ({ label: key.label, property: key.propertyName, address: key.propertyAddress || null, fobUid: key.fobUid }));
+  return items.map((key) => ({
+    label: key.label,
+    property: key.propertyName,
+    address: key.propertyAddress || null,
+    fobUid: key.fobUid,
+  }));
 }
 
 // Previewed but never confirmed: the samples share their fobs, and the tests share one server.
@@ -54,7 +62,10 @@ describe.each(Object.entries(expected))('%s', (name, { rows, errorRows }) => {
 });
 
 test('acceptance 10: three valid rows and one without a label give three keys and one error', async () => {
-  const manager = await choose('keys.csv', Buffer.from('Label,Property\n007,Mill House\n,Mill House\nBack,Mill House\nShed,Barn\n'));
+  const manager = await choose(
+    'keys.csv',
+    Buffer.from('Label,Property\n007,Mill House\n,Mill House\nBack,Mill House\nShed,Barn\n'),
+  );
   await press('Preview');
   await press('Confirm');
 
@@ -66,7 +77,9 @@ test('acceptance 10: three valid rows and one without a label give three keys an
 
   await press('Download rejected rows');
   await waitFor(() => expect(phoneFiles.shared).toEqual(['file:///cache/rejected-rows.csv']));
-  expect(Buffer.from(phoneFiles.contents.get(phoneFiles.shared[0]!)!).toString()).toContain('"","Mill House","","","3","The label is missing"');
+  expect(Buffer.from(phoneFiles.contents.get(phoneFiles.shared[0]!)!).toString()).toContain(
+    '"","Mill House","","","3","The label is missing"',
+  );
 });
 
 test('a file that is not a spreadsheet says so', async () => {

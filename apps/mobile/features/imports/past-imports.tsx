@@ -23,7 +23,13 @@ export function PastImports() {
               icon={FileSpreadsheet}
               title={fileName ?? t('past.unnamed')}
               subtitle={`${t('past.keys', { count: created })} · ${formatDateTime(createdAt)}`}
-              action={undoneAt ? <Pill label={t('past.undone')} /> : <UndoButton id={id} count={created} />}
+              action={
+                undoneAt ? (
+                  <Pill label={t('past.undone')} />
+                ) : (
+                  <UndoButton id={id} count={created} />
+                )
+              }
             />
           ))
         }

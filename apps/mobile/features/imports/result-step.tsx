@@ -44,7 +44,12 @@ export function ResultStep({ result, rejected, fields, onFinished }: ResultStepP
       <Row>
         <StatCard label={t('result.keys')} value={created} tone="success" icon={KeyRound} />
         <StatCard label={t('result.properties')} value={propertiesCreated} icon={Building} />
-        <StatCard label={t('result.rejected')} value={rejected.length} tone={rejected.length ? 'warning' : undefined} icon={CircleAlert} />
+        <StatCard
+          label={t('result.rejected')}
+          value={rejected.length}
+          tone={rejected.length ? 'warning' : undefined}
+          icon={CircleAlert}
+        />
       </Row>
       {unlocated > 0 && <Banner message={t('result.unlocated', { count: unlocated })} />}
       {rejected.length > 0 && (
@@ -59,7 +64,12 @@ export function ResultStep({ result, rejected, fields, onFinished }: ResultStepP
           {rejected.length > ERRORS_SHOWN && (
             <Text tone="muted">{t('result.more', { more: rejected.length - ERRORS_SHOWN })}</Text>
           )}
-          <Button label={t('result.download')} variant="secondary" icon={Download} onPress={() => saveRejectedRows(rejected, fields)} />
+          <Button
+            label={t('result.download')}
+            variant="secondary"
+            icon={Download}
+            onPress={() => saveRejectedRows(rejected, fields)}
+          />
         </Section>
       )}
     </Screen>

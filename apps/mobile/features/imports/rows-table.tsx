@@ -11,9 +11,17 @@ import type { DraftRow } from './use-import-draft';
 
 const TONES = { ready: 'success', rejected: 'danger', existing: 'neutral' } as const;
 
-export function RowsTable({ rows, onRowPress }: { rows: DraftRow[]; onRowPress?: (row: DraftRow) => void }) {
+export function RowsTable({
+  rows,
+  onRowPress,
+}: {
+  rows: DraftRow[];
+  onRowPress?: (row: DraftRow) => void;
+}) {
   const { t } = useTranslation('imports');
-  const pillOf = ({ state }: DraftRow) => <Pill label={t(`preview.state.${state}`)} tone={TONES[state]} />;
+  const pillOf = ({ state }: DraftRow) => (
+    <Pill label={t(`preview.state.${state}`)} tone={TONES[state]} />
+  );
   const problemOf = ({ error }: DraftRow) =>
     error && (
       <Text variant="small" tone="danger">
@@ -29,7 +37,12 @@ export function RowsTable({ rows, onRowPress }: { rows: DraftRow[]; onRowPress?:
       flex: field === 'address' ? 1.6 : field === 'fobUid' ? 1.3 : 1,
       cell: ({ values }: DraftRow) => values[field],
     })),
-    { key: 'state', title: t('preview.status'), flex: 1.5, cell: (row) => problemOf(row) ?? <Row>{pillOf(row)}</Row> },
+    {
+      key: 'state',
+      title: t('preview.status'),
+      flex: 1.5,
+      cell: (row) => problemOf(row) ?? <Row>{pillOf(row)}</Row>,
+    },
   ];
 
   return (
@@ -42,7 +55,13 @@ export function RowsTable({ rows, onRowPress }: { rows: DraftRow[]; onRowPress?:
       phoneRow={(row) => (
         <ListRow
           title={row.values.label || t('preview.noLabel')}
-          subtitle={[t('sheets:rowNumber', { row: row.row }), row.values.property, row.values.fobUid].filter(Boolean).join(' · ')}
+          subtitle={[
+            t('sheets:rowNumber', { row: row.row }),
+            row.values.property,
+            row.values.fobUid,
+          ]
+            .filter(Boolean)
+            .join(' · ')}
           value={pillOf(row)}
           onPress={onRowPress && (() => onRowPress(row))}
         >

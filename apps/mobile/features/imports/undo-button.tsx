@@ -7,7 +7,15 @@ import { reasonOf, useAction } from '@/lib/api';
 import { useTranslation } from '@/lib/text';
 import { IMPORT_TIMEOUT_MS } from './use-import-draft';
 
-export function UndoButton({ id, count, onUndone }: { id: string; count: number; onUndone?: () => void }) {
+export function UndoButton({
+  id,
+  count,
+  onUndone,
+}: {
+  id: string;
+  count: number;
+  onUndone?: () => void;
+}) {
   const { t } = useTranslation('imports');
   const [isAsking, setIsAsking] = useState(false);
   const undo = useAction(undoImport, {
@@ -21,7 +29,12 @@ export function UndoButton({ id, count, onUndone }: { id: string; count: number;
   });
   return (
     <>
-      <Button compact variant="secondary" label={t('undo.button')} onPress={() => setIsAsking(true)} />
+      <Button
+        compact
+        variant="secondary"
+        label={t('undo.button')}
+        onPress={() => setIsAsking(true)}
+      />
       <ConfirmSheet
         destructive
         visible={isAsking}

@@ -25,7 +25,13 @@ export function useImportDraft(fromFile: KeyRecord[], personal: boolean) {
   const check = useAction(checkImport, { inlineError: true, timeoutMs: IMPORT_TIMEOUT_MS });
   const { mutate } = check;
   const recheck = useCallback(() => {
-    const rows = local.keys.map(({ row, label, property, address, fobUid }) => ({ row, label, property, address, fobUid }));
+    const rows = local.keys.map(({ row, label, property, address, fobUid }) => ({
+      row,
+      label,
+      property,
+      address,
+      fobUid,
+    }));
     mutate({ rows, personal }, { onSuccess: setAnswer });
   }, [local, personal, mutate]);
   useEffect(recheck, [recheck]);
@@ -56,7 +62,9 @@ export function useImportDraft(fromFile: KeyRecord[], personal: boolean) {
     recheck,
     isEdited: records !== fromFile,
     correct: (row: number, values: KeyRecord['values']) =>
-      setRecords(records.map((record) => (record.row === row ? { row, values, overflows: false } : record))),
+      setRecords(
+        records.map((record) => (record.row === row ? { row, values, overflows: false } : record)),
+      ),
     leaveOut: (row: number) => setRecords(records.filter((record) => record.row !== row)),
   };
 }
@@ -65,6 +73,8 @@ export function useImportDraft(fromFile: KeyRecord[], personal: boolean) {
 export function rejectedRows(rows: DraftRow[], lateErrors: RowError[]): DraftRow[] {
   const late = errorsByRow(lateErrors);
   return rows
-    .map((row): DraftRow => (late.has(row.row) ? { ...row, state: 'rejected', error: late.get(row.row) } : row))
+    .map((row): DraftRow =>
+      late.has(row.row) ? { ...row, state: 'rejected', error: late.get(row.row) } : row,
+    )
     .filter(({ state }) => state === 'rejected');
 }

@@ -1,4 +1,9 @@
-import { OFFICE_ROLES, removeStaff, setStaffRole, type StaffMember } from '@latchway/shared/contracts/office';
+import {
+  OFFICE_ROLES,
+  removeStaff,
+  setStaffRole,
+  type StaffMember,
+} from '@latchway/shared/contracts/office';
 import { useState } from 'react';
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
@@ -31,14 +36,26 @@ export function MemberSheet(props: MemberSheetProps) {
       onClose={onClose}
       footer={
         <>
-          <Button label={t('staff.saveRole')} loading={save.isPending} onPress={() => save.mutate({ id: member.id, role })} />
-          <Button label={t('staff.remove')} variant="dangerText" onPress={() => setIsRemoving(true)} />
+          <Button
+            label={t('staff.saveRole')}
+            loading={save.isPending}
+            onPress={() => save.mutate({ id: member.id, role })}
+          />
+          <Button
+            label={t('staff.remove')}
+            variant="dangerText"
+            onPress={() => setIsRemoving(true)}
+          />
         </>
       }
     >
       <RadioList
         label={t('staff.role')}
-        options={OFFICE_ROLES.map((value) => ({ value, label: t(`roles.${value}.label`), hint: t(`roles.${value}.hint`) }))}
+        options={OFFICE_ROLES.map((value) => ({
+          value,
+          label: t(`roles.${value}.label`),
+          hint: t(`roles.${value}.hint`),
+        }))}
         value={role}
         onChange={setRole}
       />
@@ -56,11 +73,12 @@ function RemovalSheet({ member, colleagues, onClose }: MemberSheetProps) {
     ...colleagues.map((colleague) => ({ value: colleague.id, label: colleague.name })),
   ];
   const remove = useAction(removeStaff, {
- inlineError: true,
- onSuccess: () => {
-    toast.success(t('staff.removed', { name }));
-    onClose();
-  }});
+    inlineError: true,
+    onSuccess: () => {
+      toast.success(t('staff.removed', { name }));
+      onClose();
+    },
+  });
 
   return (
     <ConfirmSheet
@@ -76,7 +94,12 @@ function RemovalSheet({ member, colleagues, onClose }: MemberSheetProps) {
     >
       {keysHeld > 0 && (
         <FieldFrame label={t('staff.handOver', { count: keysHeld })}>
-          <RadioList label={t('staff.handOver', { count: keysHeld })} options={receivers} value={handOverTo} onChange={setHandOverTo} />
+          <RadioList
+            label={t('staff.handOver', { count: keysHeld })}
+            options={receivers}
+            value={handOverTo}
+            onChange={setHandOverTo}
+          />
         </FieldFrame>
       )}
     </ConfirmSheet>

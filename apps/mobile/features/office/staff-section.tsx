@@ -29,8 +29,15 @@ export function StaffSection() {
                 key={id}
                 icon={User}
                 title={name}
-                subtitle={keysHeld > 0 ? `${email} · ${t('staff.keysHeld', { count: keysHeld })}` : email}
-                value={<Pill label={t(`roles.${role}.label`)} tone={role === 'manager' ? 'accent' : 'neutral'} />}
+                subtitle={
+                  keysHeld > 0 ? `${email} · ${t('staff.keysHeld', { count: keysHeld })}` : email
+                }
+                value={
+                  <Pill
+                    label={t(`roles.${role}.label`)}
+                    tone={role === 'manager' ? 'accent' : 'neutral'}
+                  />
+                }
                 onPress={isManager ? () => setOpenId(id) : undefined}
               />
             ))}
@@ -38,7 +45,13 @@ export function StaffSection() {
         )}
       </QueryState>
       {isManager && <Invitations to="office" />}
-      {open && <MemberSheet member={open} colleagues={staff.filter((other) => other !== open)} onClose={() => setOpenId(null)} />}
+      {open && (
+        <MemberSheet
+          member={open}
+          colleagues={staff.filter((other) => other !== open)}
+          onClose={() => setOpenId(null)}
+        />
+      )}
     </Section>
   );
 }

@@ -18,7 +18,10 @@ interface ColumnMapperProps<Field extends string> {
 }
 
 /** Each column of the file, with a few of its values and the field that it fills. */
-export function ColumnMapper<Field extends string>({ spreadsheet, nameOf }: ColumnMapperProps<Field>) {
+export function ColumnMapper<Field extends string>({
+  spreadsheet,
+  nameOf,
+}: ColumnMapperProps<Field>) {
   const { t } = useTranslation('sheets');
   const { file, hints } = spreadsheet;
   if (!file) return null;
@@ -32,30 +35,34 @@ export function ColumnMapper<Field extends string>({ spreadsheet, nameOf }: Colu
     <>
       <Banner tone="danger" message={spreadsheet.problem} />
       <Card>
-        {describeColumns(file.sheets[file.sheetIndex]!, file.layout.headerRow).map(({ index, header, examples }, place) => {
-          const title = header || t('column', { letters: columnLetters(index) });
-          return (
-            <Fragment key={index}>
-              {place > 0 && <Divider />}
-              <Row>
-                <Stack gap="none" fill>
-                  <Text variant="strong" numberOfLines={2}>{title}</Text>
-                  <Text variant="small" tone="muted" numberOfLines={2}>
-                    {examples.join(' · ') || t('noValues')}
-                  </Text>
-                </Stack>
-                <Stack fill>
-                  <Select<Field | null>
-                    label={t('columnHolds', { title })}
-                    options={options}
-                    value={fields.find((field) => file.layout.columns[field] === index) ?? null}
-                    onChange={(field) => spreadsheet.assignColumn(index, field)}
-                  />
-                </Stack>
-              </Row>
-            </Fragment>
-          );
-        })}
+        {describeColumns(file.sheets[file.sheetIndex]!, file.layout.headerRow).map(
+          ({ index, header, examples }, place) => {
+            const title = header || t('column', { letters: columnLetters(index) });
+            return (
+              <Fragment key={index}>
+                {place > 0 && <Divider />}
+                <Row>
+                  <Stack gap="none" fill>
+                    <Text variant="strong" numberOfLines={2}>
+                      {title}
+                    </Text>
+                    <Text variant="small" tone="muted" numberOfLines={2}>
+                      {examples.join(' · ') || t('noValues')}
+                    </Text>
+                  </Stack>
+                  <Stack fill>
+                    <Select<Field | null>
+                      label={t('columnHolds', { title })}
+                      options={options}
+                      value={fields.find((field) => file.layout.columns[field] === index) ?? null}
+                      onChange={(field) => spreadsheet.assignColumn(index, field)}
+                    />
+                  </Stack>
+                </Row>
+              </Fragment>
+            );
+          },
+        )}
       </Card>
       <ReadingOptions spreadsheet={spreadsheet} file={file} />
     </>

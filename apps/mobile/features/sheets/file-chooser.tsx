@@ -15,13 +15,25 @@ interface FileChooserProps<Field extends string> {
   children?: ReactNode;
 }
 
-export function FileChooser<Field extends string>({ spreadsheet, title, children }: FileChooserProps<Field>) {
+export function FileChooser<Field extends string>({
+  spreadsheet,
+  title,
+  children,
+}: FileChooserProps<Field>) {
   const { t } = useTranslation('sheets');
   return (
     <Card>
       <Banner tone="danger" message={spreadsheet.problem} />
-      <Empty icon={FileSpreadsheet} title={title} message={t('formats', { limit: MAX_FILE_MEGABYTES })}>
-        <Button label={t('chooseFile')} loading={spreadsheet.isReading} onPress={spreadsheet.chooseFile} />
+      <Empty
+        icon={FileSpreadsheet}
+        title={title}
+        message={t('formats', { limit: MAX_FILE_MEGABYTES })}
+      >
+        <Button
+          label={t('chooseFile')}
+          loading={spreadsheet.isReading}
+          onPress={spreadsheet.chooseFile}
+        />
         {children}
       </Empty>
     </Card>

@@ -5,7 +5,14 @@ import { Section } from '@/components/layout';
 import { useTranslation } from '@/lib/text';
 import type { OpenFile, Spreadsheet } from './use-spreadsheet';
 
-const ENCODINGS = ['utf-8', 'windows-1252', 'windows-1250', 'windows-1251', 'windows-1254', 'macintosh'];
+const ENCODINGS = [
+  'utf-8',
+  'windows-1252',
+  'windows-1250',
+  'windows-1251',
+  'windows-1254',
+  'macintosh',
+];
 const HINT_LENGTH = 80;
 
 interface ReadingOptionsProps<Field extends string> {
@@ -14,20 +21,34 @@ interface ReadingOptionsProps<Field extends string> {
 }
 
 /** The guesses behind the columns: which sheet, which row is the header, which encoding. */
-export function ReadingOptions<Field extends string>({ spreadsheet, file }: ReadingOptionsProps<Field>) {
+export function ReadingOptions<Field extends string>({
+  spreadsheet,
+  file,
+}: ReadingOptionsProps<Field>) {
   const { t } = useTranslation('sheets');
-  const sheets = file.sheets.map(({ name, rows }, value) => ({ value, label: name, hint: t('rows', { count: rows.length }) }));
-  const headerRows = file.sheets[file.sheetIndex]!.rows.slice(0, HEADER_SEARCH_ROWS).map(({ number, cells }) => ({
-    value: number,
-    label: t('rowNumber', { row: number }),
-    hint: cells.filter(Boolean).join(' · ').slice(0, HINT_LENGTH),
+  const sheets = file.sheets.map(({ name, rows }, value) => ({
+    value,
+    label: name,
+    hint: t('rows', { count: rows.length }),
   }));
+  const headerRows = file.sheets[file.sheetIndex]!.rows.slice(0, HEADER_SEARCH_ROWS).map(
+    ({ number, cells }) => ({
+      value: number,
+      label: t('rowNumber', { row: number }),
+      hint: cells.filter(Boolean).join(' · ').slice(0, HINT_LENGTH),
+    }),
+  );
 
   return (
     <Section title={t('reading')} gap="lg">
       {sheets.length > 1 && (
         <FieldFrame label={t('sheet')}>
-          <Select label={t('sheet')} options={sheets} value={file.sheetIndex} onChange={spreadsheet.chooseSheet} />
+          <Select
+            label={t('sheet')}
+            options={sheets}
+            value={file.sheetIndex}
+            onChange={spreadsheet.chooseSheet}
+          />
         </FieldFrame>
       )}
       <FieldFrame label={t('headerRow')} hint={t('headerRowHint')}>

@@ -40,7 +40,9 @@ export function useSpreadsheet<Field extends string>(hints: ColumnHints<Field>) 
       const text = isWorkbook(bytes) ? undefined : { bytes, encoding };
       setFile({ name, sheets, sheetIndex, layout: guessLayout(sheets[sheetIndex]!, hints), text });
     } catch (error) {
-      setProblem(error instanceof SheetError ? t(error.textKey, error.values) : t('sheets:readFailed'));
+      setProblem(
+        error instanceof SheetError ? t(error.textKey, error.values) : t('sheets:readFailed'),
+      );
     } finally {
       setIsReading(false);
     }
@@ -83,13 +85,17 @@ export function useSpreadsheet<Field extends string>(hints: ColumnHints<Field>) 
     chooseHeaderRow: (headerRow: number) =>
       change(({ sheets, sheetIndex, layout }) => {
         const guessed = guessColumns(headerOf(sheets[sheetIndex]!, headerRow) ?? [], hints);
-        return { layout: { headerRow, columns: Object.keys(guessed).length ? guessed : layout.columns } };
+        return {
+          layout: { headerRow, columns: Object.keys(guessed).length ? guessed : layout.columns },
+        };
       }),
     /** A field has one column, so giving it to this one takes it from any other. */
     assignColumn: (column: number, field: Field | null) =>
       change(({ layout }) => {
         const others = Object.entries(layout.columns).filter(([, index]) => index !== column);
-        const columns = Object.fromEntries(field ? [...others, [field, column]] : others) as ColumnMap<Field>;
+        const columns = Object.fromEntries(
+          field ? [...others, [field, column]] : others,
+        ) as ColumnMap<Field>;
         return { layout: { ...layout, columns } };
       }),
   };

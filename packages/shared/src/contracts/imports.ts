@@ -42,7 +42,6 @@ export const pastImport = z.object({
 });
 export type PastImport = z.infer<typeof pastImport>;
 
-
 export const checkImport = defineCall({
   method: 'POST',
   path: '/import/check',

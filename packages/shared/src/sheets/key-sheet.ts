@@ -21,7 +21,8 @@ export function checkKeyRecords(records: KeyRecord[], t: Translate): CheckedKeys
   const faults: RowError[] = [];
   for (const record of records) {
     const fault = faultOf(record, records.length > 1 && record === records.at(-1));
-    if (fault) faults.push({ row: record.row, field: fault.field, reason: t(`sheets:row.${fault.kind}`) });
+    if (fault)
+      faults.push({ row: record.row, field: fault.field, reason: t(`sheets:row.${fault.kind}`) });
     else sound.push(toImportRow(record));
   }
   const { keys, errors } = checkImportRows(sound, t);
@@ -31,7 +32,8 @@ export function checkKeyRecords(records: KeyRecord[], t: Translate): CheckedKeys
 function faultOf({ values, overflows }: KeyRecord, isFooter: boolean) {
   if (overflows) return { field: 'address', kind: 'overflows' };
   if (LOST_LEADING_ZERO.test(values.fobUid)) return { field: 'fobUid', kind: 'lostZero' };
-  if (isFooter && TOTAL.test(values.label) && !values.address && !values.fobUid) return { field: 'label', kind: 'total' };
+  if (isFooter && TOTAL.test(values.label) && !values.address && !values.fobUid)
+    return { field: 'label', kind: 'total' };
   return null;
 }
 

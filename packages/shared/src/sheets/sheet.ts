@@ -52,7 +52,8 @@ export const tidyCell = (text: string): string =>
     .normalize('NFC');
 
 /** A line drawn across a report, such as `-----`, is as good as blank. */
-export const isFilled = ({ cells }: SheetRow): boolean => cells.some((cell) => !/^([-=_*~`]{3,})?$/.test(cell));
+export const isFilled = ({ cells }: SheetRow): boolean =>
+  cells.some((cell) => !/^([-=_*~`]{3,})?$/.test(cell));
 
 /** A, B, … Z, AA: the letters above a column. */
 export const columnLetters = (index: number): string =>

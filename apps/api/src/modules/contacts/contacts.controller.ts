@@ -1,5 +1,11 @@
 import type { InputOf } from '@latchway/shared/contracts/call';
-import { createContact, deleteContact, getContact, listContacts, updateContact } from '@latchway/shared/contracts/contacts';
+import {
+  createContact,
+  deleteContact,
+  getContact,
+  listContacts,
+  updateContact,
+} from '@latchway/shared/contracts/contacts';
 import { DONE } from '@latchway/shared/contracts/fields';
 import { Controller } from '@nestjs/common';
 import { Caller } from '../../infra/http/caller.ts';

@@ -2,7 +2,12 @@ import { contacts } from '@latchway/db/schema/contacts';
 import { keys } from '@latchway/db/schema/keys';
 import { orgs } from '@latchway/db/schema/orgs';
 import type { InputOf } from '@latchway/shared/contracts/call';
-import type { Contact, createContact, listContacts, updateContact } from '@latchway/shared/contracts/contacts';
+import type {
+  Contact,
+  createContact,
+  listContacts,
+  updateContact,
+} from '@latchway/shared/contracts/contacts';
 import { id as idField, optionalLine, type Page } from '@latchway/shared/contracts/fields';
 import { toE164 } from '@latchway/shared/rules/phone';
 import { Injectable } from '@nestjs/common';
@@ -27,7 +32,10 @@ const CURSOR = z.tuple([optionalLine(100), idField]);
 export class ContactsService {
   constructor(private readonly db: Database) {}
 
-  async list(orgId: string, { q, kind, cursor, limit }: InputOf<typeof listContacts>): Promise<Page<Contact>> {
+  async list(
+    orgId: string,
+    { q, kind, cursor, limit }: InputOf<typeof listContacts>,
+  ): Promise<Page<Contact>> {
     const after = readCursor(cursor, CURSOR);
     const rows = await this.db.orm
       .select(CONTACT)
@@ -37,12 +45,18 @@ export class ContactsService {
           eq(contacts.tenantId, orgId),
           kind && eq(contacts.kind, kind),
           q ? matching(q) : undefined,
-          after && sql`(lower(${contacts.name}), ${contacts.id}) > (lower(${after[0]}), ${after[1]})`,
+          after &&
+            sql`(lower(${contacts.name}), ${contacts.id}) > (lower(${after[0]}), ${after[1]})`,
         ),
       )
       .orderBy(sql`lower(${contacts.name})`, contacts.id)
       .limit(limit + 1);
-    return toPage(rows, limit, (row) => row, ({ name, id }) => [name, id]);
+    return toPage(
+      rows,
+      limit,
+      (row) => row,
+      ({ name, id }) => [name, id],
+    );
   }
 
   async get(id: string): Promise<Contact> {
@@ -51,15 +65,29 @@ export class ContactsService {
 
   /** The contact, who can't be deleted until the transaction ends: read this before giving them a key. */
   async holder(id: string): Promise<Contact> {
-    return found(await this.db.orm.select(CONTACT).from(contacts).where(eq(contacts.id, id)).for('share'));
+    return found(
+      await this.db.orm.select(CONTACT).from(contacts).where(eq(contacts.id, id)).for('share'),
+    );
   }
 
-  async create(orgId: string, { name, kind, phone, email }: InputOf<typeof createContact>): Promise<Contact> {
-    const values = { tenantId: orgId, name, kind, phone: await this.readPhone(orgId, phone), email: email || null };
+  async create(
+    orgId: string,
+    { name, kind, phone, email }: InputOf<typeof createContact>,
+  ): Promise<Contact> {
+    const values = {
+      tenantId: orgId,
+      name,
+      kind,
+      phone: await this.readPhone(orgId, phone),
+      email: email || null,
+    };
     return found(await this.db.orm.insert(contacts).values(values).returning(CONTACT));
   }
 
-  async update(orgId: string, { id, name, kind, phone, email }: InputOf<typeof updateContact>): Promise<Contact> {
+  async update(
+    orgId: string,
+    { id, name, kind, phone, email }: InputOf<typeof updateContact>,
+  ): Promise<Contact> {
     const changes = {
       id,
       name,
@@ -67,24 +95,37 @@ export class ContactsService {
       phone: phone === undefined ? undefined : await this.readPhone(orgId, phone),
       email: email === undefined ? undefined : email || null,
     };
-    const contact = found(await this.db.orm.update(contacts).set(changes).where(eq(contacts.id, id)).returning(CONTACT));
-    if (contact.keysHeld > 0) await this.db.orm.update(keys).set({ holderName: contact.name }).where(eq(keys.holderId, id));
+    const contact = found(
+      await this.db.orm.update(contacts).set(changes).where(eq(contacts.id, id)).returning(CONTACT),
+    );
+    if (contact.keysHeld > 0)
+      await this.db.orm.update(keys).set({ holderName: contact.name }).where(eq(keys.holderId, id));
     return contact;
   }
 
   async delete(id: string): Promise<void> {
     // Deleting first waits for any log-out in progress, so the count that follows includes it.
-    found(await this.db.orm.delete(contacts).where(eq(contacts.id, id)).returning({ id: contacts.id }));
+    found(
+      await this.db.orm.delete(contacts).where(eq(contacts.id, id)).returning({ id: contacts.id }),
+    );
     const count = await this.db.orm.$count(keys, eq(keys.holderId, id));
-    if (count > 0) throw new Refusal(409, 'contact_holds_keys', 'contacts:errors.holdsKeys', { count });
+    if (count > 0)
+      throw new Refusal(409, 'contact_holds_keys', 'contacts:errors.holdsKeys', { count });
   }
 
   private async readPhone(orgId: string, typed: string | null | undefined): Promise<string | null> {
     if (!typed) return null;
-    const { country } = found(await this.db.orm.select({ country: orgs.country }).from(orgs).where(eq(orgs.id, orgId)));
+    const { country } = found(
+      await this.db.orm.select({ country: orgs.country }).from(orgs).where(eq(orgs.id, orgId)),
+    );
     const phone = toE164(typed, country);
     if (phone) return phone;
-    throw new FieldRefusal('phone', country || typed.startsWith('+') ? 'contacts:errors.phone' : 'contacts:errors.phoneNeedsCountry');
+    throw new FieldRefusal(
+      'phone',
+      country || typed.startsWith('+')
+        ? 'contacts:errors.phone'
+        : 'contacts:errors.phoneNeedsCountry',
+    );
   }
 }
 
@@ -92,7 +133,12 @@ export class ContactsService {
 function matching(search: string): SQL | undefined {
   const digits = /^[\d\s()+.-]+$/.test(search) && search.replace(/\D/g, '').replace(/^0+/, '');
   const words = and(
-    ...search.split(/\s+/).map((word) => sql`strpos(lower(concat_ws(' ', ${contacts.name}, ${contacts.email})), lower(${word})) > 0`),
+    ...search
+      .split(/\s+/)
+      .map(
+        (word) =>
+          sql`strpos(lower(concat_ws(' ', ${contacts.name}, ${contacts.email})), lower(${word})) > 0`,
+      ),
   );
   return digits ? sql`(${words} or strpos(${contacts.phone}, ${digits}) > 0)` : words;
 }

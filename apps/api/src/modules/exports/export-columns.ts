@@ -7,7 +7,8 @@ import { toZonedIso } from '@latchway/shared/rules/zone';
 /** Each column's header, as a text key, and how to read its cell. */
 export type Columns<Item> = Record<string, (item: Item) => string | number | null>;
 
-const timeIn = (timezone: string, moment: string | null) => moment && toZonedIso(new Date(moment), timezone);
+const timeIn = (timezone: string, moment: string | null) =>
+  moment && toZonedIso(new Date(moment), timezone);
 
 /** Import knows the `sheets:field` headers in every language, and passes over the rest. */
 export const keyColumns = (t: Translate, timezone: string): Columns<Key> => ({

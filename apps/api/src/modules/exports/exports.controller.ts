@@ -14,12 +14,20 @@ export class ExportsController {
   constructor(private readonly exports: ExportsService) {}
 
   @Route(exportKeys, { ownTransactions: true })
-  keys(@Caller() caller: Caller, @Input() input: InputOf<typeof exportKeys>, @RequestLanguage() language: Language) {
+  keys(
+    @Caller() caller: Caller,
+    @Input() input: InputOf<typeof exportKeys>,
+    @RequestLanguage() language: Language,
+  ) {
     return this.exports.ofKeys(caller, input, textIn(language));
   }
 
   @Route(exportEvents, { ownTransactions: true })
-  events(@Caller() caller: Caller, @Input() input: InputOf<typeof exportEvents>, @RequestLanguage() language: Language) {
+  events(
+    @Caller() caller: Caller,
+    @Input() input: InputOf<typeof exportEvents>,
+    @RequestLanguage() language: Language,
+  ) {
     return this.exports.ofEvents(caller, input, textIn(language));
   }
 }

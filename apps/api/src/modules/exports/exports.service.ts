@@ -1,5 +1,10 @@
 import type { InputOf } from '@latchway/shared/contracts/call';
-import type { ExportedFile, exportEvents, ExportFormat, exportKeys } from '@latchway/shared/contracts/exports';
+import type {
+  ExportedFile,
+  exportEvents,
+  ExportFormat,
+  exportKeys,
+} from '@latchway/shared/contracts/exports';
 import type { Page } from '@latchway/shared/contracts/fields';
 import type { Translate } from '@latchway/shared/contracts/validation';
 import { isTimeZone, wallClock } from '@latchway/shared/rules/zone';
@@ -34,7 +39,11 @@ export class ExportsService {
     private readonly limits: Limits,
   ) {}
 
-  ofKeys(caller: Caller, { format, timezone, ...filters }: InputOf<typeof exportKeys>, t: Translate): Promise<ExportedFile> {
+  ofKeys(
+    caller: Caller,
+    { format, timezone, ...filters }: InputOf<typeof exportKeys>,
+    t: Translate,
+  ): Promise<ExportedFile> {
     return this.write(caller, t, {
       name: 'keys',
       format,
@@ -44,7 +53,11 @@ export class ExportsService {
     });
   }
 
-  ofEvents(caller: Caller, { format, timezone, ...filters }: InputOf<typeof exportEvents>, t: Translate): Promise<ExportedFile> {
+  ofEvents(
+    caller: Caller,
+    { format, timezone, ...filters }: InputOf<typeof exportEvents>,
+    t: Translate,
+  ): Promise<ExportedFile> {
     return this.write(caller, t, {
       name: 'log',
       format,
@@ -54,7 +67,11 @@ export class ExportsService {
     });
   }
 
-  private async write<Item>(caller: Caller, t: Translate, wanted: Export<Item>): Promise<ExportedFile> {
+  private async write<Item>(
+    caller: Caller,
+    t: Translate,
+    wanted: Export<Item>,
+  ): Promise<ExportedFile> {
     const { name, format, timezone, columns } = wanted;
     if (!isTimeZone(timezone)) throw new FieldRefusal('timezone', 'validation:invalid');
     await this.limits.enforce(`export:${caller.userId}`, EXPORTS_A_PERSON);
@@ -75,7 +92,8 @@ async function readRows<Item>({ columns, readPage }: Export<Item>): Promise<stri
   const rows: string[][] = [];
   let cursor: string | undefined;
   do {
-    if (rows.length >= MAX_ROWS) throw new Refusal(422, 'export_too_big', 'exports:errors.tooBig', { limit: MAX_ROWS });
+    if (rows.length >= MAX_ROWS)
+      throw new Refusal(422, 'export_too_big', 'exports:errors.tooBig', { limit: MAX_ROWS });
     const page = await readPage({ cursor, limit: PAGE_SIZE });
     rows.push(...page.items.map((item) => cells.map((cell) => String(cell(item) ?? ''))));
     cursor = page.nextCursor ?? undefined;

@@ -9,17 +9,28 @@ import { insertRows } from '../../infra/database/insert-rows.ts';
 import { onePage } from '../../infra/database/paging.ts';
 import type { Caller } from '../../infra/http/caller.ts';
 import { found, Refusal } from '../../infra/http/refusal.ts';
-import { DELETE_KEYS, DELETE_UNUSED_PROPERTIES, DIGEST_KEYS, FIRST_USED_KEY, LOCK_TENANT } from './imports.queries.ts';
+import {
+  DELETE_KEYS,
+  DELETE_UNUSED_PROPERTIES,
+  DIGEST_KEYS,
+  FIRST_USED_KEY,
+  LOCK_TENANT,
+} from './imports.queries.ts';
 
 const IMPORTS_LISTED = 10;
 
 @Injectable()
 export class ImportHistoryService {
-  constructor(private readonly db: Database, private readonly clock: Clock) {}
+  constructor(
+    private readonly db: Database,
+    private readonly clock: Clock,
+  ) {}
 
   async record(made: Omit<typeof imports.$inferInsert, 'keysDigest'>): Promise<string> {
     const row = { ...made, keysDigest: await this.digest(made.keyIds) };
-    const { rows } = await this.db.query<{ id: string }>(...insertRows(imports, [row], 'returning id'));
+    const { rows } = await this.db.query<{ id: string }>(
+      ...insertRows(imports, [row], 'returning id'),
+    );
     return rows[0]!.id;
   }
 
@@ -31,12 +42,22 @@ export class ImportHistoryService {
       .where(and(sql`tenant_id = any (${sql.param(caller.tenantIds)}::uuid[])`, visibleTo(caller)))
       .orderBy(desc(createdAt))
       .limit(IMPORTS_LISTED);
-    return onePage(rows.map((row) => ({ ...row, createdAt: row.createdAt.toISOString(), undoneAt: row.undoneAt?.toISOString() ?? null })));
+    return onePage(
+      rows.map((row) => ({
+        ...row,
+        createdAt: row.createdAt.toISOString(),
+        undoneAt: row.undoneAt?.toISOString() ?? null,
+      })),
+    );
   }
 
   async undo(caller: Caller, id: string): Promise<{ removed: number }> {
     const { tenantId, keyIds, propertyIds, keysDigest, undoneAt } = found(
-      await this.db.orm.select().from(imports).where(and(eq(imports.id, id), visibleTo(caller))).for('update'),
+      await this.db.orm
+        .select()
+        .from(imports)
+        .where(and(eq(imports.id, id), visibleTo(caller)))
+        .for('update'),
     );
     if (undoneAt) throw new Refusal(409, 'import_undone', 'imports:errors.undone');
     await this.db.query(LOCK_TENANT, [tenantId]);
@@ -58,4 +79,5 @@ export class ImportHistoryService {
 }
 
 /** Staff see and undo their own imports; a manager, everyone's. */
-const visibleTo = ({ roles, userId }: Caller): SQL | undefined => (roles.includes('manager') ? undefined : eq(imports.makerId, userId));
+const visibleTo = ({ roles, userId }: Caller): SQL | undefined =>
+  roles.includes('manager') ? undefined : eq(imports.makerId, userId);

@@ -1,5 +1,10 @@
 import type { InputOf } from '@latchway/shared/contracts/call';
-import { checkImport, importKeys, listImports, undoImport } from '@latchway/shared/contracts/imports';
+import {
+  checkImport,
+  importKeys,
+  listImports,
+  undoImport,
+} from '@latchway/shared/contracts/imports';
 import type { Language } from '@latchway/shared/contracts/vocabulary';
 import { Controller } from '@nestjs/common';
 import { Caller } from '../../infra/http/caller.ts';
@@ -11,15 +16,26 @@ import { ImportsService } from './imports.service.ts';
 
 @Controller()
 export class ImportsController {
-  constructor(private readonly imports: ImportsService, private readonly history: ImportHistoryService) {}
+  constructor(
+    private readonly imports: ImportsService,
+    private readonly history: ImportHistoryService,
+  ) {}
 
   @Route(checkImport)
-  check(@Caller() caller: Caller, @Input() input: InputOf<typeof checkImport>, @RequestLanguage() language: Language) {
+  check(
+    @Caller() caller: Caller,
+    @Input() input: InputOf<typeof checkImport>,
+    @RequestLanguage() language: Language,
+  ) {
     return this.imports.check(caller, input, textIn(language));
   }
 
   @Route(importKeys)
-  run(@Caller() caller: Caller, @Input() input: InputOf<typeof importKeys>, @RequestLanguage() language: Language) {
+  run(
+    @Caller() caller: Caller,
+    @Input() input: InputOf<typeof importKeys>,
+    @RequestLanguage() language: Language,
+  ) {
     return this.imports.run(caller, input, textIn(language));
   }
 

@@ -4,5 +4,9 @@ import { ImportHistoryService } from './import-history.service.ts';
 import { ImportsController } from './imports.controller.ts';
 import { ImportsService } from './imports.service.ts';
 
-@Module({ imports: [PlacesModule], controllers: [ImportsController], providers: [ImportsService, ImportHistoryService] })
+@Module({
+  imports: [PlacesModule],
+  controllers: [ImportsController],
+  providers: [ImportsService, ImportHistoryService],
+})
 export class ImportsModule {}
