@@ -26,7 +26,7 @@ export function AccountScreen() {
   if (!user) return null;
   const mode = modeOf(user);
   return (
-    <Screen title={t('title')} wide>
+    <Screen title={t('title')} back wide>
       <Columns gap="xxl">
         <Section title={t('groups.you')} gap="none">
           <ListRow

@@ -11,6 +11,7 @@ import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { Details } from '@/components/details';
+import { TextField } from '@/components/fields/text-field';
 import { Stack } from '@/components/layout';
 import { Screen } from '@/components/screen';
 import { Empty, QueryState } from '@/components/states';
@@ -18,6 +19,7 @@ import { Text } from '@/components/text';
 import { signOutOfDevice } from '@/features/account/sign-out-of-device';
 import { Entrance } from '@/features/sign-in/entrance';
 import { useAction, useCall } from '@/lib/api';
+import { useCallForm } from '@/lib/forms';
 import { setSessionUser, useSession } from '@/lib/session';
 import { useTranslation } from '@/lib/text';
 import { formatDate } from '@/lib/time';
@@ -61,12 +63,17 @@ function Offer({ invitation }: { invitation: Invitation }) {
   const { t } = useTranslation('invitations');
   const { id, email, role, status } = invitation;
   const user = useSession((session) => session.user);
-  const accept = useAction(acceptInvitation, { inlineError: true, onSuccess: setSessionUser });
+  const accept = useCallForm(acceptInvitation, {
+    defaultValues: { id, name: user?.name },
+    onSuccess: (joined) => {
+      setSessionUser(joined);
+      router.replace(WORKPLACES[role]);
+    },
+  });
   const decline = useAction(declineInvitation, { onSuccess: () => router.replace('/') });
   const isInvitee = user?.email === email;
 
-  const hasJoined =
-    accept.isSuccess || (status === 'accepted' && isInvitee && user.roles.includes(role));
+  const hasJoined = status === 'accepted' && isInvitee && user.roles.includes(role);
   if (hasJoined) return <Redirect href={WORKPLACES[role]} />;
   // An accepted link still leads its owner, on another device, to signing in.
   if (status !== 'pending' && (status !== 'accepted' || isInvitee))
@@ -89,17 +96,22 @@ function Offer({ invitation }: { invitation: Invitation }) {
           { label: t('validUntil'), value: formatDate(invitation.expiresAt) },
         ]}
       />
-      <Banner tone="danger" message={accept.error?.reason} />
+      {isInvitee && (
+        <TextField
+          control={accept.control}
+          name="name"
+          label={t('account:profile.name')}
+          hint={t('account:profile.nameHint')}
+          autoComplete="name"
+        />
+      )}
+      <Banner tone="danger" message={accept.reason} />
       {user && !isInvitee && (
         <Banner tone="warning" message={t('otherAccount', { email: user.email })} />
       )}
       {isInvitee ? (
         <Stack gap="xs">
-          <Button
-            label={t('accept')}
-            loading={accept.isPending}
-            onPress={() => accept.mutate({ id })}
-          />
+          <Button label={t('accept')} loading={accept.isSending} onPress={accept.submit} />
           <Button
             label={t('decline')}
             variant="text"

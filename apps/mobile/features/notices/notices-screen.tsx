@@ -11,7 +11,7 @@ import { Empty } from '@/components/states';
 import { Text } from '@/components/text';
 import { useAction, usePagedCall } from '@/lib/api';
 import { useTranslation } from '@/lib/text';
-import { formatDateTime } from '@/lib/time';
+import { formatRelative } from '@/lib/time';
 
 export function NoticesScreen() {
   const { t } = useTranslation('notices');
@@ -50,7 +50,7 @@ export function NoticesScreen() {
             value={sequence >= newFrom ? <Pill tone="accent" label={t('new')} /> : undefined}
           >
             <Text variant="small" tone="muted">
-              {formatDateTime(createdAt)}
+              {formatRelative(createdAt)}
             </Text>
           </ListRow>
         )}

@@ -66,7 +66,12 @@ function StepList({ steps, next }: { steps: Step[]; next: Step }) {
                   {t(`steps.${step.name}.hint`)}
                 </Text>
                 <Row>
-                  <Button compact label={t(`steps.${step.name}.action`)} href={step.route} />
+                  <Button
+                    compact
+                    variant="accent"
+                    label={t(`steps.${step.name}.action`)}
+                    href={step.route}
+                  />
                 </Row>
               </>
             )}

@@ -41,12 +41,7 @@ export function SignInScreen() {
           />
         </Screen>
       ) : (
-        <Screen
-          title={t('email.title')}
-          subtitle={t('email.message')}
-          back="/welcome"
-          footer={<Button label={t('email.send')} loading={form.isSending} onPress={form.submit} />}
-        >
+        <Screen title={t('email.title')} subtitle={t('email.message')} back="/welcome">
           <TextField
             control={form.control}
             name="email"
@@ -58,6 +53,7 @@ export function SignInScreen() {
             onSubmitEditing={form.submit}
           />
           <Banner tone="danger" message={form.reason} />
+          <Button label={t('email.send')} loading={form.isSending} onPress={form.submit} />
           <PlatformSignIn />
         </Screen>
       )}

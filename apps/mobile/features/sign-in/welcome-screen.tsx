@@ -15,7 +15,7 @@ export function WelcomeScreen() {
   if (useSession((session) => session.user)) return <Redirect href="/" />;
   return (
     <Entrance>
-      <ScrollView contentContainerStyle={styles.page}>
+      <ScrollView contentContainerStyle={[styles.page, isDesk && styles.deskPage]}>
         {!isDesk && <Brand />}
         <Stack gap="xxl" justify="center" style={!isDesk && styles.pitch}>
           {!isDesk && <KeyCards />}
@@ -49,5 +49,6 @@ const styles = StyleSheet.create({
     gap: space.xl,
     padding: space.xl,
   },
+  deskPage: { paddingTop: 120 },
   pitch: { flexGrow: 1 },
 });

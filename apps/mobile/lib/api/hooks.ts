@@ -4,6 +4,7 @@ import { keepPreviousData, useInfiniteQuery, useMutation, useQuery } from '@tans
 import { useMemo } from 'react';
 import Toast from 'react-native-toast-message';
 import type { z } from 'zod';
+import { useSession } from '@/lib/session';
 import { reasonOf, type ApiError } from './error';
 import { refreshQueries } from './queries';
 import { send } from './send';
@@ -27,10 +28,17 @@ const queryOptions = ({ secret, live, keepPrevious, ...rest }: ReadOptions) => (
   ...(keepPrevious && { placeholderData: keepPreviousData }),
 });
 
+/** Naming the person keeps one's saved answers from ever being shown to another. */
+const useKey = (call: Call, input: unknown) => [
+  call.path,
+  input,
+  useSession(({ user }) => user?.id),
+];
+
 /** Reads a call. Offline, `data` is the last known answer and `error` is set as well. */
 export function useCall<C extends Call>(call: C, input: RequestOf<C>, options: ReadOptions = {}) {
   return useQuery<OutputOf<C>>({
-    queryKey: [call.path, input],
+    queryKey: useKey(call, input),
     queryFn: ({ signal }) => send(call, input, { signal }),
     ...queryOptions(options),
   });
@@ -45,7 +53,7 @@ export function usePagedCall<C extends PagedCall>(
   options: ReadOptions = {},
 ) {
   const query = useInfiniteQuery({
-    queryKey: [call.path, input, 'pages'],
+    queryKey: [...useKey(call, input), 'pages'],
     queryFn: ({ pageParam: cursor, signal }) =>
       send(call, { ...(input as object), cursor } as RequestOf<C>, { signal }),
     initialPageParam: undefined as string | undefined,

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type QueryFilters } from '@tanstack/react-query';
 import type {
   PersistedClient,
   PersistQueryClientOptions,
@@ -33,9 +33,22 @@ export const queryClient = new QueryClient({
   },
 });
 
-/** Reloads what open screens show, and marks everything else as out of date. */
-export const refreshQueries = (): Promise<void> =>
-  queryClient.invalidateQueries({ predicate: (query) => query.meta?.live !== false });
+const reload = (predicate: QueryFilters['predicate']) =>
+  queryClient.invalidateQueries({ predicate }, { cancelRefetch: false });
+
+/**
+ * Reloads what open screens show, and marks everything else as out of date. A request already under
+ * way may predate the change, so another follows it. Cancelling it instead would leave a slow
+ * connection with no answer at all while changes keep coming.
+ */
+export async function refreshQueries(): Promise<void> {
+  const isLive: QueryFilters['predicate'] = (query) => query.meta?.live !== false;
+  const underWay = queryClient
+    .getQueryCache()
+    .findAll({ predicate: isLive, fetchStatus: 'fetching' });
+  await reload(isLive);
+  if (underWay.length > 0) await reload((query) => underWay.includes(query));
+}
 
 /** Keeps the newest answers that fit, each as it was when it last succeeded. */
 function serialize(client: PersistedClient): string {
@@ -69,7 +82,7 @@ export const offlineCache: Omit<PersistQueryClientOptions, 'queryClient'> = {
   hydrateOptions: { defaultOptions: { queries: { gcTime: KEEP_MS } } },
 };
 
-// What one person loaded is never shown to the next.
+// Nothing that a person loaded stays on the device after their session.
 useSession.subscribe(({ token }, before) => {
   if (!before.token || token === before.token) return;
   queryClient.clear();

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { user } from './auth.ts';
 import { defineCall } from './call.ts';
-import { byId, done, email, id, instant, nothing, pageOf } from './fields.ts';
+import { byId, done, email, id, instant, line, nothing, pageOf } from './fields.ts';
 
 export const OFFICE_ROLES = ['staff', 'manager'] as const;
 export const INVITED_ROLES = [...OFFICE_ROLES, 'partner', 'support', 'admin'] as const;
@@ -79,7 +79,7 @@ export const acceptInvitation = defineCall({
   path: '/me/invitations/:id/accept',
   summary: 'Accept an invitation that was sent to your address',
   access: 'account',
-  input: byId,
+  input: byId.extend({ name: line(80).optional() }),
   output: user,
 });
 

@@ -41,7 +41,7 @@ export class AccountController {
 
   @Route(updateProfile)
   async update(@Caller() caller: Caller, @Input() changes: InputOf<typeof updateProfile>) {
-    await this.profile.update(caller, changes);
+    await this.profile.update(caller.userId, changes);
     return this.users.get(caller.userId);
   }
 

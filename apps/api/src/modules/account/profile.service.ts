@@ -1,4 +1,3 @@
-import { keys } from '@latchway/db/schema/keys';
 import { users } from '@latchway/db/schema/users';
 import type { updateProfile } from '@latchway/shared/contracts/account';
 import type { InputOf } from '@latchway/shared/contracts/call';
@@ -28,17 +27,13 @@ export class ProfileService {
     private readonly users: UsersService,
   ) {}
 
-  async update(
-    { userId, name: oldName }: Caller,
-    changes: InputOf<typeof updateProfile>,
-  ): Promise<void> {
-    const { name = oldName, language } = changes;
+  async update(userId: string, changes: InputOf<typeof updateProfile>): Promise<void> {
+    const { name, language } = changes;
     const phone = changes.phone && toE164(changes.phone);
     if (changes.phone && !phone) throw new FieldRefusal('phone', 'validation:phone');
-    await this.db.orm.update(users).set({ name, phone, language }).where(eq(users.id, userId));
-    // A key shows who has it now. The log keeps names as they were.
-    if (name !== oldName)
-      await this.db.orm.update(keys).set({ holderName: name }).where(eq(keys.holderId, userId));
+    if (name) await this.users.rename(userId, name);
+    if (phone !== undefined || language)
+      await this.db.orm.update(users).set({ phone, language }).where(eq(users.id, userId));
   }
 
   /** Answers the same whether or not the address is taken; only its owner gets to find out. */

@@ -1,3 +1,4 @@
+import { keys } from '@latchway/db/schema/keys';
 import { orgs } from '@latchway/db/schema/orgs';
 import { storePartners } from '@latchway/db/schema/stores';
 import { users } from '@latchway/db/schema/users';
@@ -9,6 +10,16 @@ import { Clock } from '../../infra/clock.ts';
 import { Database } from '../../infra/database/database.ts';
 import { found } from '../../infra/http/refusal.ts';
 import { Samples } from '../../infra/samples.ts';
+
+/** A name to start with: `ana.silva@` gives Ana Silva. */
+function nameFrom(email: string): string {
+  const mailbox = email.split('@')[0]!.slice(0, 80);
+  if (!/^[a-z]+([._][a-z]+)+$/.test(mailbox)) return mailbox;
+  return mailbox
+    .split(/[._]/)
+    .map((word) => word[0]!.toUpperCase() + word.slice(1))
+    .join(' ');
+}
 
 @Injectable()
 export class UsersService {
@@ -34,17 +45,19 @@ export class UsersService {
   }
 
   /** Needs the system's scope. */
-  async findOrCreate(
-    email: string,
-    language: Language,
-    name = email.split('@')[0]!,
-  ): Promise<string> {
+  async findOrCreate(email: string, language: Language, name = nameFrom(email)): Promise<string> {
     const rows = await this.db.orm
       .insert(users)
       .values({ email, name, language, createdAt: this.clock.now() })
       .onConflictDoUpdate({ target: users.email, set: { email } })
       .returning({ id: users.id });
     return found(rows).id;
+  }
+
+  /** A key shows who has it now, so it follows. The log keeps names as they were. */
+  async rename(id: string, name: string): Promise<void> {
+    await this.db.orm.update(users).set({ name }).where(eq(users.id, id));
+    await this.db.orm.update(keys).set({ holderName: name }).where(eq(keys.holderId, id));
   }
 
   private async addSampleAccounts(): Promise<void> {

@@ -52,8 +52,12 @@ export class InvitationsController {
   }
 
   @Route(acceptInvitation)
-  async accept(@Caller() { userId }: Caller, @Input() { id }: InputOf<typeof acceptInvitation>) {
+  async accept(
+    @Caller() { userId }: Caller,
+    @Input() { id, name }: InputOf<typeof acceptInvitation>,
+  ) {
     await this.answers.accept(userId, id);
+    if (name) await this.users.rename(userId, name);
     return this.users.get(userId);
   }
 
