@@ -8,7 +8,7 @@ import * as Linking from 'expo-linking';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Phone from 'lucide-react-native/icons/phone';
 import { Banner } from '@/components/banner';
-import { Button } from '@/components/button';
+import { Button, IconButton } from '@/components/button';
 import { Stack } from '@/components/layout';
 import { useAction, useCall } from '@/lib/api';
 import { useTranslation } from '@/lib/text';
@@ -61,8 +61,7 @@ function RefusedGuestBanner({ guest, linked }: { guest: RefusedGuest; linked: bo
             />
           )}
           {recipientPhone && (
-            <Button
-              compact
+            <IconButton
               variant="text"
               icon={Phone}
               label={t('refused.call')}

@@ -57,6 +57,8 @@ export function useVisit(storeId: string, token?: string) {
     if (failed || call !== lookUpCode) void refreshQueries();
     if (mine !== visitNumber.current) return;
     setBusy(false);
+    // A reusable code must not stay on show for whoever is next in the queue.
+    if (!failed || !answer.isUnsettled) setDigits('');
     if (!failed) return setStep(next(answer));
 
     buzz('Error');
@@ -66,7 +68,6 @@ export function useVisit(storeId: string, token?: string) {
         step.name === 'confirm' ? { ...step, problem } : { name: 'entry', problem, unsent: code },
       );
     }
-    setDigits('');
     const retype = RETYPE.includes(answer.code);
     setStep(
       retype

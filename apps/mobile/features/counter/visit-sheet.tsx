@@ -29,7 +29,7 @@ function SlotCard({
   const { action, slot } = handover;
   return (
     <Card tone={tone} gap="xs">
-      <Text variant="figure" center>
+      <Text variant={reader === 'locker' ? 'title' : 'figure'} center>
         {t(`${reader}.slot`, { slot })}
       </Text>
       <Text variant="strong" center aria-live="polite">
@@ -95,7 +95,7 @@ export function VisitSheet({ visit, reader }: { visit: Visit; reader: Reader }) 
         ]}
       />
       {done ? (
-        <Button label={t(`${reader}.next`)} variant="secondary" onPress={reset} />
+        <Button label={t(`${reader}.next`)} variant="text" onPress={reset} />
       ) : (
         <Stack gap="xs">
           <Banner tone="danger" message={step.problem} />
