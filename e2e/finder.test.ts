@@ -5,7 +5,15 @@ import { everyDay } from '@latchway/shared/contracts/hours';
 import { createProperty, listProperties } from '@latchway/shared/contracts/properties';
 import type { Page } from 'playwright-core';
 import { afterAll, afterEach, beforeAll, expect, it } from 'vitest';
-import { expectAccessible, fill, openWindow, screenshot, see, seeNo, tap } from './support/window.ts';
+import {
+  expectAccessible,
+  fill,
+  openWindow,
+  screenshot,
+  see,
+  seeNo,
+  tap,
+} from './support/window.ts';
 
 const IN_LONDON = { latitude: 51.5136, longitude: -0.127 };
 
@@ -23,25 +31,36 @@ async function searchFor(page: Page, text: string, choice: RegExp) {
   await page.getByRole('button', { name: choice }).first().click();
 }
 
-it.each(['phone', 'desk'] as const)('lists stores by ascending distance with hours, in step with the map (%s)', async (size) => {
-  const page = await openWindow(server, '/stores', { as: await server.signUp(), size, geolocation: IN_LONDON, locale: 'en-AU' });
-  await see(page, 'Paper & Ink London');
-  const rows = await page.getByTestId('store').allInnerTexts();
-  const metres = rows.map((text) => /([\d.]+) (k?)m ·/.exec(text)!).map(([, value, kilo]) => Number(value) * (kilo ? 1000 : 1));
-  expect(metres).toEqual([220, 360, 480, 640, 850, 1100]);
-  for (const text of rows) expect(text).toMatch(/Open 24 hours|Open until .*\d\d:\d\d|Closed, opens .*\d\d:\d\d/);
-  await see(page, '£5.90 a week');
-  await screenshot(page, `finder-${size}`);
-  await expectAccessible(page);
+it.each(['phone', 'desk'] as const)(
+  'lists stores by ascending distance with hours, in step with the map (%s)',
+  async (size) => {
+    const page = await openWindow(server, '/stores', {
+      as: await server.signUp(),
+      size,
+      geolocation: IN_LONDON,
+      locale: 'en-AU',
+    });
+    await see(page, 'Paper & Ink London');
+    const rows = await page.getByTestId('store').allInnerTexts();
+    const metres = rows
+      .map((text) => /([\d.]+) (k?)m ·/.exec(text)!)
+      .map(([, value, kilo]) => Number(value) * (kilo ? 1000 : 1));
+    expect(metres).toEqual([220, 360, 480, 640, 850, 1100]);
+    for (const text of rows)
+      expect(text).toMatch(/Open 24 hours|Open until .*\d\d:\d\d|Closed, opens .*\d\d:\d\d/);
+    await see(page, '£5.90 a week');
+    await screenshot(page, `finder-${size}`);
+    await expectAccessible(page);
 
-  await tap(page, 'Lockers');
-  await seeNo(page, 'Paper & Ink London');
-  await tap(page, 'On the map, 2: Spin Laundry London');
-  await see(page, 'past the dryers');
-  await see(page, '06:00–02:00');
-  await screenshot(page, `finder-store-${size}`);
-  await expectAccessible(page);
-});
+    await tap(page, 'Lockers');
+    await seeNo(page, 'Paper & Ink London');
+    await tap(page, 'On the map, 2: Spin Laundry London');
+    await see(page, 'past the dryers');
+    await see(page, '06:00–02:00');
+    await screenshot(page, `finder-store-${size}`);
+    await expectAccessible(page);
+  },
+);
 
 it('shows a full store as Full and books nothing, and leads on from one with room', async () => {
   const host = await server.signUp();
@@ -54,7 +73,9 @@ it('shows a full store as Full and books nothing, and leads on from one with roo
   expect((await host.call(listBookings)).items).toEqual([]);
 
   await tap(page, 'Reserve at Night Owl Grocery London');
-  await page.waitForURL((url) => url.pathname === '/bookings/new' && url.searchParams.get('keyId') === key.id);
+  await page.waitForURL(
+    (url) => url.pathname === '/bookings/new' && url.searchParams.get('keyId') === key.id,
+  );
 });
 
 it('lets a visitor who refuses location search by address, with rough distances and prices', async () => {
@@ -73,8 +94,19 @@ it('lets a visitor who refuses location search by address, with rough distances 
 
 it('shows a host in Sydney each store’s own time, over clock changes', async () => {
   const hours = everyDay({ open: '18:00', close: '03:00' });
-  await openShop(server, { name: 'Fado Bar', country: 'PT', lat: 38.72, lng: -9.14, open24h: false, hours });
-  const page = await openWindow(server, '/stores', { timezoneId: 'Australia/Sydney', locale: 'en-AU', size: 'desk' });
+  await openShop(server, {
+    name: 'Fado Bar',
+    country: 'PT',
+    lat: 38.72,
+    lng: -9.14,
+    open24h: false,
+    hours,
+  });
+  const page = await openWindow(server, '/stores', {
+    timezoneId: 'Australia/Sydney',
+    locale: 'en-AU',
+    size: 'desk',
+  });
   async function lookAt(moment: string, city: string) {
     server.clock.set(moment);
     await page.clock.setSystemTime(moment);
@@ -102,7 +134,10 @@ it('shows a host in Sydney each store’s own time, over clock changes', async (
 it('offers choices for an ambiguous address, and three ways to fix a guessed pin', async () => {
   const host = await server.signUp();
   const { id } = await host.call(createProperty, { name: 'Loft', address: 'Lisbon' });
-  const page = await openWindow(server, `/stores?propertyId=${id}`, { as: host, geolocation: { latitude: 38.71, longitude: -9.13 } });
+  const page = await openWindow(server, `/stores?propertyId=${id}`, {
+    as: host,
+    geolocation: { latitude: 38.71, longitude: -9.13 },
+  });
   await see(page, 'Town only: distances from here are rough');
   await tap(page, 'Fix the pin');
   await fill(page, 'Address', '1 Main St, Springfield');
@@ -115,7 +150,11 @@ it('offers choices for an ambiguous address, and three ways to fix a guessed pin
   await tap(page, 'I’m at the property');
   await see(page, '38.71000, -9.13000');
   await tap(page, 'Paste a link');
-  await fill(page, 'Map link, coordinates or Plus Code', 'https://www.google.com/maps/@38.72,-9.14,17z');
+  await fill(
+    page,
+    'Map link, coordinates or Plus Code',
+    'https://www.google.com/maps/@38.72,-9.14,17z',
+  );
   await tap(page, /^38.72000, -9.14000/);
   await tap(page, 'Move the pin');
   // The middle of the top half of the map is due north.

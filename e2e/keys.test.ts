@@ -12,9 +12,13 @@ beforeAll(async () => {
 afterAll(() => server.stop());
 
 async function addKeys(owner: Client, ...labels: string[]) {
-  const property = await owner.call(createProperty, { name: 'Mews', address: '4 Baker Street, London' });
+  const property = await owner.call(createProperty, {
+    name: 'Mews',
+    address: '4 Baker Street, London',
+  });
   const ids: string[] = [];
-  for (const label of labels) ids.push((await owner.call(createKey, { label, propertyId: property.id })).id);
+  for (const label of labels)
+    ids.push((await owner.call(createKey, { label, propertyId: property.id })).id);
   return ids;
 }
 
@@ -57,29 +61,32 @@ test('leaving a half-filled form asks first', async () => {
   await see(page, 'No properties yet');
 });
 
-test.each(['light', 'dark'] as const)('the %s board follows taps live, searches and acts in bulk', async (colorScheme) => {
-  const manager = await server.signUp('office');
-  const [cellar] = await addKeys(manager, 'Cellar', 'Flat 1', 'Flat 2');
-  const page = await openWindow(server, '/keys', { as: manager, size: 'desk', colorScheme });
-  await see(page, 'In office 3');
-  await manager.call(moveKeys, { keyIds: [cellar!], intent: 'out' });
-  await see(page, 'Out 1');
-  await tap(page, 'Show chart');
-  await see(page, 'Went out 1');
-  await expectAccessible(page);
+test.each(['light', 'dark'] as const)(
+  'the %s board follows taps live, searches and acts in bulk',
+  async (colorScheme) => {
+    const manager = await server.signUp('office');
+    const [cellar] = await addKeys(manager, 'Cellar', 'Flat 1', 'Flat 2');
+    const page = await openWindow(server, '/keys', { as: manager, size: 'desk', colorScheme });
+    await see(page, 'In office 3');
+    await manager.call(moveKeys, { keyIds: [cellar!], intent: 'out' });
+    await see(page, 'Out 1');
+    await tap(page, 'Show chart');
+    await see(page, 'Went out 1');
+    await expectAccessible(page);
 
-  await fill(page, 'Search keys', 'baker flat');
-  await seeNo(page, 'Cellar');
-  await tap(page, 'Select all listed keys');
-  await tap(page, 'Book out to me');
-  await see(page, 'Keys changed: 2 of 2');
-  expect((await manager.call(listKeys, { status: 'out' })).items).toHaveLength(3);
+    await fill(page, 'Search keys', 'baker flat');
+    await seeNo(page, 'Cellar');
+    await tap(page, 'Select all listed keys');
+    await tap(page, 'Book out to me');
+    await see(page, 'Keys changed: 2 of 2');
+    expect((await manager.call(listKeys, { status: 'out' })).items).toHaveLength(3);
 
-  await tap(page, /^Flat 2/);
-  await see(page, 'History');
-  await tap(page, 'Back');
-  expect(await page.getByLabel('Search keys').inputValue()).toBe('baker flat');
-});
+    await tap(page, /^Flat 2/);
+    await see(page, 'History');
+    await tap(page, 'Back');
+    expect(await page.getByLabel('Search keys').inputValue()).toBe('baker flat');
+  },
+);
 
 test('the palette finds a key by keyboard; its alarm note is logged when read', async () => {
   const manager = await server.signUp('office');

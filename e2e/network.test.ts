@@ -17,7 +17,10 @@ const signInAdmin = () => server.signIn('admin@example.com');
 
 it('goes from a host’s request, through the admin and the invited partner, to the first drop-off', async () => {
   const [host, admin] = [await server.signUp(), await signInAdmin()];
-  const phone = await openWindow(server, '/stores', { as: host, geolocation: { latitude: 40.2089, longitude: -8.4292 } });
+  const phone = await openWindow(server, '/stores', {
+    as: host,
+    geolocation: { latitude: 40.2089, longitude: -8.4292 },
+  });
   await see(phone, 'No store near here yet');
   await screenshot(phone, 'finder-nothing-near');
   await phone.getByRole('link', { name: 'Request a store' }).first().click();
@@ -61,7 +64,9 @@ it('goes from a host’s request, through the admin and the invited partner, to 
   await fill(counter, 'Six-digit code', booking.dropCode);
   await see(counter, 'Accept drop-off');
   await tap(counter, 'Confirm');
-  await expect.poll(async () => (await host.call(getBooking, { id: booking.id })).status, { timeout: 30_000 }).toBe('stored');
+  await expect
+    .poll(async () => (await host.call(getBooking, { id: booking.id })).status, { timeout: 30_000 })
+    .toBe('stored');
 });
 
 it('edits hours and capacity, and closes a store', async () => {
@@ -91,7 +96,10 @@ it('edits hours and capacity, and closes a store', async () => {
   expect(await shop.admin.call(getStore, { id: shop.storeId })).toMatchObject({
     capacity: 4,
     lat: shop.store.lat,
-    hours: { weekly: { sun: [{ open: '09:00' }, { close: '02:00' }] }, closures: [{ from: '2999-12-25' }] },
+    hours: {
+      weekly: { sun: [{ open: '09:00' }, { close: '02:00' }] },
+      closures: [{ from: '2999-12-25' }],
+    },
   });
 
   await tap(page, 'Close store');
@@ -108,7 +116,10 @@ it.each(['phone', 'desk'] as const)('imports stores and sets a price (%s)', asyn
   await expectAccessible(page);
   await tap(page, 'Import stores');
   const csv = `Store;Address;Country;Latitude;Longitude;Spots;Hours\nKiosk ${size};Storgata 1, Oslo;Norway;59,91;10,75;9;24h\nNo position;Bergen;NO;;;9;24h\n`;
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, 'Choose a file')]);
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    tap(page, 'Choose a file'),
+  ]);
   await chooser.setFiles({ name: 'stores.csv', mimeType: 'text/csv', buffer: Buffer.from(csv) });
   await tap(page, 'Check rows');
   await see(page, 'Latitude: Fill this in');
@@ -124,7 +135,11 @@ it.each(['phone', 'desk'] as const)('imports stores and sets a price (%s)', asyn
   await fill(page, 'A week', size === 'phone' ? '8,15' : '8.25');
   await tap(page, 'Save');
   await see(page, 'Prices saved');
-  expect(await server.anonymous.call(getCountryPrice, { country: 'CH' })).toEqual({ currency: 'CHF', weekly: size === 'phone' ? 815 : 825, single: 590 });
+  expect(await server.anonymous.call(getCountryPrice, { country: 'CH' })).toEqual({
+    currency: 'CHF',
+    weekly: size === 'phone' ? 815 : 825,
+    single: 590,
+  });
   await screenshot(page, `admin-prices-${size}`);
   await tap(page, 'Team');
   await see(page, 'support@example.com');

@@ -1,6 +1,6 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { existsSync, openAsBlob } from 'node:fs';
-import { mkdir, rename, writeFile } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
+import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import { EmbeddedEngine } from '@latchway/db/embedded-engine';
 import { migrate, readMigrations } from '@latchway/db/migrate';
@@ -36,7 +36,7 @@ async function snapshot() {
     await rename(draft, file);
     await engine.close();
   }
-  return openAsBlob(file);
+  return new Blob([await readFile(file)]);
 }
 
 export const openTestEngine = async () =>

@@ -9,7 +9,11 @@ import { Row, Stack } from './layout';
 import { SurfaceInk, Text } from './text';
 import { radius, space, useTheme, type Tone } from './theme';
 
-const ICONS: Partial<Record<Tone, Glyph>> = { danger: CircleAlert, warning: TriangleAlert, success: CircleCheck };
+const ICONS: Partial<Record<Tone, Glyph>> = {
+  danger: CircleAlert,
+  warning: TriangleAlert,
+  success: CircleCheck,
+};
 
 interface BannerProps {
   /** With neither a message nor a title there is no banner, so an absent error needs no check. */
@@ -24,7 +28,11 @@ export function Banner({ message, title, tone = 'neutral', icon, action }: Banne
   const { soft, onSoft } = useTheme().tones[tone];
   if (!message && !title) return null;
   return (
-    <Row role={tone === 'danger' ? 'alert' : undefined} align="flex-start" style={[styles.banner, { backgroundColor: soft }]}>
+    <Row
+      role={tone === 'danger' ? 'alert' : undefined}
+      align="flex-start"
+      style={[styles.banner, { backgroundColor: soft }]}
+    >
       <SurfaceInk value={onSoft}>
         <Icon icon={icon ?? ICONS[tone] ?? Info} />
         <Stack gap="xs" fill>

@@ -7,7 +7,10 @@ import { Touchable, type Pressing } from './touchable';
 
 type Variant = 'primary' | 'secondary' | 'text' | 'danger' | 'dangerText' | 'accent';
 
-const paint = ({ colors, tones }: Theme, ink: string): Record<Variant, [string | undefined, string]> => ({
+const paint = (
+  { colors, tones }: Theme,
+  ink: string,
+): Record<Variant, [string | undefined, string]> => ({
   primary: [colors.ink, colors.onInk],
   secondary: [colors.fill, colors.ink],
   text: [undefined, ink],
@@ -29,7 +32,16 @@ export interface ButtonProps extends Pressing {
 }
 
 export function Button(props: ButtonProps) {
-  const { label, spokenLabel, variant = 'primary', icon, compact, loading, disabled, ...rest } = props;
+  const {
+    label,
+    spokenLabel,
+    variant = 'primary',
+    icon,
+    compact,
+    loading,
+    disabled,
+    ...rest
+  } = props;
   const [backgroundColor, ink] = paint(useTheme(), useInk())[variant];
   return (
     <Touchable
@@ -72,7 +84,11 @@ export function IconButton({ icon, label, variant = 'secondary', ...rest }: Icon
     <Touchable
       {...rest}
       aria-label={label}
-      style={[styles.round, !!backgroundColor && { backgroundColor }, rest.disabled && styles.disabled]}
+      style={[
+        styles.round,
+        !!backgroundColor && { backgroundColor },
+        rest.disabled && styles.disabled,
+      ]}
     >
       <Icon icon={icon} color={ink} />
     </Touchable>
@@ -81,7 +97,11 @@ export function IconButton({ icon, label, variant = 'secondary', ...rest }: Icon
 
 /** A header's main action: labelled at a desk, and just a plus on a phone. */
 export function AddButton(props: Pressing & { label: string }) {
-  return useIsDesk() ? <Button {...props} compact icon={Plus} /> : <IconButton {...props} variant="primary" icon={Plus} />;
+  return useIsDesk() ? (
+    <Button {...props} compact icon={Plus} />
+  ) : (
+    <IconButton {...props} variant="primary" icon={Plus} />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -24,14 +24,26 @@ interface CheckboxProps {
 export function Checkbox({ label, checked, onChange }: CheckboxProps) {
   const styles = useStyles();
   return (
-    <Touchable role="checkbox" aria-label={label} aria-checked={checked} onPress={() => onChange(!checked)} style={styles.target}>
+    <Touchable
+      role="checkbox"
+      aria-label={label}
+      aria-checked={checked}
+      onPress={() => onChange(!checked)}
+      style={styles.target}
+    >
       <Tick checked={checked} />
     </Touchable>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  target: { width: TARGET, height: TARGET, borderRadius: radius.pill, alignItems: 'center', justifyContent: 'center' },
+  target: {
+    width: TARGET,
+    height: TARGET,
+    borderRadius: radius.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   box: {
     width: 22,
     height: 22,

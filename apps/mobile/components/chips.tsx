@@ -69,7 +69,12 @@ export function Chips<Value>(props: ChoiceProps<Value> & { scroll?: boolean }) {
   );
   if (!scroll) return group;
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.scroller}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+    >
       {group}
     </ScrollView>
   );
@@ -118,7 +123,12 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.fill,
   },
   chipOn: { backgroundColor: colors.ink },
-  track: { flexDirection: 'row', padding: 3, borderRadius: radius.sheet, backgroundColor: colors.fill },
+  track: {
+    flexDirection: 'row',
+    padding: 3,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.fill,
+  },
   segment: {
     flex: 1,
     minHeight: TARGET,
@@ -128,5 +138,9 @@ const useStyles = makeStyles(({ colors }) => ({
     borderWidth: 1,
     borderColor: colors.fill,
   },
-  segmentOn: { backgroundColor: colors.surface, borderColor: colors.hairline, boxShadow: shadow.card },
+  segmentOn: {
+    backgroundColor: colors.surface,
+    borderColor: colors.hairline,
+    boxShadow: shadow.card,
+  },
 }));

@@ -24,7 +24,16 @@ interface CodeInputProps {
 }
 
 /** Six boxes over one real input, so that paste, autofill and screen readers work as usual. */
-export function CodeInput({ label, value, onChange, onComplete, error, disabled, autoFocus, ref }: CodeInputProps) {
+export function CodeInput({
+  label,
+  value,
+  onChange,
+  onComplete,
+  error,
+  disabled,
+  autoFocus,
+  ref,
+}: CodeInputProps) {
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
 
@@ -42,7 +51,11 @@ export function CodeInput({ label, value, onChange, onComplete, error, disabled,
           {Array.from({ length: LENGTH }, (_, index) => (
             <View
               key={index}
-              style={[styles.box, !!error && styles.wrong, focused && index === Math.min(value.length, LENGTH - 1) && styles.next]}
+              style={[
+                styles.box,
+                !!error && styles.wrong,
+                focused && index === Math.min(value.length, LENGTH - 1) && styles.next,
+              ]}
             >
               <Text variant="heading" maxFontSizeMultiplier={1.5}>
                 {value[index]}
@@ -88,5 +101,12 @@ const useStyles = makeStyles(({ colors, tones }) => ({
   next: { borderColor: colors.ink },
   wrong: { borderColor: tones.danger.onSoft },
   // iOS sends no touches to a view that is fully transparent.
-  input: { ...typography.input, position: 'absolute', width: '100%', height: '100%', opacity: 0.02, color: 'transparent' },
+  input: {
+    ...typography.input,
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    opacity: 0.02,
+    color: 'transparent',
+  },
 }));

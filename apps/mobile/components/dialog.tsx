@@ -1,5 +1,13 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { makeStyles, radius, shadow, space, useIsDesk } from './theme';
 
 export interface PanelProps {
@@ -31,7 +39,12 @@ export function Dialog({ title, onClose, anchored, children }: PanelProps) {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  scrim: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', backgroundColor: colors.scrim },
+  scrim: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    backgroundColor: colors.scrim,
+  },
   centred: { justifyContent: 'center' },
   anchored: { justifyContent: 'flex-start', paddingTop: space.xxl * 2 },
   panel: {

@@ -4,7 +4,13 @@ import { Row, Stack } from './layout';
 import { makeStyles, radius, space } from './theme';
 
 /** For a `Screen` that does not scroll: the list and the open item each scroll by themselves. */
-export function ListBesideDetail({ children, detail }: { children: ReactNode; detail?: ReactNode }) {
+export function ListBesideDetail({
+  children,
+  detail,
+}: {
+  children: ReactNode;
+  detail?: ReactNode;
+}) {
   const styles = useStyles();
   return (
     <Row fill gap="xl" align="stretch">
@@ -19,6 +25,14 @@ export function ListBesideDetail({ children, detail }: { children: ReactNode; de
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  pane: { flexGrow: 1.3, flexBasis: 0, marginBottom: space.xl, borderRadius: radius.card, borderWidth: 1, borderColor: colors.hairline, backgroundColor: colors.surface },
+  pane: {
+    flexGrow: 1.3,
+    flexBasis: 0,
+    marginBottom: space.xl,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.surface,
+  },
   content: { padding: space.xl },
 }));

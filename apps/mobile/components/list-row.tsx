@@ -23,7 +23,8 @@ interface ListRowProps extends Pressing {
 }
 
 export function ListRow(props: ListRowProps) {
-  const { title, subtitle, icon, tone, value, leading, action, selected, children, ...pressing } = props;
+  const { title, subtitle, icon, tone, value, leading, action, selected, children, ...pressing } =
+    props;
   const styles = useStyles();
   const pressable = Boolean(pressing.onPress ?? pressing.href);
   const content = (

@@ -13,7 +13,15 @@ export function Progress({ label, value, tone = 'neutral' }: ProgressProps) {
   const backgroundColor = useTheme().tones[tone].solid;
   const percent = Math.round(Math.min(1, Math.max(0, value || 0)) * 100);
   return (
-    <View accessible role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percent} style={styles.track}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.track}
+    >
       <View style={[styles.bar, { width: `${percent}%`, backgroundColor }]} />
     </View>
   );

@@ -20,5 +20,10 @@ export function QrCode({ value, label, size = 168 }: QrCodeProps) {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  margin: { alignSelf: 'center', padding: space.lg, borderRadius: radius.control, backgroundColor: colors.paper },
+  margin: {
+    alignSelf: 'center',
+    padding: space.lg,
+    borderRadius: radius.control,
+    backgroundColor: colors.paper,
+  },
 }));

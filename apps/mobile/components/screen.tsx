@@ -45,7 +45,11 @@ export function Screen(props: ScreenProps) {
   const column = [styles.column, wide && styles.wide, isDesk && styles.deskColumn];
 
   const body = (
-    <Stack gap={scroll ? 'xl' : 'lg'} fill={!scroll} style={[column, hasBar ? styles.underBar : isDesk ? styles.deskTop : styles.top]}>
+    <Stack
+      gap={scroll ? 'xl' : 'lg'}
+      fill={!scroll}
+      style={[column, hasBar ? styles.underBar : isDesk ? styles.deskTop : styles.top]}
+    >
       <Row gap="lg">
         {!hasBar && backButton}
         <Stack gap="xs" fill>
@@ -57,7 +61,11 @@ export function Screen(props: ScreenProps) {
         {!hasBar && actionRow}
       </Row>
       {children}
-      {footer && footerFollows && <Stack gap="xs" style={wide && styles.deskFooter}>{footer}</Stack>}
+      {footer && footerFollows && (
+        <Stack gap="xs" style={wide && styles.deskFooter}>
+          {footer}
+        </Stack>
+      )}
     </Stack>
   );
 
@@ -70,7 +78,12 @@ export function Screen(props: ScreenProps) {
         </Row>
       )}
       {scroll ? (
-        <ScrollView tabIndex={Platform.OS === 'web' ? 0 : undefined} keyboardShouldPersistTaps="handled" style={styles.scroller} contentContainerStyle={styles.scrolled}>
+        <ScrollView
+          tabIndex={Platform.OS === 'web' ? 0 : undefined}
+          keyboardShouldPersistTaps="handled"
+          style={styles.scroller}
+          contentContainerStyle={styles.scrolled}
+        >
           {body}
         </ScrollView>
       ) : (

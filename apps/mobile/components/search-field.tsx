@@ -40,7 +40,12 @@ export function SearchField({ label, value, onChange, ...rest }: SearchFieldProp
       </View>
       {value !== '' && (
         <View style={styles.clear}>
-          <IconButton icon={X} label={t('clearSearch')} variant="text" onPress={() => onChange('')} />
+          <IconButton
+            icon={X}
+            label={t('clearSearch')}
+            variant="text"
+            onPress={() => onChange('')}
+          />
         </View>
       )}
     </View>

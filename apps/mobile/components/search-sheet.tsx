@@ -20,13 +20,25 @@ interface SearchSheetProps<Item> extends Omit<SheetProps, 'anchored' | 'children
 }
 
 /** Picks one of too many to list, by searching the server. */
-export function SearchSheet<Item>({ label, search, query, renderItem, ...sheet }: SearchSheetProps<Item>) {
+export function SearchSheet<Item>({
+  label,
+  search,
+  query,
+  renderItem,
+  ...sheet
+}: SearchSheetProps<Item>) {
   const { t } = useTranslation('kit');
   return (
     <Sheet {...sheet} anchored>
       <SearchField label={label} value={search.typed} onChange={search.setTyped} />
       <QueryState query={query}>
-        {({ items }) => (items.length > 0 ? <Stack gap="none">{items.map(renderItem)}</Stack> : <Text tone="muted">{t('noMatches')}</Text>)}
+        {({ items }) =>
+          items.length > 0 ? (
+            <Stack gap="none">{items.map(renderItem)}</Stack>
+          ) : (
+            <Text tone="muted">{t('noMatches')}</Text>
+          )
+        }
       </QueryState>
     </Sheet>
   );

@@ -15,7 +15,14 @@ export function SheetPanel(props: PanelProps) {
   if (useIsDesk()) return <Dialog {...props} />;
   return (
     // A native modal, unlike the library's portal, keeps the caller's React context.
-    <Modal transparent visible statusBarTranslucent navigationBarTranslucent animationType="fade" onRequestClose={onClose}>
+    <Modal
+      transparent
+      visible
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onClose}
+    >
       <GestureHandlerRootView style={styles.scrim}>
         <Pressable accessible={false} onPress={onClose} style={StyleSheet.absoluteFill} />
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
@@ -30,7 +37,10 @@ export function SheetPanel(props: PanelProps) {
               backgroundStyle={styles.background}
               handleIndicatorStyle={styles.handle}
             >
-              <BottomSheetScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ paddingBottom: insets.bottom }}>
+              <BottomSheetScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={{ paddingBottom: insets.bottom }}
+              >
                 {children}
               </BottomSheetScrollView>
             </BottomSheet>

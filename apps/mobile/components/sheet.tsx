@@ -22,7 +22,15 @@ export interface SheetProps {
   footer?: ReactNode;
 }
 
-export function Sheet({ visible, title, message, onClose, anchored, children, footer }: SheetProps) {
+export function Sheet({
+  visible,
+  title,
+  message,
+  onClose,
+  anchored,
+  children,
+  footer,
+}: SheetProps) {
   const { t } = useTranslation('kit');
   if (!visible) return null;
   return (
@@ -56,14 +64,29 @@ interface ConfirmSheetProps extends Omit<SheetProps, 'footer' | 'anchored'> {
 }
 
 export function ConfirmSheet(props: ConfirmSheetProps) {
-  const { rows, confirmLabel, cancelLabel, onConfirm, destructive, loading, error, children, ...sheet } = props;
+  const {
+    rows,
+    confirmLabel,
+    cancelLabel,
+    onConfirm,
+    destructive,
+    loading,
+    error,
+    children,
+    ...sheet
+  } = props;
   const { t } = useTranslation('kit');
   return (
     <Sheet
       {...sheet}
       footer={
         <>
-          <Button label={confirmLabel} variant={destructive ? 'danger' : 'primary'} loading={loading} onPress={onConfirm} />
+          <Button
+            label={confirmLabel}
+            variant={destructive ? 'danger' : 'primary'}
+            loading={loading}
+            onPress={onConfirm}
+          />
           <Button label={cancelLabel ?? t('notNow')} variant="text" onPress={sheet.onClose} />
         </>
       }

@@ -78,7 +78,11 @@ export function NoMatches({ onClear }: { onClear: () => void }) {
   );
 }
 
-export interface QuerySource<Data> { data: Data | undefined; error: Error | null; refetch: () => unknown }
+export interface QuerySource<Data> {
+  data: Data | undefined;
+  error: Error | null;
+  refetch: () => unknown;
+}
 
 interface QueryStateProps<Data> {
   query: QuerySource<Data>;

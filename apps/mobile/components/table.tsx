@@ -52,7 +52,12 @@ export function Table<Item>(props: TableProps<Item>) {
       </Text>
     );
     return sortable ? (
-      <Touchable key={key} aria-label={t(sorted ? 'sortedBy' : 'sortBy', { column: title })} onPress={() => onSort?.(key)} style={style}>
+      <Touchable
+        key={key}
+        aria-label={t(sorted ? 'sortedBy' : 'sortBy', { column: title })}
+        onPress={() => onSort?.(key)}
+        style={style}
+      >
         {text}
         <Icon icon={sorted ? ArrowDown : ChevronsUpDown} size={14} tone="muted" />
       </Touchable>
@@ -119,7 +124,12 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.surface,
     boxShadow: shadow.card,
   },
-  row: { flexDirection: 'row', alignItems: 'center', borderBottomWidth: 1, borderColor: colors.hairline },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderBottomWidth: 1,
+    borderColor: colors.hairline,
+  },
   head: { paddingTop: space.xs },
   selected: { backgroundColor: colors.fill },
   control: { width: TARGET },

@@ -24,7 +24,15 @@ export interface TextProps extends NativeTextProps {
   level?: 1 | 2 | 3;
 }
 
-export function Text({ variant = 'body', tone, center, level, style, children, ...rest }: TextProps) {
+export function Text({
+  variant = 'body',
+  tone,
+  center,
+  level,
+  style,
+  children,
+  ...rest
+}: TextProps) {
   const color = useInk(tone);
   return (
     <PaperText

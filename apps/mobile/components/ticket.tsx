@@ -23,7 +23,16 @@ interface TicketProps {
 const NOTCH = 20;
 
 /** A code as a perforated ticket: colour head, QR code and six large digits. */
-export function Ticket({ title, subtitle, icon, tone = 'info', code, qrValue, note, children }: TicketProps) {
+export function Ticket({
+  title,
+  subtitle,
+  icon,
+  tone = 'info',
+  code,
+  qrValue,
+  note,
+  children,
+}: TicketProps) {
   const { t } = useTranslation('kit');
   const styles = useStyles();
   const { solid, onSolid } = useTheme().tones[tone];
@@ -44,7 +53,16 @@ export function Ticket({ title, subtitle, icon, tone = 'info', code, qrValue, no
           <View style={notch} />
           <View style={styles.dashes}>
             <Svg width="100%" height={2}>
-              <Line x1="0" y1="1" x2="100%" y2="1" stroke={onSolid} strokeOpacity={0.5} strokeWidth={2} strokeDasharray="5 6" />
+              <Line
+                x1="0"
+                y1="1"
+                x2="100%"
+                y2="1"
+                stroke={onSolid}
+                strokeOpacity={0.5}
+                strokeWidth={2}
+                strokeDasharray="5 6"
+              />
             </Svg>
           </View>
           <View style={notch} />
@@ -52,7 +70,14 @@ export function Ticket({ title, subtitle, icon, tone = 'info', code, qrValue, no
       </View>
       <Stack gap="sm" style={styles.stub}>
         {qrValue ? <QrCode value={qrValue} label={t('qrCode', { title })} /> : null}
-        <Text variant="figure" center selectable testID="ticket-code" maxFontSizeMultiplier={1.2} style={styles.code}>
+        <Text
+          variant="figure"
+          center
+          selectable
+          testID="ticket-code"
+          maxFontSizeMultiplier={1.2}
+          style={styles.code}
+        >
           {code}
         </Text>
         {note ? (
@@ -67,10 +92,20 @@ export function Ticket({ title, subtitle, icon, tone = 'info', code, qrValue, no
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  head: { overflow: 'hidden', paddingBottom: space.xs, borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
+  head: {
+    overflow: 'hidden',
+    paddingBottom: space.xs,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
   headText: { paddingHorizontal: space.xl, paddingTop: 20, paddingBottom: space.sm },
   perforation: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -NOTCH / 2 },
-  notch: { width: NOTCH, height: NOTCH, borderRadius: radius.pill, backgroundColor: colors.background },
+  notch: {
+    width: NOTCH,
+    height: NOTCH,
+    borderRadius: radius.pill,
+    backgroundColor: colors.background,
+  },
   deskNotch: { backgroundColor: colors.canvas },
   dashes: { flex: 1, marginHorizontal: space.sm },
   stub: {

@@ -5,7 +5,13 @@
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <meta name="color-scheme" content="light dark" />
     <title>%WEB_TITLE%</title>
-    <link rel="preload" href="/fonts/plus-jakarta-sans-latin-wght-normal.woff2" as="font" type="font/woff2" crossorigin />
+    <link
+      rel="preload"
+      href="/fonts/plus-jakarta-sans-latin-wght-normal.woff2"
+      as="font"
+      type="font/woff2"
+      crossorigin
+    />
     <style id="expo-reset">
       @font-face {
         font-family: 'Plus Jakarta Sans';
@@ -20,11 +26,25 @@
         src: url('/fonts/plus-jakarta-sans-latin-ext-wght-normal.woff2');
         unicode-range: U+0100-02BA, U+1E00-1EFF;
       }
-      html, body, #root { height: 100%; }
-      body { overflow: hidden; }
-      #root { display: flex; }
-      :focus-visible { outline: 2px solid #4d6fff; outline-offset: 2px; }
-      input:focus-visible, textarea:focus-visible { outline-offset: -1px; }
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+      :focus-visible {
+        outline: 2px solid #4d6fff;
+        outline-offset: 2px;
+      }
+      input:focus-visible,
+      textarea:focus-visible {
+        outline-offset: -1px;
+      }
     </style>
   </head>
   <body>

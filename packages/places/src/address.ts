@@ -19,11 +19,14 @@ export interface Address {
 }
 
 const MOST_WORDS = 48;
-const PARTICLES = new Set('de del della di da do dos das du des la le les el l d san santa saint st sao'.split(' '));
+const PARTICLES = new Set(
+  'de del della di da do dos das du des la le les el l d san santa saint st sao'.split(' '),
+);
 
 /** Marks the street's name, so that “London Road” and “Rue de Lyon” do not pass for towns. */
 function markStreet(part: Word[], isLastPart: boolean): void {
-  const mark = (from: number, to: number) => part.slice(from, to).forEach((word) => (word.inStreet = true));
+  const mark = (from: number, to: number) =>
+    part.slice(from, to).forEach((word) => (word.inStreet = true));
   for (const [at, { text }] of part.entries()) {
     const isDutchPostcode = text.length === 2 && /^\d{4}$/.test(part[at - 1]?.text ?? '');
     if (isDutchPostcode) continue;
@@ -57,7 +60,10 @@ export function parseAddress(text: string): Address {
     canBeName: !/^\d/.test(match[0]),
   }));
   for (const part of new Set(words.map((word) => word.part))) {
-    markStreet(words.filter((word) => word.part === part), part === words.at(-1)!.part);
+    markStreet(
+      words.filter((word) => word.part === part),
+      part === words.at(-1)!.part,
+    );
   }
 
   const postcodes = findPostcodes(folded).filter(({ from, to, isDistinctive }) => {
@@ -65,12 +71,14 @@ export function parseAddress(text: string): Address {
     const [first] = inside;
     if (!first) return false;
     const next = words[words.indexOf(first) + 1];
-    const isHouseNumber = next?.part === first.part && (next.inStreet || words[words.indexOf(first) + 2]?.inStreet);
-    if (!isDistinctive && isHouseNumber && words[words.indexOf(first) - 1]?.part !== first.part) return false;
+    const isHouseNumber =
+      next?.part === first.part && (next.inStreet || words[words.indexOf(first) + 2]?.inStreet);
+    if (!isDistinctive && isHouseNumber && words[words.indexOf(first) - 1]?.part !== first.part)
+      return false;
     for (const word of inside) {
- word.inPostcode = true;
- if (isDistinctive) word.canBeName = false;
- }
+      word.inPostcode = true;
+      if (isDistinctive) word.canBeName = false;
+    }
     return true;
   });
   return { words, postcodes };

@@ -27,7 +27,8 @@ const COMPASS_PAIR = new RegExp(String.raw`^${ANGLE}([NS])[\s,;]*${ANGLE}([EW])$
 const onEarth = (lat: number, lng: number): Point | null =>
   Math.abs(lat) <= 90 && Math.abs(lng) <= 180 ? { lat, lng } : null;
 
-export const isLink = (text: string): boolean => /^(https?:\/\/|geo:|www\.|maps\.)|\.\w+\/maps/i.test(text);
+export const isLink = (text: string): boolean =>
+  /^(https?:\/\/|geo:|www\.|maps\.)|\.\w+\/maps/i.test(text);
 
 /** Only the escapes of ASCII matter here, and `decodeURIComponent` throws on a stray percent sign. */
 const unescapeLink = (link: string): string =>
@@ -37,14 +38,17 @@ function fromCompass(text: string): Point | null {
   const parts = COMPASS_PAIR.exec(text)?.slice(1);
   if (!parts) return null;
   const angle = ([degrees, minutes = '0', seconds = '0', side]: string[]) =>
-    (Number(degrees) + Number(minutes) / 60 + Number(seconds) / 3600) * (/[SW]/i.test(side!) ? -1 : 1);
+    (Number(degrees) + Number(minutes) / 60 + Number(seconds) / 3600) *
+    (/[SW]/i.test(side!) ? -1 : 1);
   return onEarth(angle(parts.slice(0, 4)), angle(parts.slice(4)));
 }
 
 /** The point that typed coordinates or a map link give. A link is read, never fetched. */
 export function readCoordinates(typed: string): Point | null {
   const text = typed.replaceAll('−', '-').replace(/\s+/g, ' ').trim();
-  const [patterns, source] = isLink(text) ? [LINK_PATTERNS, unescapeLink(text)] : [[DECIMAL_PAIR, COMMA_DECIMAL_PAIR], text];
+  const [patterns, source] = isLink(text)
+    ? [LINK_PATTERNS, unescapeLink(text)]
+    : [[DECIMAL_PAIR, COMMA_DECIMAL_PAIR], text];
   for (const pattern of patterns) {
     const [, lat, lng] = pattern.exec(source) ?? [];
     if (lat && lng) return onEarth(Number(lat.replace(',', '.')), Number(lng.replace(',', '.')));
@@ -52,15 +56,22 @@ export function readCoordinates(typed: string): Point | null {
   return fromCompass(text);
 }
 
-const PLUS_CODE = /(?<![A-Z\d])((?:[2-9CFGHJMPQRVWX]{2}){2,4}\+[2-9CFGHJMPQRVWX]{2})[2-9CFGHJMPQRVWX]{0,5}(?![A-Z\d])/i;
+const PLUS_CODE =
+  /(?<![A-Z\d])((?:[2-9CFGHJMPQRVWX]{2}){2,4}\+[2-9CFGHJMPQRVWX]{2})[2-9CFGHJMPQRVWX]{0,5}(?![A-Z\d])/i;
 const FULL_CODE_LENGTH = 11;
 
 /** A Plus Code to about 14 m, and the rest of the text, which places a shortened one. */
-export function findPlusCode(typed: string): { code: string; isFull: boolean; rest: string } | null {
+export function findPlusCode(
+  typed: string,
+): { code: string; isFull: boolean; rest: string } | null {
   const text = isLink(typed) ? unescapeLink(typed) : typed;
   const [whole, code] = PLUS_CODE.exec(text) ?? [];
   if (!whole || !code) return null;
-  return { code: code.toUpperCase(), isFull: code.length === FULL_CODE_LENGTH, rest: text.replace(whole, ' ') };
+  return {
+    code: code.toUpperCase(),
+    isFull: code.length === FULL_CODE_LENGTH,
+    rest: text.replace(whole, ' '),
+  };
 }
 
 export function decodePlusCode(code: string, near: Point = { lat: 0, lng: 0 }): Point | null {

@@ -88,7 +88,11 @@ export class Gazetteer {
     });
   }
 
-  nearest(point: Point, withinM: number, accept: (town: Town) => boolean = () => true): Town | null {
+  nearest(
+    point: Point,
+    withinM: number,
+    accept: (town: Town) => boolean = () => true,
+  ): Town | null {
     const { lat, lng } = this.index;
     let best: Town | null = null;
     let reach = withinM;
@@ -118,7 +122,10 @@ export class Gazetteer {
 
   private town(id: number): Town {
     const { index } = this;
-    const [country, regionName, region, county] = stringAt(index.divisions, index.division[id]!).split('\t');
+    const [country, regionName, region, county] = stringAt(
+      index.divisions,
+      index.division[id]!,
+    ).split('\t');
     return {
       id,
       name: stringAt(index.names, id),

@@ -51,13 +51,35 @@ describe('addresses as people write them', () => {
     expect(geocoder.search('Lisb')).toEqual([]);
   });
 
-  it.each(['asdf qwer', 'the quick brown fox', '123 Fake Street', 'London Road', '', ',,,', 'https://maps.app.goo.gl/paris', '91.5, 10.0'])(
-    'finds nothing for “%s”',
-    (text) => expect(geocoder.search(text, { suggest: true })).toEqual([]),
+  it.each([
+    'asdf qwer',
+    'the quick brown fox',
+    '123 Fake Street',
+    'London Road',
+    '',
+    ',,,',
+    'https://maps.app.goo.gl/paris',
+    '91.5, 10.0',
+  ])('finds nothing for “%s”', (text) =>
+    expect(geocoder.search(text, { suggest: true })).toEqual([]),
   );
 
   it('never throws', () => {
-    const piece = fc.oneof(fc.string({ unit: 'binary' }), fc.constantFrom('Paris', ',', '+', '%', 'rue', 'St', '75011', 'XX2X+XX', 'geo:', 'CFX2X2X2+X2'));
+    const piece = fc.oneof(
+      fc.string({ unit: 'binary' }),
+      fc.constantFrom(
+        'Paris',
+        ',',
+        '+',
+        '%',
+        'rue',
+        'St',
+        '75011',
+        'XX2X+XX',
+        'geo:',
+        'CFX2X2X2+X2',
+      ),
+    );
     fc.assert(
       fc.property(fc.array(piece, { maxLength: 8 }), (pieces) => {
         geocoder.search(pieces.join(' '), { suggest: true });
@@ -92,19 +114,37 @@ describe('exact points', () => {
 
 describe('points beyond the bundled ones', () => {
   const text = 'Weserstraße 12, 12047 Berlin';
-  const neukoelln: KnownPostcode = { code: '12047', country: 'DE', place: 'Berlin', lat: 52.49, lng: 13.428, precision: 'postcode' };
+  const neukoelln: KnownPostcode = {
+    code: '12047',
+    country: 'DE',
+    place: 'Berlin',
+    lat: 52.49,
+    lng: 13.428,
+    precision: 'postcode',
+  };
 
   it('prefers a known postcode to the town centre, unless it is a shared centre point', () => {
     expect(lookupKeys(text).postcodes).toContain('12047');
-    expect(geocoder.search(text, { postcodes: [neukoelln] })[0]).toMatchObject({ lat: 52.49, precision: 'postcode' });
-    expect(geocoder.search(text, { postcodes: [{ ...neukoelln, precision: 'town' }] })[0]!.precision).toBe('town');
+    expect(geocoder.search(text, { postcodes: [neukoelln] })[0]).toMatchObject({
+      lat: 52.49,
+      precision: 'postcode',
+    });
+    expect(
+      geocoder.search(text, { postcodes: [{ ...neukoelln, precision: 'town' }] })[0]!.precision,
+    ).toBe('town');
   });
 
   it('takes a street address only in the town that was named', () => {
     const key = addressKey('12', 'Weserstr.');
-    const [berlin, bremen] = [{ key, line: 'Weserstr. 12', lat: 52.488, lng: 13.429 }, { key, line: 'Weserstr. 12', lat: 53.17, lng: 8.62 }];
+    const [berlin, bremen] = [
+      { key, line: 'Weserstr. 12', lat: 52.488, lng: 13.429 },
+      { key, line: 'Weserstr. 12', lat: 53.17, lng: 8.62 },
+    ];
     expect(lookupKeys(text).addresses).toContain(key);
-    expect(geocoder.search(text, { addresses: [bremen, berlin] })[0]).toMatchObject({ lat: 52.488, precision: 'address' });
+    expect(geocoder.search(text, { addresses: [bremen, berlin] })[0]).toMatchObject({
+      lat: 52.488,
+      precision: 'address',
+    });
     expect(geocoder.search(text, { addresses: [bremen] })[0]!.precision).toBe('town');
   });
 
@@ -116,5 +156,9 @@ describe('points beyond the bundled ones', () => {
 });
 
 it('knows countries by code and by name', () => {
-  expect(['gb', 'UK', 'United Kingdom', 'Deutschland', 'Finland', 'Atlantis'].map((name) => geocoder.countryCode(name))).toEqual(['GB', 'GB', 'GB', 'DE', 'FI', null]);
+  expect(
+    ['gb', 'UK', 'United Kingdom', 'Deutschland', 'Finland', 'Atlantis'].map((name) =>
+      geocoder.countryCode(name),
+    ),
+  ).toEqual(['GB', 'GB', 'GB', 'DE', 'FI', null]);
 });

@@ -56,27 +56,49 @@ export function lookupKeys(text: string): { postcodes: string[]; addresses: stri
 
 function atPostcode(postcode: KnownPostcode, score: number, town?: Town): Candidate {
   const { code, place, lat, lng, country, precision } = postcode;
-  const names = [/\d/.test(code) && !code.endsWith('*') ? code : '', town?.name ?? place, town?.regionName ?? ''];
+  const names = [
+    /\d/.test(code) && !code.endsWith('*') ? code : '',
+    town?.name ?? place,
+    town?.regionName ?? '',
+  ];
   return { names, lat, lng, country, precision, score };
 }
 
 /** The town's centre, or the point of a postcode that lies in it and says more. */
 function atTown({ town, score, within }: RankedTown, postcodes: RankedPostcode[]): Candidate {
-  const inCountry = postcodes.map(({ postcode }) => postcode).filter(({ country }) => country === town.country);
+  const inCountry = postcodes
+    .map(({ postcode }) => postcode)
+    .filter(({ country }) => country === town.country);
   const inside = inCountry.filter((postcode) => distanceBetween(postcode, town) < reachOf(town));
   const sharper = inside.find(({ precision }) => precision !== 'town');
   const total = score + postcodeEvidence(town, inCountry);
   if (sharper) return atPostcode(sharper, total, town);
   const { name, regionName, lat, lng, country, timezone, isDistrict } = town;
   const precision = isDistrict || within ? 'district' : 'town';
-  return { names: [name, within?.name ?? '', regionName], lat, lng, country, timezone, precision, score: total };
+  return {
+    names: [name, within?.name ?? '', regionName],
+    lat,
+    lng,
+    country,
+    timezone,
+    precision,
+    score: total,
+  };
 }
 
 function atStreetAddress(area: Candidate, keys: string[], addresses: KnownAddress[]): Candidate {
-  const nearby = addresses.filter((known) => keys.includes(known.key) && distanceBetween(known, area) < STREET_REACH_M);
+  const nearby = addresses.filter(
+    (known) => keys.includes(known.key) && distanceBetween(known, area) < STREET_REACH_M,
+  );
   const [best] = nearby.sort((a, b) => distanceBetween(a, area) - distanceBetween(b, area));
   if (!best) return area;
-  return { ...area, names: [best.line, ...area.names], lat: best.lat, lng: best.lng, precision: 'address' };
+  return {
+    ...area,
+    names: [best.line, ...area.names],
+    lat: best.lat,
+    lng: best.lng,
+    precision: 'address',
+  };
 }
 
 /** Turns what people type into points, with no network. */
@@ -92,27 +114,43 @@ export class Geocoder {
     const point = readCoordinates(text);
     if (point) return [this.describe(point)];
     const plusCode = findPlusCode(text);
-    if (!plusCode) return isLink(text.trim()) ? [] : this.searchAddress(parseAddress(text), options);
-    const references = plusCode.isFull ? [undefined] : this.searchAddress(parseAddress(plusCode.rest), options).slice(0, 1);
-    return references.flatMap((near) => decodePlusCode(plusCode.code, near) ?? []).map((at) => this.describe(at));
+    if (!plusCode)
+      return isLink(text.trim()) ? [] : this.searchAddress(parseAddress(text), options);
+    const references = plusCode.isFull
+      ? [undefined]
+      : this.searchAddress(parseAddress(plusCode.rest), options).slice(0, 1);
+    return references
+      .flatMap((near) => decodePlusCode(plusCode.code, near) ?? [])
+      .map((at) => this.describe(at));
   }
 
   /** An exact point, named after the nearest town. */
   describe({ lat, lng }: Point): Match {
     const town = this.gazetteer.nearest({ lat, lng }, OFFSHORE_M);
     const names = [`${lat.toFixed(5)}, ${lng.toFixed(5)}`, ...(town ? [town.name] : [])];
-    return { names, lat, lng, country: town?.country ?? null, timezone: this.zoneAt({ lat, lng }), precision: 'exact' };
+    return {
+      names,
+      lat,
+      lng,
+      country: town?.country ?? null,
+      timezone: this.zoneAt({ lat, lng }),
+      precision: 'exact',
+    };
   }
 
   /** A nearby town's zone is surer than the compressed zone map, which blurs borders. */
   zoneAt(point: Point, country?: string | null): string {
     const hasZone = (town: Town) => town.timezone !== '' && (!country || town.country === country);
-    return this.gazetteer.nearest(point, TOWN_ZONE_M, hasZone)?.timezone ?? zoneOfPoint(point.lat, point.lng);
+    return (
+      this.gazetteer.nearest(point, TOWN_ZONE_M, hasZone)?.timezone ??
+      zoneOfPoint(point.lat, point.lng)
+    );
   }
 
   /** The ISO code of a country given by its code, or by its name in any common language. */
   countryCode(name: string): string | null {
-    const codes = this.gazetteer.areasNamed(nameKey(name))?.filter((code) => code.length === 2) ?? [];
+    const codes =
+      this.gazetteer.areasNamed(nameKey(name))?.filter((code) => code.length === 2) ?? [];
     // Overseas territories answer to their mother country's name too.
     return codes.find((code) => !Object.hasOwn(TERRITORIES, code)) ?? codes[0] ?? null;
   }
@@ -120,8 +158,16 @@ export class Geocoder {
   /** The nearest sizeable town, which names the area that a point is in. */
   townAround(point: Point): Town | null {
     return (
-      this.gazetteer.nearest(point, 25_000, (town) => town.population >= 500_000 && !town.isDistrict) ??
-      this.gazetteer.nearest(point, 25_000, (town) => town.population >= 20_000 && !town.isDistrict) ??
+      this.gazetteer.nearest(
+        point,
+        25_000,
+        (town) => town.population >= 500_000 && !town.isDistrict,
+      ) ??
+      this.gazetteer.nearest(
+        point,
+        25_000,
+        (town) => town.population >= 20_000 && !town.isDistrict,
+      ) ??
       this.gazetteer.nearest(point, OFFSHORE_M)
     );
   }
@@ -132,16 +178,24 @@ export class Geocoder {
     const chosen: Candidate[] = [];
     for (const candidate of ranked) {
       if (chosen.length === limit || candidate.score < ranked[0]!.score - CLOSE_SCORE) break;
-      if (chosen.every((other) => distanceBetween(other, candidate) > SAME_PLACE_M)) chosen.push(candidate);
+      if (chosen.every((other) => distanceBetween(other, candidate) > SAME_PLACE_M))
+        chosen.push(candidate);
     }
     const keys = addresses.length ? possibleAddressKeys(address.words.map(({ text }) => text)) : [];
     return chosen.map((area) => {
       const { score, names, timezone, ...match } = atStreetAddress(area, keys, addresses);
-      return { ...match, names: [...new Set(names.filter(Boolean))], timezone: timezone || this.zoneAt(match, match.country) };
+      return {
+        ...match,
+        names: [...new Set(names.filter(Boolean))],
+        timezone: timezone || this.zoneAt(match, match.country),
+      };
     });
   }
 
-  private candidates(address: Address, { postcodes: extra = [], suggest, near, country }: SearchOptions): Candidate[] {
+  private candidates(
+    address: Address,
+    { postcodes: extra = [], suggest, near, country }: SearchOptions,
+  ): Candidate[] {
     const { gazetteer } = this;
     const phrases = findPhrases(gazetteer, address);
     if (suggest) phrases.push(...unfinishedPhrases(gazetteer, address));
@@ -150,12 +204,17 @@ export class Geocoder {
       ...extra.filter((known) => known.code === code),
     ]);
     let towns = rankTowns(address, phrases);
-    if (!towns.length) towns = rankTowns(address, [...phrases, ...misspeltPhrases(gazetteer, address, phrases)]);
+    if (!towns.length)
+      towns = rankTowns(address, [...phrases, ...misspeltPhrases(gazetteer, address, phrases)]);
     return [
       ...towns.map((town) => atTown(town, postcodes)),
-      ...postcodes.flatMap(({ postcode, score }) => (score === null ? [] : [atPostcode(postcode, score)])),
+      ...postcodes.flatMap(({ postcode, score }) =>
+        score === null ? [] : [atPostcode(postcode, score)],
+      ),
     ].map((candidate) =>
-      candidate.country === country || (near && distanceBetween(near, candidate) < NEAR_M) ? { ...candidate, score: candidate.score + NEAR_BONUS } : candidate,
+      candidate.country === country || (near && distanceBetween(near, candidate) < NEAR_M)
+        ? { ...candidate, score: candidate.score + NEAR_BONUS }
+        : candidate,
     );
   }
 }

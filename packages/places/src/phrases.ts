@@ -23,19 +23,28 @@ const keyOf = (words: Word[]): string => words.map(({ text }) => shortForm(text)
 function canBeArea(words: Word[], to: number, key: string): boolean {
   if (key.length > 3 || UNSPACED_SCRIPT.test(key)) return true;
   const rest = words.slice(to).filter((word) => !word.inPostcode && !word.isNumber);
-  return rest.every(({ part }) => part > words[to - 1]!.part) || words[to]!.inPostcode || rest.length === 1;
+  return (
+    rest.every(({ part }) => part > words[to - 1]!.part) ||
+    words[to]!.inPostcode ||
+    rest.length === 1
+  );
 }
 
 export function findPhrases(gazetteer: Gazetteer, { words }: Address): Phrase[] {
   const phrases: Phrase[] = [];
   for (const [from, first] of words.entries()) {
     if (!first.canBeName) continue;
-    for (let to = from + 1; to <= from + LONGEST_NAME_WORDS && words[to - 1]?.part === first.part; to += 1) {
+    for (
+      let to = from + 1;
+      to <= from + LONGEST_NAME_WORDS && words[to - 1]?.part === first.part;
+      to += 1
+    ) {
       const key = keyOf(words.slice(from, to));
       const [towns, areas] = [gazetteer.named(key), gazetteer.areasNamed(key)];
       if (!towns && !areas) break;
       const isArea = areas?.length && !words[to - 1]!.inStreet && canBeArea(words, to, key);
-      if (towns?.length || isArea) phrases.push({ from, to, key, towns: towns ?? [], areas: isArea ? areas : [] });
+      if (towns?.length || isArea)
+        phrases.push({ from, to, key, towns: towns ?? [], areas: isArea ? areas : [] });
     }
   }
   return phrases;
@@ -50,7 +59,10 @@ function nameStretches({ words }: Address): Phrase[] {
     if (last?.to === at && words[last.from]!.part === word.part) last.to += 1;
     else stretches.push({ from: at, to: at + 1, key: '', towns: [], areas: [] });
   }
-  return stretches.map((stretch) => ({ ...stretch, key: keyOf(words.slice(stretch.from, stretch.to)) }));
+  return stretches.map((stretch) => ({
+    ...stretch,
+    key: keyOf(words.slice(stretch.from, stretch.to)),
+  }));
 }
 
 const SHORTEST_PREFIX = 3;
@@ -61,12 +73,22 @@ const SHORTEST_MISSPELLING = 6;
 export function unfinishedPhrases(gazetteer: Gazetteer, address: Address): Phrase[] {
   const last = nameStretches(address).at(-1);
   if (last?.to !== address.words.length || last.key.length < SHORTEST_PREFIX) return [];
-  return [{ ...last, towns: gazetteer.completing(last.key, MOST_COMPLETIONS), guess: 'unfinished' }];
+  return [
+    { ...last, towns: gazetteer.completing(last.key, MOST_COMPLETIONS), guess: 'unfinished' },
+  ];
 }
 
 export function misspeltPhrases(gazetteer: Gazetteer, address: Address, exact: Phrase[]): Phrase[] {
   return nameStretches(address)
-    .filter(({ key }) => key.length >= SHORTEST_MISSPELLING && !exact.some((phrase) => !phrase.guess && phrase.key === key))
+    .filter(
+      ({ key }) =>
+        key.length >= SHORTEST_MISSPELLING &&
+        !exact.some((phrase) => !phrase.guess && phrase.key === key),
+    )
     .slice(-3)
-    .map((stretch) => ({ ...stretch, towns: gazetteer.resembling(stretch.key), guess: 'misspelt' }));
+    .map((stretch) => ({
+      ...stretch,
+      towns: gazetteer.resembling(stretch.key),
+      guess: 'misspelt',
+    }));
 }

@@ -16,12 +16,18 @@ const LONGEST_FIELD = 200;
 const UNUSABLE = { kind: 'unusable' } as const;
 const GEONAMES_LINE = /^[A-Z]{2}\t[^\t\n]+\t/;
 
-const clean = (field = ''): string => field.replace(/\p{Cc}/gu, ' ').trim().slice(0, LONGEST_FIELD);
+const clean = (field = ''): string =>
+  field
+    .replace(/\p{Cc}/gu, ' ')
+    .trim()
+    .slice(0, LONGEST_FIELD);
 
 function pointOf(latitude = '', longitude = ''): Point | null {
   const [lat, lng] = [parseFloat(latitude), parseFloat(longitude)];
   // Files use 0, 0 for “unknown”.
-  return Math.abs(lat) <= 90 && Math.abs(lng) <= 180 && (lat !== 0 || lng !== 0) ? { lat, lng } : null;
+  return Math.abs(lat) <= 90 && Math.abs(lng) <= 180 && (lat !== 0 || lng !== 0)
+    ? { lat, lng }
+    : null;
 }
 
 function fromGeoNames(cells: string[]): PlaceRow {
@@ -30,20 +36,34 @@ function fromGeoNames(cells: string[]): PlaceRow {
   const code = postcodeKey(clean(written).replace(/ CEDEX.*/i, ''));
   const point = pointOf(cells[9], cells[10]);
   if (!point || !code || !/^[A-Z]{2}$/.test(country)) return UNUSABLE;
-  return { kind: 'postcode', postcode: { ...point, code, country, place: clean(place), precision: 'postcode' } };
+  return {
+    kind: 'postcode',
+    postcode: { ...point, code, country, place: clean(place), precision: 'postcode' },
+  };
 }
 
 function fromOpenAddresses(header: string[]): (cells: string[]) => PlaceRow {
   const names = header.map((name) => name.trim().toUpperCase());
   if (!['LON', 'LAT', 'NUMBER', 'STREET'].every((name) => names.includes(name))) {
-    throw new Error('This is neither a GeoNames postal file nor an OpenAddresses CSV. Unpack a .zip file first.');
+    throw new Error(
+      'This is neither a GeoNames postal file nor an OpenAddresses CSV. Unpack a .zip file first.',
+    );
   }
   return (cells) => {
     const cell = (name: string) => clean(cells[names.indexOf(name)]);
-    const [number, street, point] = [cell('NUMBER'), cell('STREET'), pointOf(cell('LAT'), cell('LON'))];
+    const [number, street, point] = [
+      cell('NUMBER'),
+      cell('STREET'),
+      pointOf(cell('LAT'), cell('LON')),
+    ];
     if (!point || !number || !street) return UNUSABLE;
     const address = { ...point, key: addressKey(number, street), line: `${number} ${street}` };
-    return { kind: 'address', address, postcode: postcodeKey(cell('POSTCODE')), town: cell('CITY') };
+    return {
+      kind: 'address',
+      address,
+      postcode: postcodeKey(cell('POSTCODE')),
+      town: cell('CITY'),
+    };
   };
 }
 
@@ -51,7 +71,11 @@ function fromOpenAddresses(header: string[]): (cells: string[]) => PlaceRow {
 export class PlaceFile {
   private source?: ReturnType<typeof createReadStream>;
 
-  private constructor(private readonly path: string, private readonly size: number, private readonly isGzipped: boolean) {}
+  private constructor(
+    private readonly path: string,
+    private readonly size: number,
+    private readonly isGzipped: boolean,
+  ) {}
 
   static async open(path: string): Promise<PlaceFile> {
     const file = await open(path);
@@ -85,7 +109,9 @@ export class PlaceFile {
   private async *wholeLines(): AsyncGenerator<string> {
     this.source = createReadStream(this.path);
     // A failure destroys the last stream, and so surfaces in the loop below.
-    const bytes: Readable = this.isGzipped ? pipeline(this.source, createGunzip(), () => {}) : this.source;
+    const bytes: Readable = this.isGzipped
+      ? pipeline(this.source, createGunzip(), () => {})
+      : this.source;
     let rest = '';
     for await (const chunk of bytes.setEncoding('utf8')) {
       const text = rest + (chunk as string);

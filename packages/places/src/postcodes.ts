@@ -43,8 +43,14 @@ const SHAPES = [
   shape(String.raw`([a-z]{1,2})\d[a-z\d]?`, 'GB'),
   shape(String.raw`[a-z]\d[a-z\d]`, 'CA IE'),
   shape(String.raw`\d{3} \d{2}`, 'SE CZ SK GR'),
-  shape(String.raw`\d{4}`, 'AR AT AU BD BE BG CH CY DK GE HU LI LU LV MK NL NO NZ PH PT SI TN VE ZA'),
-  shape(String.raw`\d{5}`, 'BR CR CZ DE DO DZ EE EG ES FI FR GR HR ID IT KE KR LK LT MA MC ME MX MY NP PE PK PL PR RS SA SE SK TH TR TW UA US UY VN'),
+  shape(
+    String.raw`\d{4}`,
+    'AR AT AU BD BE BG CH CY DK GE HU LI LU LV MK NL NO NZ PH PT SI TN VE ZA',
+  ),
+  shape(
+    String.raw`\d{5}`,
+    'BR CR CZ DE DO DZ EE EG ES FI FR GR HR ID IT KE KR LK LT MA MC ME MX MY NP PE PK PL PR RS SA SE SK TH TR TW UA US UY VN',
+  ),
   shape(String.raw`\d{6}`, 'BY CN CO EC IN KZ NG RO RU SG VN'),
   shape(String.raw`\d{7}`, 'CL IL JP PT'),
 ];
@@ -52,7 +58,8 @@ const SHAPES = [
 export const postcodeKey = (text: string): string => text.toUpperCase().replace(/[^A-Z\d]/g, '');
 
 /** A postal district is known by the digits that its postcodes open with. */
-export const districtCode = (prefix: string): string => (/^\d/.test(prefix) ? `${prefix}*` : prefix);
+export const districtCode = (prefix: string): string =>
+  /^\d/.test(prefix) ? `${prefix}*` : prefix;
 
 export const districtCodesOf = (code: string): string[] =>
   /^\d{3}/.test(code) ? [3, 2].map((length) => districtCode(code.slice(0, length))) : [];
@@ -69,7 +76,8 @@ export function findPostcodes(folded: string): PostcodeMention[] {
     })),
   );
   const isPartOfAnother = ({ from, to, isDistinctive }: PostcodeMention) =>
-    !isDistinctive && mentions.some((whole) => whole.isDistinctive && whole.from <= from && to <= whole.to);
+    !isDistinctive &&
+    mentions.some((whole) => whole.isDistinctive && whole.from <= from && to <= whole.to);
   return mentions.filter((mention) => !isPartOfAnother(mention));
 }
 
@@ -77,8 +85,11 @@ export function findPostcodes(folded: string): PostcodeMention[] {
 export function postcodesOf(address: string, country: string): string[] {
   const fitting = findPostcodes(fold(address)).filter(
     // A short number that opens an address is its house number.
-    ({ countries, from, isDistinctive }) => countries.includes(country) && (from > 0 || isDistinctive),
+    ({ countries, from, isDistinctive }) =>
+      countries.includes(country) && (from > 0 || isDistinctive),
   );
-  const [best] = fitting.sort((a, b) => Number(b.isDistinctive) - Number(a.isDistinctive) || b.to - a.to);
+  const [best] = fitting.sort(
+    (a, b) => Number(b.isDistinctive) - Number(a.isDistinctive) || b.to - a.to,
+  );
   return best?.codes.filter((code) => /\d/.test(code)) ?? [];
 }

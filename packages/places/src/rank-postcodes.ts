@@ -18,7 +18,9 @@ const PLACE_NAMED = 8;
 /** Of the places that share a code, the one in their middle. */
 function mostCentral(places: KnownPostcode[]): KnownPostcode {
   const spread = (from: Point) => places.reduce((sum, to) => sum + distanceBetween(from, to), 0);
-  return places.map((place) => ({ place, spread: spread(place) })).sort((a, b) => a.spread - b.spread)[0]!.place;
+  return places
+    .map((place) => ({ place, spread: spread(place) }))
+    .sort((a, b) => a.spread - b.spread)[0]!.place;
 }
 
 function namesPlace({ words }: Address, place: string): boolean {
@@ -45,29 +47,39 @@ export function rankPostcodes(
     const isPlainNumber = /^\d+$/.test(codes[0]!) && !isDistinctive;
     const known = [
       ...codes.flatMap(lookUp).filter(({ country }) => isPlainNumber || using.includes(country)),
-      ...districtCodesOf(codes[0]!).flatMap(lookUp).filter(({ country }) => using.includes(country)),
+      ...districtCodesOf(codes[0]!)
+        .flatMap(lookUp)
+        .filter(({ country }) => using.includes(country)),
     ];
     return Array.from(new Set(known.map(({ country }) => country)), (country) => {
       const inCountry = known.filter((place) => place.country === country);
       const best = inCountry.find(({ precision }) => precision !== 'town') ?? inCountry[0]!;
-      const places = inCountry.filter(({ code, precision }) => code === best.code && precision === best.precision);
+      const places = inCountry.filter(
+        ({ code, precision }) => code === best.code && precision === best.precision,
+      );
       const named = places.filter(({ place }) => namesPlace(address, place));
       const inNamedCountry = countries.some(({ areas }) => areas.includes(country));
-      const inNamedRegion = phrases.some(({ areas }) => areas.some((code) => code.startsWith(`${country}.`) && code.split('.').length === 2));
+      const inNamedRegion = phrases.some(({ areas }) =>
+        areas.some((code) => code.startsWith(`${country}.`) && code.split('.').length === 2),
+      );
       // Nearly any number falls in some district, so a district needs its country to be evident.
       const isDistrict = best.code.endsWith('*');
       const isVouchedFor =
         isDistinctive ||
         (!isDistrict && (named.length > 0 || isAllThereIs)) ||
         ((inNamedCountry || inNamedRegion) && /^\d/.test(best.code));
-      const inOtherCountry = countries.length > 0 && !inNamedCountry && !named.length && !isDistinctive;
+      const inOtherCountry =
+        countries.length > 0 && !inNamedCountry && !named.length && !isDistinctive;
       const score =
         (best.precision === 'town' ? BASE_SCORE - 1 : BASE_SCORE) +
         (named.length && best.precision !== 'town' ? PLACE_NAMED : 0) +
         (isDistinctive ? WEIGHT.distinctivePostcode : 0) +
         (inNamedCountry ? WEIGHT.country : 0);
       return {
-        postcode: { ...mostCentral(named.length ? named : places), ...(best.code === codes[0] && { code: written }) },
+        postcode: {
+          ...mostCentral(named.length ? named : places),
+          ...(best.code === codes[0] && { code: written }),
+        },
         score: isVouchedFor && !inOtherCountry ? score : null,
       };
     });
@@ -83,7 +95,8 @@ export function postcodeEvidence(town: Town, postcodes: KnownPostcode[]): number
   const verdicts = postcodes.map((postcode) => {
     const distance = distanceBetween(postcode, town);
     if (distance < reachOf(town) && postcode.precision !== 'town') return WEIGHT.postcodeNearby;
-    if (distance < DISTRICT_REACH_M) return WEIGHT.postalDistrictNearby - distance / DISTRICT_REACH_M;
+    if (distance < DISTRICT_REACH_M)
+      return WEIGHT.postalDistrictNearby - distance / DISTRICT_REACH_M;
     return SPARSE_COUNTRIES.has(town.country) ? 0 : WEIGHT.postcodeElsewhere;
   });
   return verdicts.length ? Math.max(...verdicts) : 0;

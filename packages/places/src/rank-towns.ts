@@ -43,16 +43,24 @@ export function namedCountries({ words }: Address, phrases: Phrase[]): Phrase[] 
   return phrases.filter(({ from, to, areas, key }) => {
     if (!areas.some((code) => code.length === 2)) return false;
     const endsAddress = words.slice(to).every((word) => word.inPostcode || word.isNumber);
-    const fillsPart = words[from - 1]?.part !== words[from]!.part && words[to]?.part !== words[from]!.part;
-    return endsAddress || (fillsPart && key.length > 3) || (from === 0 && UNSPACED_SCRIPT.test(key));
+    const fillsPart =
+      words[from - 1]?.part !== words[from]!.part && words[to]?.part !== words[from]!.part;
+    return (
+      endsAddress || (fillsPart && key.length > 3) || (from === 0 && UNSPACED_SCRIPT.test(key))
+    );
   });
 }
 
 function enclosingTown(town: Town, others: Phrase[], words: Word[]) {
   for (const phrase of others) {
-    if (phrase.guess === 'misspelt' || phrase.key.length < 2 || words[phrase.to - 1]!.inStreet) continue;
+    if (phrase.guess === 'misspelt' || phrase.key.length < 2 || words[phrase.to - 1]!.inStreet)
+      continue;
     for (const { town: larger } of phrase.towns) {
-      if (larger.population < Math.max(20_000, town.population * 2) || larger.country !== town.country) continue;
+      if (
+        larger.population < Math.max(20_000, town.population * 2) ||
+        larger.country !== town.country
+      )
+        continue;
       if (distanceBetween(town, larger) < reachOf(larger) / 2) return { phrase, town: larger };
     }
   }
@@ -66,21 +74,30 @@ function judge(
   others: Phrase[],
   countries: Phrase[],
 ): RankedTown | null {
-  const naming = (code: string, among = others) => among.filter(({ areas }) => areas.includes(code));
+  const naming = (code: string, among = others) =>
+    among.filter(({ areas }) => areas.includes(code));
   const [country, region] = [naming(town.country, countries), naming(town.region)];
   const county = naming(town.county).filter((named) => !region.includes(named));
   const within = enclosingTown(town, others, words);
   const agreeing = [phrase, ...country, ...region, ...county, ...(within ? [within.phrase] : [])];
   const isExplained = (word: Word, at: number) =>
-    word.isNumber || word.inPostcode || FILLERS.has(word.text) || agreeing.some((named) => covers(named, at));
+    word.isNumber ||
+    word.inPostcode ||
+    FILLERS.has(word.text) ||
+    agreeing.some((named) => covers(named, at));
 
   const { part } = words[phrase.from]!;
-  const standsAlone = words.every((word, at) => word.part !== part || word.inStreet || isExplained(word, at));
+  const standsAlone = words.every(
+    (word, at) => word.part !== part || word.inStreet || isExplained(word, at),
+  );
   const endsAddress = words.every((word, at) => at < phrase.to || isExplained(word, at));
-  const followsNumber = words.some((word, at) => at < phrase.from && (word.isNumber || word.inStreet));
+  const followsNumber = words.some(
+    (word, at) => at < phrase.from && (word.isNumber || word.inStreet),
+  );
   const isCity = town.population >= CITY_POPULATION;
   const isPlaced = region.length + county.length > 0;
-  const touchesTown = within && (within.phrase.from === phrase.to || within.phrase.to === phrase.from);
+  const touchesTown =
+    within && (within.phrase.from === phrase.to || within.phrase.to === phrase.from);
   const shapes = postcodes.filter(({ countries: using }) => using.includes(town.country));
   const isCorroborated = isPlaced || country.length > 0 || shapes.length > 0;
 
@@ -90,12 +107,14 @@ function judge(
     touchesTown ||
     (followsNumber && (endsAddress || isCorroborated)) ||
     (isCorroborated && endsAddress) ||
-    (isCity && (endsAddress || isCorroborated || followsNumber || UNSPACED_SCRIPT.test(phrase.key)));
+    (isCity &&
+      (endsAddress || isCorroborated || followsNumber || UNSPACED_SCRIPT.test(phrase.key)));
   if (!isVouchedFor) return null;
   if (phrase.guess === 'misspelt' && !isCorroborated && !isCity) return null;
   if (/^[a-z]{1,3}$/.test(phrase.key) && !(standsAlone && (isMainName || isCity))) return null;
 
-  const inOtherCountry = !country.length && countries.some((named) => !agreeing.some((own) => overlap(own, named)));
+  const inOtherCountry =
+    !country.length && countries.some((named) => !agreeing.some((own) => overlap(own, named)));
   // A district named beside its city is as likely as the city, and says more.
   const city = standsAlone || touchesTown ? within?.town : undefined;
   const score =
@@ -107,7 +126,11 @@ function judge(
     (region.length ? WEIGHT.region : 0) +
     (county.length ? WEIGHT.county : 0) +
     (city ? WEIGHT.withinTown : 0) +
-    (shapes.some(({ isDistinctive }) => isDistinctive) ? WEIGHT.distinctivePostcode : shapes.length ? WEIGHT.plainPostcode : 0) +
+    (shapes.some(({ isDistinctive }) => isDistinctive)
+      ? WEIGHT.distinctivePostcode
+      : shapes.length
+        ? WEIGHT.plainPostcode
+        : 0) +
     (phrase.guess ? WEIGHT.guessedName : 0);
   return inOtherCountry && !isPlaced ? null : { town, score, within: within?.town ?? null };
 }
@@ -119,14 +142,29 @@ export function rankTowns(address: Address, phrases: Phrase[]): RankedTown[] {
   return phrases.flatMap((phrase) => {
     const { part, inStreet } = words[phrase.to - 1]!;
     // “Federal Way” is a town when it is all that a later part says.
-    const fillsLaterPart = words.every((word, at) => word.part !== part || word.inPostcode || covers(phrase, at));
+    const fillsLaterPart = words.every(
+      (word, at) => word.part !== part || word.inPostcode || covers(phrase, at),
+    );
     if (inStreet && !(fillsLaterPart && (phrase.from > 0 || phrase.to === words.length))) return [];
     if (words.slice(phrase.from, phrase.to).every((word) => word.inPostcode)) return [];
 
-    if (countries.some((named) => named.key !== phrase.key && covers(named, phrase.from) && covers(named, phrase.to - 1) && !phrase.guess)) return [];
+    if (
+      countries.some(
+        (named) =>
+          named.key !== phrase.key &&
+          covers(named, phrase.from) &&
+          covers(named, phrase.to - 1) &&
+          !phrase.guess,
+      )
+    )
+      return [];
 
     const isPartOfLonger = phrases.some(
-      (longer) => !longer.guess && longer.key !== phrase.key && covers(longer, phrase.from) && covers(longer, phrase.to - 1),
+      (longer) =>
+        !longer.guess &&
+        longer.key !== phrase.key &&
+        covers(longer, phrase.from) &&
+        covers(longer, phrase.to - 1),
     );
     const others = phrases.filter((other) => !overlap(other, phrase));
     const otherCountries = countries.filter((named) => others.includes(named));

@@ -21,7 +21,8 @@ export const STREET_OPENINGS = words(
 );
 
 /** A street's whole name in one word, as in “Hauptstraße”. */
-export const STREET_COMPOUND = /.{3}(strasse|str|gasse|platz|straat|laan|gracht|gatan|vagen|katu|vej|gade)$/;
+export const STREET_COMPOUND =
+  /.{3}(strasse|str|gasse|platz|straat|laan|gracht|gatan|vagen|katu|vej|gade)$/;
 
 const SHORT_WORDS = new Map(
   'street:st saint:st road:rd avenue:av ave:av avenida:av lane:ln drive:dr place:pl court:ct square:sq boulevard:bd blvd:bd crescent:cres terrace:tce highway:hwy north:n south:s east:e west:w rua:r calle:c'
@@ -47,7 +48,10 @@ export function possibleAddressKeys(all: string[]): string[] {
     for (const suffix of [...letter, '']) {
       const after = at + 1 + suffix.length;
       for (let length = 1; length <= LONGEST_STREET_WORDS; length += 1) {
-        for (const street of [all.slice(after, after + length), all.slice(Math.max(0, at - length), at)]) {
+        for (const street of [
+          all.slice(after, after + length),
+          all.slice(Math.max(0, at - length), at),
+        ]) {
           if (street.length) keys.add(`${streetKey(street)} ${all[at]}${suffix}`);
         }
       }

@@ -1,6 +1,16 @@
 /** Letters that Unicode does not decompose into a base letter and an accent. */
 const PLAIN_LETTERS: Record<string, string> = {
-  ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ð: 'd', þ: 'th', ı: 'i', ħ: 'h', ς: 'σ',
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ð: 'd',
+  þ: 'th',
+  ı: 'i',
+  ħ: 'h',
+  ς: 'σ',
 };
 const SPECIAL_LETTER = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
 
@@ -27,7 +37,12 @@ export const TOKEN = new RegExp(
 export const UNSPACED_SCRIPT = new RegExp(`[${UNSPACED}]`, 'u');
 
 const SHORT_FORMS = new Map([
-  ['saint', 'st'], ['sankt', 'st'], ['sint', 'st'], ['sainte', 'ste'], ['mount', 'mt'], ['fort', 'ft'],
+  ['saint', 'st'],
+  ['sankt', 'st'],
+  ['sint', 'st'],
+  ['sainte', 'ste'],
+  ['mount', 'mt'],
+  ['fort', 'ft'],
 ]);
 
 export const shortForm = (word: string): string => SHORT_FORMS.get(word) ?? word;

@@ -15,7 +15,13 @@ interface DateTimeInputProps extends Labelled, Omit<WallClockInputProps, 'mode'>
 }
 
 /** A labelled date or time picker outside a form. */
-export function DateTimeInput({ hint, error, clearable, mode = 'datetime', ...input }: DateTimeInputProps) {
+export function DateTimeInput({
+  hint,
+  error,
+  clearable,
+  mode = 'datetime',
+  ...input
+}: DateTimeInputProps) {
   const { t } = useTranslation('kit');
   return (
     <FieldFrame label={input.label} hint={hint} error={error}>
@@ -23,7 +29,9 @@ export function DateTimeInput({ hint, error, clearable, mode = 'datetime', ...in
         <Stack fill>
           <WallClockInput {...input} mode={mode} />
         </Stack>
-        {clearable && input.value !== '' && <IconButton icon={X} label={t('clear')} onPress={() => input.onChange('')} />}
+        {clearable && input.value !== '' && (
+          <IconButton icon={X} label={t('clear')} onPress={() => input.onChange('')} />
+        )}
       </Row>
     </FieldFrame>
   );
@@ -35,8 +43,17 @@ type DateTimeFieldProps<Values extends FieldValues, Output> = Bound<Values, Outp
     nullable?: boolean;
   };
 
-export function DateTimeField<Values extends FieldValues, Output>(props: DateTimeFieldProps<Values, Output>) {
+export function DateTimeField<Values extends FieldValues, Output>(
+  props: DateTimeFieldProps<Values, Output>,
+) {
   const { control, name, nullable, ...input } = props;
   const { value, onChange, error } = useField({ control, name });
-  return <DateTimeInput {...input} error={error} value={value ?? ''} onChange={(picked) => onChange(picked === '' && nullable ? null : picked)} />;
+  return (
+    <DateTimeInput
+      {...input}
+      error={error}
+      value={value ?? ''}
+      onChange={(picked) => onChange(picked === '' && nullable ? null : picked)}
+    />
+  );
 }

@@ -57,5 +57,10 @@ export const useControlStyles = makeStyles(({ colors, tones }) => ({
   focused: { borderColor: colors.ink },
   invalid: { borderColor: tones.danger.onSoft },
   multiline: { minHeight: 104, textAlignVertical: 'top' },
-  opener: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: space.sm },
+  opener: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.sm,
+  },
 }));

@@ -39,7 +39,13 @@ export function Input({ label, hint, error, kind = 'text', onFocus, onBlur, ...r
           setFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.box, styles.text, rest.multiline && styles.multiline, focused && styles.focused, !!error && styles.invalid]}
+        style={[
+          styles.box,
+          styles.text,
+          rest.multiline && styles.multiline,
+          focused && styles.focused,
+          !!error && styles.invalid,
+        ]}
       />
     </FieldFrame>
   );
@@ -52,7 +58,9 @@ type TextFieldProps<Values extends FieldValues, Output> = Bound<Values, Output> 
   };
 
 /** The form holds a number for the `number` and `decimal` kinds, and otherwise text. */
-export function TextField<Values extends FieldValues, Output>(props: TextFieldProps<Values, Output>) {
+export function TextField<Values extends FieldValues, Output>(
+  props: TextFieldProps<Values, Output>,
+) {
   const { control, name, nullable, ...input } = props;
   const field = useField({ control, name });
   const numeric = input.kind === 'number' || input.kind === 'decimal';

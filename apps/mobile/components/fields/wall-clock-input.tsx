@@ -33,12 +33,24 @@ export function WallClockInput({ label, mode, value, onChange }: WallClockInputP
     <Row gap="sm">
       {mode !== 'time' && (
         <Stack fill>
-          <Opener label={label} icon={Calendar} placeholder={t('date')} value={day?.toLocaleDateString(i18n.language, { dateStyle: 'medium' })} onPress={() => setPicking('date')} />
+          <Opener
+            label={label}
+            icon={Calendar}
+            placeholder={t('date')}
+            value={day?.toLocaleDateString(i18n.language, { dateStyle: 'medium' })}
+            onPress={() => setPicking('date')}
+          />
         </Stack>
       )}
       {mode !== 'date' && (
         <Stack fill={mode === 'time'}>
-          <Opener label={mode === 'time' ? label : `${label}, ${t('time')}`} icon={Clock} placeholder={t('time')} value={time} onPress={() => setPicking('time')} />
+          <Opener
+            label={mode === 'time' ? label : `${label}, ${t('time')}`}
+            icon={Clock}
+            placeholder={t('time')}
+            value={time}
+            onPress={() => setPicking('time')}
+          />
         </Stack>
       )}
       {picking === 'date' && (
@@ -49,7 +61,11 @@ export function WallClockInput({ label, mode, value, onChange }: WallClockInputP
           label={label}
           date={day}
           onDismiss={close}
-          onConfirm={(picked) => (picked.date ? pick(dayjs(picked.date).format(WALL_CLOCK_FORMATS.date), time || '12:00') : close())}
+          onConfirm={(picked) =>
+            picked.date
+              ? pick(dayjs(picked.date).format(WALL_CLOCK_FORMATS.date), time || '12:00')
+              : close()
+          }
         />
       )}
       {picking === 'time' && (
@@ -63,7 +79,12 @@ export function WallClockInput({ label, mode, value, onChange }: WallClockInputP
           hours={hours}
           minutes={minutes}
           onDismiss={close}
-          onConfirm={(picked) => pick(date || dayjs().format(WALL_CLOCK_FORMATS.date), `${twoDigits(picked.hours)}:${twoDigits(picked.minutes)}`)}
+          onConfirm={(picked) =>
+            pick(
+              date || dayjs().format(WALL_CLOCK_FORMATS.date),
+              `${twoDigits(picked.hours)}:${twoDigits(picked.minutes)}`,
+            )
+          }
         />
       )}
     </Row>

@@ -20,14 +20,25 @@ export function ActivityScreen() {
 
   const columns: Column<KeyEvent>[] = [
     { key: 'key', title: t('filters.key'), flex: 4, cell: (event) => event.keyLabel },
-    { key: 'what', title: t('columns.what'), flex: 4, cell: ({ type }) => <Pill {...EVENT_LOOKS[type]} label={t(`types.${type}`)} /> },
+    {
+      key: 'what',
+      title: t('columns.what'),
+      flex: 4,
+      cell: ({ type }) => <Pill {...EVENT_LOOKS[type]} label={t(`types.${type}`)} />,
+    },
     { key: 'who', title: t('columns.who'), flex: 5, cell: peopleOf },
     { key: 'note', title: t('columns.note'), flex: 3, cell: noteOf },
     { key: 'when', title: t('columns.when'), flex: 3.5, cell: (event) => formatDateTime(event.at) },
   ];
 
   return (
-    <Screen wide scroll={false} back title={t('title')} actions={<ExportButton of="events" filters={view.filters} />}>
+    <Screen
+      wide
+      scroll={false}
+      back
+      title={t('title')}
+      actions={<ExportButton of="events" filters={view.filters} />}
+    >
       <FilterBar {...view} />
       <Table
         query={query}

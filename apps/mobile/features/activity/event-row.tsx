@@ -64,15 +64,24 @@ export function noteOf({ type, note }: KeyEvent): string | null {
   return note;
 }
 
-const shortTime = (at: string): string => (formatDate(at) === formatDate(Date.now()) ? formatTime(at) : formatDate(at));
+const shortTime = (at: string): string =>
+  formatDate(at) === formatDate(Date.now()) ? formatTime(at) : formatDate(at);
 
 /** `ofOneKey` is for a key's own history, where its label would only repeat. */
 export function EventRow({ event, ofOneKey }: { event: KeyEvent; ofOneKey?: boolean }) {
   const { t } = useTranslation('activity');
   const what = t(`types.${event.type}`);
   const lines = ofOneKey
-    ? { title: what, subtitle: [formatDateTime(event.at), peopleOf(event)].filter(Boolean).join(' · ') }
-    : { title: event.keyLabel, subtitle: [what, peopleOf(event)].filter(Boolean).join(' · '), value: shortTime(event.at), href: `/keys/${event.keyId}` };
+    ? {
+        title: what,
+        subtitle: [formatDateTime(event.at), peopleOf(event)].filter(Boolean).join(' · '),
+      }
+    : {
+        title: event.keyLabel,
+        subtitle: [what, peopleOf(event)].filter(Boolean).join(' · '),
+        value: shortTime(event.at),
+        href: `/keys/${event.keyId}`,
+      };
   return (
     <ListRow {...EVENT_LOOKS[event.type]} {...lines}>
       {event.note ? <Text variant="small">{noteOf(event)}</Text> : null}

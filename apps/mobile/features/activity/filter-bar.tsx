@@ -39,22 +39,49 @@ export function FilterBar({ params, filters, set }: ActivityFilters) {
   /** Opens its picker while it is off, and switches off while it is on. */
   const chip = (name: Filter, value: string | undefined, off: Parameters<typeof set>[0]) =>
     value ? (
-      <Button compact icon={X} label={value} spokenLabel={t('kit:removeFilter', { name: value })} onPress={() => set(off)} />
+      <Button
+        compact
+        icon={X}
+        label={value}
+        spokenLabel={t('kit:removeFilter', { name: value })}
+        onPress={() => set(off)}
+      />
     ) : (
-      <Button compact variant="secondary" icon={isDesk ? ChevronDown : undefined} label={t(`filters.${name}`)} onPress={() => setOpen(name)} />
+      <Button
+        compact
+        variant="secondary"
+        icon={isDesk ? ChevronDown : undefined}
+        label={t(`filters.${name}`)}
+        onPress={() => setOpen(name)}
+      />
     );
 
   return (
     <Row gap="sm" wrap>
       {chip('key', params.keyId && (key.data?.label ?? t('filters.key')), { keyId: undefined })}
-      {inOffice && chip('person', params.personId && (params.personName ?? t('filters.person')), { personId: undefined, personName: undefined })}
+      {inOffice &&
+        chip('person', params.personId && (params.personName ?? t('filters.person')), {
+          personId: undefined,
+          personName: undefined,
+        })}
       {chip('type', filters.type && t(`types.${filters.type}`), { type: undefined })}
-      {chip('dates', dates.some(Boolean) ? dates.map((day) => (day ? formatDate(day) : '…')).join(' – ') : undefined, { from: undefined, to: undefined })}
+      {chip(
+        'dates',
+        dates.some(Boolean)
+          ? dates.map((day) => (day ? formatDate(day) : '…')).join(' – ')
+          : undefined,
+        { from: undefined, to: undefined },
+      )}
       {open === 'key' && <KeySheet onPick={pick} onClose={close} />}
       {open === 'person' && <PersonSheet onPick={pick} onClose={close} />}
       {open === 'dates' && <DatesSheet onPick={pick} onClose={close} />}
       <Sheet visible={open === 'type'} title={t('filters.type')} onClose={close}>
-        <RadioList label={t('filters.type')} value={filters.type} options={KEY_EVENT_TYPES.map((value) => ({ value, label: t(`types.${value}`) }))} onChange={(type) => pick({ type })} />
+        <RadioList
+          label={t('filters.type')}
+          value={filters.type}
+          options={KEY_EVENT_TYPES.map((value) => ({ value, label: t(`types.${value}`) }))}
+          onChange={(type) => pick({ type })}
+        />
       </Sheet>
     </Row>
   );
@@ -68,7 +95,11 @@ interface PickerProps {
 function KeySheet({ onPick, onClose }: PickerProps) {
   const { t } = useTranslation('activity');
   const search = useSearch();
-  const keys = useCall(listKeys, { q: search.settled, sort: 'label', limit: 20 }, { keepPrevious: true });
+  const keys = useCall(
+    listKeys,
+    { q: search.settled, sort: 'label', limit: 20 },
+    { keepPrevious: true },
+  );
   return (
     <SearchSheet
       visible
@@ -77,7 +108,15 @@ function KeySheet({ onPick, onClose }: PickerProps) {
       search={search}
       query={keys}
       onClose={onClose}
-      renderItem={({ id, label, propertyName }) => <ListRow key={id} icon={KeyRound} title={label} subtitle={propertyName} onPress={() => onPick({ keyId: id })} />}
+      renderItem={({ id, label, propertyName }) => (
+        <ListRow
+          key={id}
+          icon={KeyRound}
+          title={label}
+          subtitle={propertyName}
+          onPress={() => onPick({ keyId: id })}
+        />
+      )}
     />
   );
 }
@@ -87,16 +126,29 @@ function PersonSheet({ onPick, onClose }: PickerProps) {
   const search = useSearch();
   const staff = useCall(listStaff, {}).data?.items ?? [];
   const contacts = useCall(listContacts, { q: search.settled, limit: 20 }, { keepPrevious: true });
-  const colleagues = staff.filter(({ name }) => name.toLowerCase().includes(search.settled.toLowerCase()));
+  const colleagues = staff.filter(({ name }) =>
+    name.toLowerCase().includes(search.settled.toLowerCase()),
+  );
   return (
     <SearchSheet
       visible
       title={t('filters.person')}
       label={t('kit:search')}
       search={search}
-      query={{ ...contacts, data: contacts.data && { items: [...colleagues, ...contacts.data.items] } }}
+      query={{
+        ...contacts,
+        data: contacts.data && { items: [...colleagues, ...contacts.data.items] },
+      }}
       onClose={onClose}
-      renderItem={(person) => <ListRow key={person.id} icon={User} title={person.name} subtitle={t('role' in person ? 'colleague' : 'contact')} onPress={() => onPick({ personId: person.id, personName: person.name })} />}
+      renderItem={(person) => (
+        <ListRow
+          key={person.id}
+          icon={User}
+          title={person.name}
+          subtitle={t('role' in person ? 'colleague' : 'contact')}
+          onPress={() => onPick({ personId: person.id, personName: person.name })}
+        />
+      )}
     />
   );
 }
@@ -107,9 +159,27 @@ function DatesSheet({ onPick, onClose }: PickerProps) {
   const [to, setTo] = useState('');
   const backwards = from !== '' && to !== '' && to < from;
   return (
-    <Sheet visible title={t('filters.dates')} onClose={onClose} footer={<Button label={t('apply')} disabled={backwards} onPress={() => onPick({ from: from || undefined, to: to || undefined })} />}>
+    <Sheet
+      visible
+      title={t('filters.dates')}
+      onClose={onClose}
+      footer={
+        <Button
+          label={t('apply')}
+          disabled={backwards}
+          onPress={() => onPick({ from: from || undefined, to: to || undefined })}
+        />
+      }
+    >
       <DateTimeInput mode="date" clearable label={t('from')} value={from} onChange={setFrom} />
-      <DateTimeInput mode="date" clearable label={t('to')} value={to} onChange={setTo} error={backwards ? t('backwards') : undefined} />
+      <DateTimeInput
+        mode="date"
+        clearable
+        label={t('to')}
+        value={to}
+        onChange={setTo}
+        error={backwards ? t('backwards') : undefined}
+      />
     </Sheet>
   );
 }

@@ -6,7 +6,14 @@ import { router, useLocalSearchParams } from 'expo-router';
 /** `from` and `to` are days in the viewer's zone, both included. */
 type Params = Partial<Record<'keyId' | 'personId' | 'personName' | 'type' | 'from' | 'to', string>>;
 
-const NONE: Params = { keyId: undefined, personId: undefined, personName: undefined, type: undefined, from: undefined, to: undefined };
+const NONE: Params = {
+  keyId: undefined,
+  personId: undefined,
+  personName: undefined,
+  type: undefined,
+  from: undefined,
+  to: undefined,
+};
 
 function startOf(day: string | undefined, daysLater = 0): string | undefined {
   const start = dayjs(day ?? '').add(daysLater, 'day');

@@ -21,10 +21,18 @@ interface AdminScreenProps extends Pick<ComponentProps<typeof Screen>, 'actions'
 /** One section of the console, under the row that leads to the others. */
 export function AdminScreen({ section, children, ...screen }: AdminScreenProps) {
   const { t } = useTranslation('admin');
-  const options = (Object.keys(SECTIONS) as SectionName[]).map((value) => ({ value, label: t(`section.${value}`) }));
+  const options = (Object.keys(SECTIONS) as SectionName[]).map((value) => ({
+    value,
+    label: t(`section.${value}`),
+  }));
   return (
     <Screen wide title={t('title')} {...screen}>
-      <Chips label={t('title')} options={options} value={section} onChange={(name) => router.replace(SECTIONS[name])} />
+      <Chips
+        label={t('title')}
+        options={options}
+        value={section}
+        onChange={(name) => router.replace(SECTIONS[name])}
+      />
       {children}
     </Screen>
   );

@@ -1,4 +1,8 @@
-import { answerStoreRequests, type RequestStatus, type StoreRequest } from '@latchway/shared/contracts/store-requests';
+import {
+  answerStoreRequests,
+  type RequestStatus,
+  type StoreRequest,
+} from '@latchway/shared/contracts/store-requests';
 import { findStores } from '@latchway/shared/contracts/stores';
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
@@ -17,13 +21,23 @@ export interface Answer {
 
 const NEARBY = { withinM: 25_000, hasSpace: true, limit: 5 };
 
-export function AnswerSheet({ answer: { status, requests }, onClose }: { answer: Answer; onClose: () => void }) {
+export function AnswerSheet({
+  answer: { status, requests },
+  onClose,
+}: {
+  answer: Answer;
+  onClose: () => void;
+}) {
   const { t } = useTranslation('admin');
   const ids = requests.map(({ id }) => id);
   const { lat, lng } = requests[0]!;
   const isOpening = status === 'opened';
-  const nearby = useCall(findStores, { lat, lng, ...NEARBY }, { enabled: isOpening }).data?.items ?? [];
-  const form = useCallForm(answerStoreRequests, { defaultValues: { ids, status, note: '' }, onSuccess: onClose });
+  const nearby =
+    useCall(findStores, { lat, lng, ...NEARBY }, { enabled: isOpening }).data?.items ?? [];
+  const form = useCallForm(answerStoreRequests, {
+    defaultValues: { ids, status, note: '' },
+    onSuccess: onClose,
+  });
   const canSend = !isOpening || nearby.length > 0;
 
   return (
@@ -32,13 +46,36 @@ export function AnswerSheet({ answer: { status, requests }, onClose }: { answer:
       title={t(`requests.to.${status}`)}
       message={t('requests.told', { count: ids.length })}
       onClose={onClose}
-      footer={canSend && <Button label={t('requests.send')} loading={form.isSending} onPress={form.submit} />}
+      footer={
+        canSend && (
+          <Button label={t('requests.send')} loading={form.isSending} onPress={form.submit} />
+        )
+      }
     >
-      {isOpening && <Button label={t('requests.newStore')} variant={canSend ? 'secondary' : 'primary'} onPress={onClose} href={{ pathname: '/admin/stores/edit', params: { requests: ids.join() } }} />}
-      {isOpening && canSend && (
-        <ChoiceField control={form.control} name="storeId" look="rows" label={t('requests.existing')} options={nearby.map(({ id, name, distanceM }) => ({ value: id, label: name, hint: describeDistance(distanceM, 'district') }))} />
+      {isOpening && (
+        <Button
+          label={t('requests.newStore')}
+          variant={canSend ? 'secondary' : 'primary'}
+          onPress={onClose}
+          href={{ pathname: '/admin/stores/edit', params: { requests: ids.join() } }}
+        />
       )}
-      {canSend && <TextField control={form.control} name="note" multiline label={t('requests.note')} />}
+      {isOpening && canSend && (
+        <ChoiceField
+          control={form.control}
+          name="storeId"
+          look="rows"
+          label={t('requests.existing')}
+          options={nearby.map(({ id, name, distanceM }) => ({
+            value: id,
+            label: name,
+            hint: describeDistance(distanceM, 'district'),
+          }))}
+        />
+      )}
+      {canSend && (
+        <TextField control={form.control} name="note" multiline label={t('requests.note')} />
+      )}
       <Banner tone="danger" message={form.reason} />
     </Sheet>
   );

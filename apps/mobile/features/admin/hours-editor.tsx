@@ -15,12 +15,21 @@ import { NEW_PERIOD, type StoreValues } from './store-values';
 
 const MOST_PERIODS = 4;
 
-export function HoursEditor({ control, setValue, getValues }: Pick<UseFormReturn<StoreValues>, 'control' | 'setValue' | 'getValues'>) {
+export function HoursEditor({
+  control,
+  setValue,
+  getValues,
+}: Pick<UseFormReturn<StoreValues>, 'control' | 'setValue' | 'getValues'>) {
   const { t } = useTranslation('admin');
   const open24h = useWatch({ control, name: 'open24h' });
   const copyMonday = () => {
     const periods = getValues('hours.weekly.mon');
-    for (const day of WEEKDAYS.slice(1)) setValue(`hours.weekly.${day}`, periods.map((period) => ({ ...period })), { shouldDirty: true });
+    for (const day of WEEKDAYS.slice(1))
+      setValue(
+        `hours.weekly.${day}`,
+        periods.map((period) => ({ ...period })),
+        { shouldDirty: true },
+      );
   };
   return (
     <>
@@ -30,7 +39,9 @@ export function HoursEditor({ control, setValue, getValues }: Pick<UseFormReturn
           <>
             <DayHours control={control} day="mon" />
             <Button icon={Copy} variant="secondary" label={t('hours.copy')} onPress={copyMonday} />
-            {WEEKDAYS.slice(1).map((day) => <DayHours key={day} control={control} day={day} />)}
+            {WEEKDAYS.slice(1).map((day) => (
+              <DayHours key={day} control={control} day={day} />
+            ))}
           </>
         )}
       </Section>
@@ -51,14 +62,32 @@ function DayHours({ control, day }: { control: Control<StoreValues>; day: Weekda
           <Text variant="strong">{dayName}</Text>
           {fields.length === 0 && <Text tone="muted">{t('stores:opening.closed')}</Text>}
         </Row>
-        {fields.length > 0 && <IconButton icon={Minus} variant="text" label={t('hours.remove', { day: dayName })} onPress={() => remove(fields.length - 1)} />}
-<IconButton icon={Plus} variant="text" label={t('hours.add', { day: dayName })} disabled={fields.length >= MOST_PERIODS} onPress={() => append(NEW_PERIOD)} />
+        {fields.length > 0 && (
+          <IconButton
+            icon={Minus}
+            variant="text"
+            label={t('hours.remove', { day: dayName })}
+            onPress={() => remove(fields.length - 1)}
+          />
+        )}
+        <IconButton
+          icon={Plus}
+          variant="text"
+          label={t('hours.add', { day: dayName })}
+          disabled={fields.length >= MOST_PERIODS}
+          onPress={() => append(NEW_PERIOD)}
+        />
       </Row>
       {fields.map(({ id }, index) => (
         <Row key={id} gap="sm" align="flex-start">
           {(['open', 'close'] as const).map((edge) => (
             <Stack key={edge} fill>
-              <DateTimeField control={control} name={`${name}.${index}.${edge}`} mode="time" label={t(`hours.${edge}`)} />
+              <DateTimeField
+                control={control}
+                name={`${name}.${index}.${edge}`}
+                mode="time"
+                label={t(`hours.${edge}`)}
+              />
             </Stack>
           ))}
         </Row>
@@ -75,13 +104,28 @@ function Closures({ control }: { control: Control<StoreValues> }) {
       {fields.map(({ id }, index) => (
         <Card key={id}>
           {(['from', 'to'] as const).map((edge) => (
-            <DateTimeField key={edge} control={control} name={`hours.closures.${index}.${edge}`} mode="date" label={t(`closure.${edge}`)} />
+            <DateTimeField
+              key={edge}
+              control={control}
+              name={`hours.closures.${index}.${edge}`}
+              mode="date"
+              label={t(`closure.${edge}`)}
+            />
           ))}
-          <TextField control={control} name={`hours.closures.${index}.note`} label={t('closure.note')} />
+          <TextField
+            control={control}
+            name={`hours.closures.${index}.note`}
+            label={t('closure.note')}
+          />
           <Button variant="dangerText" label={t('closure.remove')} onPress={() => remove(index)} />
         </Card>
       ))}
-      <Button icon={Plus} variant="secondary" label={t('closure.add')} onPress={() => append({ from: '', to: '', note: '' })} />
+      <Button
+        icon={Plus}
+        variant="secondary"
+        label={t('closure.add')}
+        onPress={() => append({ from: '', to: '', note: '' })}
+      />
     </Section>
   );
 }

@@ -18,7 +18,8 @@ export function OccupancyScreen() {
   const { t } = useTranslation('admin');
   const query = useCall(getOccupancy, {});
   const items = query.data?.items;
-  const total = (figure: 'stores' | 'used' | 'nearlyFull') => items?.reduce((sum, item) => sum + item[figure], 0) ?? '–';
+  const total = (figure: 'stores' | 'used' | 'nearlyFull') =>
+    items?.reduce((sum, item) => sum + item[figure], 0) ?? '–';
   return (
     <AdminScreen section="occupancy" scroll={false}>
       <Row gap="sm">
@@ -31,10 +32,24 @@ export function OccupancyScreen() {
         keyOf={({ country }) => country}
         hrefOf={hrefOf}
         columns={[
-          { key: 'country', title: t('field.country'), cell: ({ country }) => countryName(country), flex: 2 },
+          {
+            key: 'country',
+            title: t('field.country'),
+            cell: ({ country }) => countryName(country),
+            flex: 2,
+          },
           { key: 'stores', title: t('section.stores'), cell: ({ stores }) => stores },
-          { key: 'nearlyFull', title: t('stores.view.nearlyFull'), cell: ({ nearlyFull }) => nearlyFull },
-          { key: 'used', title: t('occupancy.used'), cell: (item) => <Occupancy {...item} />, flex: 2 },
+          {
+            key: 'nearlyFull',
+            title: t('stores.view.nearlyFull'),
+            cell: ({ nearlyFull }) => nearlyFull,
+          },
+          {
+            key: 'used',
+            title: t('occupancy.used'),
+            cell: (item) => <Occupancy {...item} />,
+            flex: 2,
+          },
         ]}
         phoneRow={(item) => (
           <ListRow title={countryName(item.country)} href={hrefOf(item)}>

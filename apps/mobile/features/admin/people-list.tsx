@@ -33,7 +33,16 @@ export function PeopleList({ query, keptId, onRemove }: PeopleListProps) {
                 icon={User}
                 title={person.name}
                 subtitle={person.email}
-                action={person.id !== keptId && <IconButton icon={UserMinus} variant="text" label={t('people.remove', { email: person.email })} onPress={() => setLeaving(person)} />}
+                action={
+                  person.id !== keptId && (
+                    <IconButton
+                      icon={UserMinus}
+                      variant="text"
+                      label={t('people.remove', { email: person.email })}
+                      onPress={() => setLeaving(person)}
+                    />
+                  )
+                }
               />
             ))
           )

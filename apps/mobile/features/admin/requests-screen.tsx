@@ -30,13 +30,20 @@ export function RequestsScreen() {
   ];
   return (
     <AdminScreen section="requests">
-      <Segmented label={t('section.requests')} options={options} value={answered} onChange={setAnswered} />
+      <Segmented
+        label={t('section.requests')}
+        options={options}
+        value={answered}
+        onChange={setAnswered}
+      />
       <QueryState query={query}>
         {({ items }) =>
           items.length === 0 ? (
             <Empty icon={Inbox} title={t('requests.none')} message={t('requests.noneHint')} />
           ) : (
-            items.map((area) => <AreaCard key={`${area.area} ${area.country}`} area={area} isAnswered={answered} />)
+            items.map((area) => (
+              <AreaCard key={`${area.area} ${area.country}`} area={area} isAnswered={answered} />
+            ))
           )
         }
       </QueryState>
@@ -44,24 +51,43 @@ export function RequestsScreen() {
   );
 }
 
-function AreaCard({ area: { area, country, expectedVolume, requests }, isAnswered }: { area: RequestArea; isAnswered: boolean }) {
+function AreaCard({
+  area: { area, country, expectedVolume, requests },
+  isAnswered,
+}: {
+  area: RequestArea;
+  isAnswered: boolean;
+}) {
   const { t } = useTranslation('admin');
   const [leftOut, setLeftOut] = useState<string[]>([]);
   const [answer, setAnswer] = useState<Answer>();
   const chosen = requests.filter(({ id }) => !leftOut.includes(id));
-  const toggle = (id: string) => setLeftOut(leftOut.includes(id) ? leftOut.filter((other) => other !== id) : [...leftOut, id]);
+  const toggle = (id: string) =>
+    setLeftOut(leftOut.includes(id) ? leftOut.filter((other) => other !== id) : [...leftOut, id]);
 
   return (
     <Card>
       <Stack gap="none">
-        <Text variant="subheading" level={2}>{country ? `${area} · ${countryName(country)}` : area}</Text>
-        <Text variant="small" tone="muted">{t('requests.volume', { count: expectedVolume })}</Text>
+        <Text variant="subheading" level={2}>
+          {country ? `${area} · ${countryName(country)}` : area}
+        </Text>
+        <Text variant="small" tone="muted">
+          {t('requests.volume', { count: expectedVolume })}
+        </Text>
       </Stack>
       <Stack gap="none">
         {requests.map(({ id, address, email, expectedVolume: count, createdAt, status }) => (
           <ListRow
             key={id}
-            leading={!isAnswered && <Checkbox label={address} checked={!leftOut.includes(id)} onChange={() => toggle(id)} />}
+            leading={
+              !isAnswered && (
+                <Checkbox
+                  label={address}
+                  checked={!leftOut.includes(id)}
+                  onChange={() => toggle(id)}
+                />
+              )
+            }
             title={address}
             subtitle={`${email} · ${t('requests.volume', { count })} · ${formatDate(createdAt)}`}
             value={<RequestStatusPill status={status} />}
@@ -72,7 +98,16 @@ function AreaCard({ area: { area, country, expectedVolume, requests }, isAnswere
         <Row gap="sm" wrap>
           {ANSWERS.map((status) => {
             const fitting = chosen.filter((request) => canAnswer(request.status, status));
-            return <Button key={status} compact label={t(`requests.to.${status}`)} variant={status === 'opened' ? 'primary' : 'secondary'} disabled={fitting.length === 0} onPress={() => setAnswer({ status, requests: fitting })} />;
+            return (
+              <Button
+                key={status}
+                compact
+                label={t(`requests.to.${status}`)}
+                variant={status === 'opened' ? 'primary' : 'secondary'}
+                disabled={fitting.length === 0}
+                onPress={() => setAnswer({ status, requests: fitting })}
+              />
+            );
           })}
         </Row>
       )}

@@ -36,16 +36,26 @@ export function StoreEditScreen() {
 
 function StoreForm({ store, requestIds }: { store?: Store; requestIds?: string[] }) {
   const { t } = useTranslation('admin');
-  const [pin, setPin] = useState<Pin | null>(store ? { lat: store.lat, lng: store.lng, precision: 'exact' } : null);
-  const form = useCallForm<typeof createStore | typeof updateStore, StoreValues>(store ? updateStore : createStore, {
-    defaultValues: store ? valuesOf(store) : NEW_STORE,
-    toInput: (values) => ({ ...values, ...pin!, ...(store ? { id: store.id } : { requestIds }), outdoors: values.kind === 'locker' && values.outdoors }),
-    onSuccess: ({ id }) => {
-      toast.success(t('store.saved'));
-      if (store) goBack(`/admin/stores/${id}`);
-      else router.replace(`/admin/stores/${id}`);
+  const [pin, setPin] = useState<Pin | null>(
+    store ? { lat: store.lat, lng: store.lng, precision: 'exact' } : null,
+  );
+  const form = useCallForm<typeof createStore | typeof updateStore, StoreValues>(
+    store ? updateStore : createStore,
+    {
+      defaultValues: store ? valuesOf(store) : NEW_STORE,
+      toInput: (values) => ({
+        ...values,
+        ...pin!,
+        ...(store ? { id: store.id } : { requestIds }),
+        outdoors: values.kind === 'locker' && values.outdoors,
+      }),
+      onSuccess: ({ id }) => {
+        toast.success(t('store.saved'));
+        if (store) goBack(`/admin/stores/${id}`);
+        else router.replace(`/admin/stores/${id}`);
+      },
     },
-  });
+  );
   const { control } = form;
   const kind = useWatch({ control, name: 'kind' });
 
@@ -56,13 +66,16 @@ function StoreForm({ store, requestIds }: { store?: Store; requestIds?: string[]
     if (!next) return;
     form.clearErrors('address');
     form.setValue('timezone', '');
-    const described = found ?? (await send(geocode, { q: coordinatesOf(next) }).catch(() => undefined))?.items[0];
+    const described =
+      found ?? (await send(geocode, { q: coordinatesOf(next) }).catch(() => undefined))?.items[0];
     if (described?.country) form.setValue('country', described.country, { shouldValidate: true });
   }
 
   // Guests are sent to this point, so the middle of a postcode won't do.
   const save = () =>
-    pin && !isGuessed(pin.precision) ? form.submit() : form.setError('address', { message: t('store.needsPin') }, { shouldFocus: true });
+    pin && !isGuessed(pin.precision)
+      ? form.submit()
+      : form.setError('address', { message: t('store.needsPin') }, { shouldFocus: true });
 
   return (
     <Screen
@@ -72,20 +85,68 @@ function StoreForm({ store, requestIds }: { store?: Store; requestIds?: string[]
       footer={
         <>
           <Banner tone="danger" message={form.reason} />
-          <Button label={t(store ? 'kit:save' : 'store.open')} loading={form.isSending} onPress={save} />
+          <Button
+            label={t(store ? 'kit:save' : 'store.open')}
+            loading={form.isSending}
+            onPress={save}
+          />
         </>
       }
     >
-      <Banner tone="info" message={requestIds && t('store.answers', { count: requestIds.length })} />
+      <Banner
+        tone="info"
+        message={requestIds && t('store.answers', { count: requestIds.length })}
+      />
       <TextField control={control} name="name" label={t('field.name')} />
-      <ChoiceField control={control} name="kind" look="segmented" label={t('field.kind')} options={STORE_KINDS.map((value) => ({ value, label: t(`stores:kind.${value}`) }))} />
-      {kind === 'locker' && <SwitchField control={control} name="outdoors" label={t('field.outdoors')} />}
-      <AddressField control={control} name="address" label={t('field.address')} hereLabel={t('store.here')} pin={pin} onPin={place} />
+      <ChoiceField
+        control={control}
+        name="kind"
+        look="segmented"
+        label={t('field.kind')}
+        options={STORE_KINDS.map((value) => ({ value, label: t(`stores:kind.${value}`) }))}
+      />
+      {kind === 'locker' && (
+        <SwitchField control={control} name="outdoors" label={t('field.outdoors')} />
+      )}
+      <AddressField
+        control={control}
+        name="address"
+        label={t('field.address')}
+        hereLabel={t('store.here')}
+        pin={pin}
+        onPin={place}
+      />
       <TextField control={control} name="country" label={t('field.country')} />
-      <TextField control={control} name="timezone" label={t('field.timezone')} hint={t('store.zoneHint')} autoCapitalize="none" />
-      <TextField control={control} name="capacity" kind="number" label={t('field.capacity')} hint={store && t('inUse', { used: store.used, capacity: store.capacity })} />
-      <TextField control={control} name="accessNotes" multiline label={t('field.accessNotes')} hint={t('store.notesHint')} />
-      {!store && <TextField control={control} name="partnerEmail" kind="email" label={t('field.partnerEmail')} hint={t('store.partnerHint')} />}
+      <TextField
+        control={control}
+        name="timezone"
+        label={t('field.timezone')}
+        hint={t('store.zoneHint')}
+        autoCapitalize="none"
+      />
+      <TextField
+        control={control}
+        name="capacity"
+        kind="number"
+        label={t('field.capacity')}
+        hint={store && t('inUse', { used: store.used, capacity: store.capacity })}
+      />
+      <TextField
+        control={control}
+        name="accessNotes"
+        multiline
+        label={t('field.accessNotes')}
+        hint={t('store.notesHint')}
+      />
+      {!store && (
+        <TextField
+          control={control}
+          name="partnerEmail"
+          kind="email"
+          label={t('field.partnerEmail')}
+          hint={t('store.partnerHint')}
+        />
+      )}
       <HoursEditor {...form} />
     </Screen>
   );

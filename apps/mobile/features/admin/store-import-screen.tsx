@@ -1,4 +1,9 @@
-import { importStores, MOST_IMPORTED_STORES, STORE_COLUMNS, type StoreColumn } from '@latchway/shared/contracts/network';
+import {
+  importStores,
+  MOST_IMPORTED_STORES,
+  STORE_COLUMNS,
+  type StoreColumn,
+} from '@latchway/shared/contracts/network';
 import { STORE_COLUMN_HINTS } from '@latchway/shared/sheets/store-columns';
 import { router } from 'expo-router';
 import { Banner } from '@/components/banner';
@@ -15,7 +20,18 @@ import { useSpreadsheet } from '@/features/sheets/use-spreadsheet';
 import { useAction } from '@/lib/api';
 import { useTranslation } from '@/lib/text';
 
-const EXAMPLE = ['Corner Grocery', 'shop', 'Rua Augusta 1, 1100-053 Lisboa', 'PT', '38.7089', '-9.1369', '30', 'Mon-Fri 08:00-22:00; Sat-Sun 09:00-13:00', '', ''];
+const EXAMPLE = [
+  'Corner Grocery',
+  'shop',
+  'Rua Augusta 1, 1100-053 Lisboa',
+  'PT',
+  '38.7089',
+  '-9.1369',
+  '30',
+  'Mon-Fri 08:00-22:00; Sat-Sun 09:00-13:00',
+  '',
+  '',
+];
 const LONGEST_CELL = 2000;
 const timeoutMs = 120_000;
 
@@ -33,7 +49,11 @@ export function StoreImportScreen() {
   });
 
   if (!file) {
-    const saveTemplate = () => saveCsv('stores.csv', [STORE_COLUMNS.map((column) => STORE_COLUMN_HINTS[column].names[0]!), EXAMPLE]);
+    const saveTemplate = () =>
+      saveCsv('stores.csv', [
+        STORE_COLUMNS.map((column) => STORE_COLUMN_HINTS[column].names[0]!),
+        EXAMPLE,
+      ]);
     return (
       <Screen back="/admin" title={t('import.title')} subtitle={t('import.subtitle')}>
         <FileChooser spreadsheet={spreadsheet} title={t('import.choose')}>
@@ -44,16 +64,38 @@ export function StoreImportScreen() {
   }
 
   // A shifted row would put its values in the wrong fields, so it is never sent.
-  const shifted = records.filter(({ overflows }) => overflows).map(({ row }) => ({ row, reason: t('sheets:row.overflows') }));
+  const shifted = records
+    .filter(({ overflows }) => overflows)
+    .map(({ row }) => ({ row, reason: t('sheets:row.overflows') }));
   const rows = records
     .filter(({ overflows }) => !overflows)
-    .map(({ row, values }) => ({ row, values: Object.fromEntries(STORE_COLUMNS.map((column) => [column, values[column].slice(0, LONGEST_CELL)])) }));
+    .map(({ row, values }) => ({
+      row,
+      values: Object.fromEntries(
+        STORE_COLUMNS.map((column) => [column, values[column].slice(0, LONGEST_CELL)]),
+      ),
+    }));
 
   if (!check.data) {
-    const tooMany = rows.length > MOST_IMPORTED_STORES ? t('sheets:file.too_many_rows', { rows: rows.length, limit: MOST_IMPORTED_STORES }) : null;
+    const tooMany =
+      rows.length > MOST_IMPORTED_STORES
+        ? t('sheets:file.too_many_rows', { rows: rows.length, limit: MOST_IMPORTED_STORES })
+        : null;
     const obstacle = rows.length === 0 ? (shifted[0]?.reason ?? t('sheets:file.empty')) : tooMany;
     return (
-      <Screen back={spreadsheet.close} title={t('import.columns')} subtitle={file.name} footer={<Button label={t('import.check')} disabled={obstacle !== null} loading={check.isPending} onPress={() => check.mutate({ rows, preview: true })} />}>
+      <Screen
+        back={spreadsheet.close}
+        title={t('import.columns')}
+        subtitle={file.name}
+        footer={
+          <Button
+            label={t('import.check')}
+            disabled={obstacle !== null}
+            loading={check.isPending}
+            onPress={() => check.mutate({ rows, preview: true })}
+          />
+        }
+      >
         <Banner tone="warning" message={obstacle} />
         <ColumnMapper spreadsheet={spreadsheet} nameOf={(column) => t(`field.${column}`)} />
       </Screen>
@@ -63,13 +105,31 @@ export function StoreImportScreen() {
   const { created } = check.data;
   const errors = [...shifted, ...check.data.errors].sort((a, b) => a.row - b.row);
   return (
-    <Screen back={check.reset} title={t('import.preview')} subtitle={file.name} footer={<Button label={t('import.confirm', { count: created })} disabled={created === 0} loading={confirm.isPending} onPress={() => confirm.mutate({ rows })} />}>
+    <Screen
+      back={check.reset}
+      title={t('import.preview')}
+      subtitle={file.name}
+      footer={
+        <Button
+          label={t('import.confirm', { count: created })}
+          disabled={created === 0}
+          loading={confirm.isPending}
+          onPress={() => confirm.mutate({ rows })}
+        />
+      }
+    >
       <Row>
         <StatCard label={t('import.ready')} value={created} tone="success" />
-        <StatCard label={t('import.skipped')} value={errors.length} tone={errors.length ? 'warning' : undefined} />
+        <StatCard
+          label={t('import.skipped')}
+          value={errors.length}
+          tone={errors.length ? 'warning' : undefined}
+        />
       </Row>
       <Stack gap="none">
-        {errors.map(({ row, reason }) => <ListRow key={row} title={t('import.row', { row })} subtitle={reason} />)}
+        {errors.map(({ row, reason }) => (
+          <ListRow key={row} title={t('import.row', { row })} subtitle={reason} />
+        ))}
       </Stack>
     </Screen>
   );

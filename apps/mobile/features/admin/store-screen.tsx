@@ -32,7 +32,15 @@ export function StoreScreen() {
       back="/admin"
       title={query.data?.name ?? t('section.stores')}
       subtitle={query.data?.address}
-      actions={<Button compact variant="secondary" icon={Pencil} label={t('kit:edit')} href={{ pathname: '/admin/stores/edit', params: { id } }} />}
+      actions={
+        <Button
+          compact
+          variant="secondary"
+          icon={Pencil}
+          label={t('kit:edit')}
+          href={{ pathname: '/admin/stores/edit', params: { id } }}
+        />
+      }
     >
       <QueryState query={query}>
         {(store) => (
@@ -92,12 +100,25 @@ function Partners({ storeId: id }: { storeId: string }) {
 function StatusActions({ store: { id, status, used } }: { store: Store }) {
   const { t } = useTranslation('admin');
   const [wanted, setWanted] = useState<StoreStatus>();
-  const change = useAction(updateStore, { inlineError: true, onSuccess: () => setWanted(undefined) });
+  const change = useAction(updateStore, {
+    inlineError: true,
+    onSuccess: () => setWanted(undefined),
+  });
   const next = status === 'open' ? 'paused' : 'open';
   return (
     <Stack gap="xs">
-      <Button label={t(`status.${next}.action`)} variant="secondary" onPress={() => setWanted(next)} />
-      {status !== 'closed' && <Button label={t('status.closed.action')} variant="dangerText" onPress={() => setWanted('closed')} />}
+      <Button
+        label={t(`status.${next}.action`)}
+        variant="secondary"
+        onPress={() => setWanted(next)}
+      />
+      {status !== 'closed' && (
+        <Button
+          label={t('status.closed.action')}
+          variant="dangerText"
+          onPress={() => setWanted('closed')}
+        />
+      )}
       {wanted && (
         <ConfirmSheet
           visible

@@ -17,8 +17,14 @@ export function Occupancy({ used, capacity }: Pick<Store, 'used' | 'capacity'>) 
   const label = t('inUse', { used, capacity });
   return (
     <Stack gap="xs">
-      <Text variant="small" tone="muted">{label}</Text>
-      <Progress label={label} value={capacity ? used / capacity : 1} tone={used >= capacity ? 'danger' : 'info'} />
+      <Text variant="small" tone="muted">
+        {label}
+      </Text>
+      <Progress
+        label={label}
+        value={capacity ? used / capacity : 1}
+        tone={used >= capacity ? 'danger' : 'info'}
+      />
     </Stack>
   );
 }

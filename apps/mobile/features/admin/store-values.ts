@@ -35,11 +35,27 @@ export const NEW_STORE: StoreValues = {
 /** A time picker has no 24:00, and a close at 00:00 means the same. */
 function editableHours({ weekly, closures }: OpeningHours): OpeningHours {
   if (WEEKDAYS.every((day) => weekly[day].length === 0)) return { ...NEW_STORE.hours, closures };
-  const days = WEEKDAYS.map((day) => [day, weekly[day].map(({ open, close }) => ({ open, close: close.replace('24:', '00:') }))]);
+  const days = WEEKDAYS.map((day) => [
+    day,
+    weekly[day].map(({ open, close }) => ({ open, close: close.replace('24:', '00:') })),
+  ]);
   return { weekly: Object.fromEntries(days), closures };
 }
 
 export function valuesOf(store: Store): StoreValues {
-  const { name, kind, outdoors, address, country, timezone, capacity, accessNotes, open24h } = store;
-  return { name, kind, outdoors, address, country, timezone, capacity, accessNotes, open24h, hours: editableHours(store.hours), partnerEmail: '' };
+  const { name, kind, outdoors, address, country, timezone, capacity, accessNotes, open24h } =
+    store;
+  return {
+    name,
+    kind,
+    outdoors,
+    address,
+    country,
+    timezone,
+    capacity,
+    accessNotes,
+    open24h,
+    hours: editableHours(store.hours),
+    partnerEmail: '',
+  };
 }

@@ -29,7 +29,11 @@ function RoleHolders({ role }: { role: (typeof TEAM_ROLES)[number] }) {
   const remove = useAction(removeFromTeam);
   return (
     <Section title={t(`team.${role}`)} gap="none">
-      <PeopleList query={query} keptId={role === 'admin' ? myId : undefined} onRemove={(userId) => remove.mutate({ role, userId })} />
+      <PeopleList
+        query={query}
+        keptId={role === 'admin' ? myId : undefined}
+        onRemove={(userId) => remove.mutate({ role, userId })}
+      />
     </Section>
   );
 }

@@ -26,14 +26,33 @@ export function BoardSearch({ search, filters, set }: BoardFilters) {
   return (
     <Row gap="sm">
       <Stack fill>
-        <SearchField label={t('keys:search')} placeholder={t(isDesk ? 'searchHint' : 'keys:search')} value={search.typed} onChange={search.setTyped} />
+        <SearchField
+          label={t('keys:search')}
+          placeholder={t(isDesk ? 'searchHint' : 'keys:search')}
+          value={search.typed}
+          onChange={search.setTyped}
+        />
       </Stack>
       <IconButton icon={SlidersHorizontal} label={t('options')} onPress={() => setOpen(true)} />
-      <Sheet visible={open} title={t('options')} onClose={close} footer={<Button label={t('kit:done')} onPress={close} />}>
+      <Sheet
+        visible={open}
+        title={t('options')}
+        onClose={close}
+        footer={<Button label={t('kit:done')} onPress={close} />}
+      >
         <FieldFrame label={t('sort')}>
-          <RadioList label={t('sort')} value={filters.sort} options={KEY_SORTS.map((value) => ({ value, label: t(`sorts.${value}`) }))} onChange={(sort) => set({ sort })} />
+          <RadioList
+            label={t('sort')}
+            value={filters.sort}
+            options={KEY_SORTS.map((value) => ({ value, label: t(`sorts.${value}`) }))}
+            onChange={(sort) => set({ sort })}
+          />
         </FieldFrame>
-        <Toggle label={t('withoutFob')} value={filters.hasFob === false} onChange={(on) => set({ hasFob: on ? 'false' : undefined })} />
+        <Toggle
+          label={t('withoutFob')}
+          value={filters.hasFob === false}
+          onChange={(on) => set({ hasFob: on ? 'false' : undefined })}
+        />
       </Sheet>
     </Row>
   );
@@ -44,9 +63,17 @@ export function BoardChips({ filters, set, sample }: BoardFilters & { sample?: K
   const { t } = useTranslation('board');
   const counts = useCall(getKeyCounts, {}).data;
   const views = [
-    { value: 'all', label: t('all'), count: counts && KEY_STATUSES.reduce((sum, status) => sum + counts[status], 0) },
+    {
+      value: 'all',
+      label: t('all'),
+      count: counts && KEY_STATUSES.reduce((sum, status) => sum + counts[status], 0),
+    },
     { value: 'overdue', label: t('keys:overdue'), count: counts?.overdue && overdueText(counts) },
-    ...KEY_STATUSES.map((value) => ({ value, label: t(`kit:keyStatus.${value}`), count: counts?.[value] })),
+    ...KEY_STATUSES.map((value) => ({
+      value,
+      label: t(`kit:keyStatus.${value}`),
+      count: counts?.[value],
+    })),
   ];
   const current = filters.overdue ? 'overdue' : (filters.status ?? 'all');
   const narrowings = Object.entries({
@@ -62,13 +89,28 @@ export function BoardChips({ filters, set, sample }: BoardFilters & { sample?: K
         scroll
         label={t('columns.status')}
         value={current}
-        options={views.filter(({ value, count }) => count !== 0 || value === current || value === 'all').map(({ value, label, count }) => ({ value, label: `${label} ${count ?? ''}`.trim() }))}
-        onChange={(view) => set({ overdue: view === 'overdue' ? 'true' : undefined, status: KEY_STATUSES.find((status) => status === view) })}
+        options={views
+          .filter(({ value, count }) => count !== 0 || value === current || value === 'all')
+          .map(({ value, label, count }) => ({ value, label: `${label} ${count ?? ''}`.trim() }))}
+        onChange={(view) =>
+          set({
+            overdue: view === 'overdue' ? 'true' : undefined,
+            status: KEY_STATUSES.find((status) => status === view),
+          })
+        }
       />
       {narrowings.length > 0 && (
         <Row gap="sm" wrap>
           {narrowings.map(([param, name]) => (
-            <Button key={param} compact variant="accent" icon={X} label={name} spokenLabel={t('kit:removeFilter', { name })} onPress={() => set({ [param]: undefined })} />
+            <Button
+              key={param}
+              compact
+              variant="accent"
+              icon={X}
+              label={name}
+              spokenLabel={t('kit:removeFilter', { name })}
+              onPress={() => set({ [param]: undefined })}
+            />
           ))}
         </Row>
       )}

@@ -38,11 +38,36 @@ function TwoLines({ first, second }: { first: string; second: string }) {
 function useColumns(): Column<Key>[] {
   const { t } = useTranslation('board');
   return [
-    { key: 'label', title: t('keys:one'), flex: 6, sortable: true, cell: (key) => <TwoLines first={key.label} second={[key.propertyName, ...key.tags].join(' · ')} /> },
-    { key: 'status', title: t('columns.status'), flex: 3, cell: (key) => <KeyPill keyRecord={key} /> },
+    {
+      key: 'label',
+      title: t('keys:one'),
+      flex: 6,
+      sortable: true,
+      cell: (key) => (
+        <TwoLines first={key.label} second={[key.propertyName, ...key.tags].join(' · ')} />
+      ),
+    },
+    {
+      key: 'status',
+      title: t('columns.status'),
+      flex: 3,
+      cell: (key) => <KeyPill keyRecord={key} />,
+    },
     { key: 'holder', title: t('columns.holder'), flex: 4, cell: (key) => key.holderName },
-    { key: 'due', title: t('columns.due'), flex: 3.6, sortable: true, cell: (key) => key.dueAt && formatRelative(key.dueAt) },
-    { key: 'moved', title: t('columns.moved'), flex: 4.2, sortable: true, cell: (key) => key.movedAt && formatRelative(key.movedAt) },
+    {
+      key: 'due',
+      title: t('columns.due'),
+      flex: 3.6,
+      sortable: true,
+      cell: (key) => key.dueAt && formatRelative(key.dueAt),
+    },
+    {
+      key: 'moved',
+      title: t('columns.moved'),
+      flex: 4.2,
+      sortable: true,
+      cell: (key) => key.movedAt && formatRelative(key.movedAt),
+    },
     { key: 'hook', title: t('keys:fields.hook'), flex: 1.8, cell: (key) => key.hook },
   ];
 }
@@ -58,10 +83,17 @@ export function BoardScreen() {
   // Null while nothing is being selected.
   const [selected, setSelected] = useState<string[] | null>(null);
 
-  const select = (ids: string[]) => setSelected(ids.length === 0 && isDesk ? null : ids.slice(0, MAX_BULK_KEYS));
+  const select = (ids: string[]) =>
+    setSelected(ids.length === 0 && isDesk ? null : ids.slice(0, MAX_BULK_KEYS));
   const isSelected = (key: Key) => selected?.includes(key.id) ?? false;
   const checkbox = (key: Key) => (
-    <Checkbox label={t('select', { label: key.label })} checked={isSelected(key)} onChange={(on) => select(on ? [...(selected ?? []), key.id] : (selected ?? []).filter((id) => id !== key.id))} />
+    <Checkbox
+      label={t('select', { label: key.label })}
+      checked={isSelected(key)}
+      onChange={(on) =>
+        select(on ? [...(selected ?? []), key.id] : (selected ?? []).filter((id) => id !== key.id))
+      }
+    />
   );
   const selectable = query.items.slice(0, MAX_BULK_KEYS);
 
@@ -72,8 +104,15 @@ export function BoardScreen() {
       title={t('keys:title')}
       actions={
         <>
-          {!isDesk && <IconButton icon={ListChecks} label={t('bulk.start')} onPress={() => setSelected([])} />}
-          <IconButton icon={ChartColumn} variant={showChart ? 'accent' : 'secondary'} label={t(showChart ? 'chart.hide' : 'chart.show')} onPress={() => setShowChart(!showChart)} />
+          {!isDesk && (
+            <IconButton icon={ListChecks} label={t('bulk.start')} onPress={() => setSelected([])} />
+          )}
+          <IconButton
+            icon={ChartColumn}
+            variant={showChart ? 'accent' : 'secondary'}
+            label={t(showChart ? 'chart.hide' : 'chart.show')}
+            onPress={() => setShowChart(!showChart)}
+          />
           {isDesk && <ExportButton of="keys" filters={view.filters} />}
           <AddButton label={t('keys:add')} href="/keys/edit" />
         </>
@@ -85,14 +124,26 @@ export function BoardScreen() {
         </Card>
       )}
       <BoardSearch {...view} />
-      {selected ? <BulkBar keyIds={selected} onDone={() => setSelected(null)} /> : <BoardChips {...view} sample={query.items[0]} />}
+      {selected ? (
+        <BulkBar keyIds={selected} onDone={() => setSelected(null)} />
+      ) : (
+        <BoardChips {...view} sample={query.items[0]} />
+      )}
       <Table
         query={query}
         columns={columns}
         hrefOf={(key) => `/keys/${key.id}`}
         isSelected={isSelected}
         leading={checkbox}
-        leadingHeader={selectable.length > 0 && <Checkbox label={t('selectAll')} checked={selectable.every(isSelected)} onChange={(on) => select(on ? selectable.map((key) => key.id) : [])} />}
+        leadingHeader={
+          selectable.length > 0 && (
+            <Checkbox
+              label={t('selectAll')}
+              checked={selectable.every(isSelected)}
+              onChange={(on) => select(on ? selectable.map((key) => key.id) : [])}
+            />
+          )
+        }
         sortedBy={view.filters.sort}
         onSort={(sort) => view.set({ sort })}
         phoneRow={(key) => <KeyRow keyRecord={key} leading={selected && checkbox(key)} />}

@@ -30,16 +30,34 @@ export function BulkBar({ keyIds, onDone }: BulkProps) {
       onDone();
     },
   });
-  const action = { compact: true, variant: 'secondary', disabled: keyIds.length === 0 || move.isPending } as const;
+  const action = {
+    compact: true,
+    variant: 'secondary',
+    disabled: keyIds.length === 0 || move.isPending,
+  } as const;
   return (
     <Row gap="sm" wrap role="toolbar" aria-label={t('bulk.title')}>
       <IconButton icon={X} variant="primary" label={t('bulk.stop')} onPress={onDone} />
       <Text variant="strong" aria-live="polite">
         {t('bulk.selected', { total: keyIds.length })}
       </Text>
-      <Button {...action} label={t('bulk.in')} onPress={() => move.mutate({ keyIds, intent: 'in' })} />
-      <Button {...action} label={t('bulk.out')} onPress={() => move.mutate({ keyIds, intent: 'out' })} />
-      {inOffice && <Button {...action} label={t('bulk.logOut')} href={`/fobs/log-out?keyIds=${keyIds.join()}`} />}
+      <Button
+        {...action}
+        label={t('bulk.in')}
+        onPress={() => move.mutate({ keyIds, intent: 'in' })}
+      />
+      <Button
+        {...action}
+        label={t('bulk.out')}
+        onPress={() => move.mutate({ keyIds, intent: 'out' })}
+      />
+      {inOffice && (
+        <Button
+          {...action}
+          label={t('bulk.logOut')}
+          href={`/fobs/log-out?keyIds=${keyIds.join()}`}
+        />
+      )}
       <Button {...action} label={t('bulk.tag')} onPress={() => setTagging(true)} />
       <Button {...action} label={t('bulk.print')} href={`/fobs/tags?keyIds=${keyIds.join()}`} />
       {tagging && <TagSheet keyIds={keyIds} onDone={onDone} onClose={() => setTagging(false)} />}
@@ -48,7 +66,9 @@ export function BulkBar({ keyIds, onDone }: BulkProps) {
 }
 
 function reportChanged(changed: number, total: number, detail?: string): void {
-  toast[changed === total ? 'success' : 'info'](t('board:bulk.changed', { changed, total }), { detail });
+  toast[changed === total ? 'success' : 'info'](t('board:bulk.changed', { changed, total }), {
+    detail,
+  });
 }
 
 function TagSheet({ keyIds, onDone, onClose }: BulkProps & { onClose: () => void }) {
@@ -61,8 +81,20 @@ function TagSheet({ keyIds, onDone, onClose }: BulkProps & { onClose: () => void
     },
   });
   return (
-    <Sheet visible title={t('bulk.tag')} onClose={onClose} footer={<Button label={t('kit:save')} loading={form.isSending} onPress={form.submit} />}>
-      <TextField control={form.control} name="tag" label={t('bulk.tagName')} autoFocus autoCapitalize="none" onSubmitEditing={form.submit} />
+    <Sheet
+      visible
+      title={t('bulk.tag')}
+      onClose={onClose}
+      footer={<Button label={t('kit:save')} loading={form.isSending} onPress={form.submit} />}
+    >
+      <TextField
+        control={form.control}
+        name="tag"
+        label={t('bulk.tagName')}
+        autoFocus
+        autoCapitalize="none"
+        onSubmitEditing={form.submit}
+      />
       <SwitchField control={form.control} name="remove" label={t('bulk.removeTag')} />
       <Banner tone="danger" message={form.reason} />
     </Sheet>

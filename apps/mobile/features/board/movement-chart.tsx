@@ -19,7 +19,11 @@ const HEIGHT = 64;
 
 export function MovementChart() {
   // Counting two weeks of movements is too much to repeat for every tap in the office.
-  const query = useCall(listMovements, { timezone: getCalendars()[0]?.timeZone ?? undefined }, { live: false, refetchInterval: 30_000 });
+  const query = useCall(
+    listMovements,
+    { timezone: getCalendars()[0]?.timeZone ?? undefined },
+    { live: false, refetchInterval: 30_000 },
+  );
   return (
     <QueryState query={query} skeleton={<Skeleton rows={2} />}>
       {({ items }) => <Bars days={items} />}
@@ -47,10 +51,26 @@ function Bars({ days }: { days: MovementDay[] }) {
       </Row>
       <Row gap="xs" align="flex-end">
         {days.map((day) => (
-          <Stack key={day.date} accessible role="img" aria-label={t('chart.day', { ...day, date: formatDate(day.date) })} gap="xs" fill>
+          <Stack
+            key={day.date}
+            accessible
+            role="img"
+            aria-label={t('chart.day', { ...day, date: formatDate(day.date) })}
+            gap="xs"
+            fill
+          >
             <View style={styles.bars}>
               {SERIES.map(({ name, tone }) => (
-                <View key={name} style={[styles.bar, { height: day[name] && Math.max(3, (day[name] / most) * HEIGHT), backgroundColor: tones[tone].solid }]} />
+                <View
+                  key={name}
+                  style={[
+                    styles.bar,
+                    {
+                      height: day[name] && Math.max(3, (day[name] / most) * HEIGHT),
+                      backgroundColor: tones[tone].solid,
+                    },
+                  ]}
+                />
               ))}
             </View>
             <Text variant="caption" tone="muted" center>
@@ -65,6 +85,14 @@ function Bars({ days }: { days: MovementDay[] }) {
 
 const useStyles = makeStyles(({ colors }) => ({
   swatch: { width: 10, height: 10, borderRadius: radius.pill },
-  bars: { height: HEIGHT + 1, flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'center', gap: 1, borderBottomWidth: 1, borderColor: colors.hairline },
+  bars: {
+    height: HEIGHT + 1,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    gap: 1,
+    borderBottomWidth: 1,
+    borderColor: colors.hairline,
+  },
   bar: { flex: 1, maxWidth: space.md, borderTopLeftRadius: 3, borderTopRightRadius: 3 },
 }));

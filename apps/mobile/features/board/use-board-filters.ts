@@ -5,7 +5,9 @@ import { useSearch } from '@/components/search-sheet';
 
 type Params = Partial<Record<keyof KeyFilters, string>>;
 
-const NONE: Params = Object.fromEntries(Object.keys(keyFilters.shape).map((name) => [name, undefined]));
+const NONE: Params = Object.fromEntries(
+  Object.keys(keyFilters.shape).map((name) => [name, undefined]),
+);
 
 /** Kept in the address, so that a view can be linked to and survives going back. */
 export function useBoardFilters() {

@@ -6,7 +6,8 @@ import { signUp } from '@/test/accounts';
 import { renderApp } from '@/test/render-app';
 
 const press = async (name: string) => fireEvent.press((await screen.findAllByLabelText(name))[0]!);
-const type = async (label: string, text: string) => fireEvent.changeText(await screen.findByLabelText(label), text);
+const type = async (label: string, text: string) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
 
 test('acceptance 1: a new user adds a property and a key, which appears under In office', async () => {
   await renderApp('/', await signUp('host'));

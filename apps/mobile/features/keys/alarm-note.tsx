@@ -23,7 +23,13 @@ export function AlarmNote({ keyId }: { keyId: string }) {
   };
   return (
     <>
-      <ListRow icon={ShieldAlert} tone="accent" title={t('fields.alarmNote')} subtitle={t('alarm.hidden')} onPress={() => setOpen(true)} />
+      <ListRow
+        icon={ShieldAlert}
+        tone="accent"
+        title={t('fields.alarmNote')}
+        subtitle={t('alarm.hidden')}
+        onPress={() => setOpen(true)}
+      />
       {reveal.data ? (
         <Sheet {...sheet}>
           <Card tone="accent" soft>
@@ -33,7 +39,14 @@ export function AlarmNote({ keyId }: { keyId: string }) {
           </Card>
         </Sheet>
       ) : (
-        <ConfirmSheet {...sheet} message={t('alarm.logged')} confirmLabel={t('alarm.reveal')} loading={reveal.isPending} error={reveal.error?.reason} onConfirm={() => reveal.mutate({ id: keyId })} />
+        <ConfirmSheet
+          {...sheet}
+          message={t('alarm.logged')}
+          confirmLabel={t('alarm.reveal')}
+          loading={reveal.isPending}
+          error={reveal.error?.reason}
+          onConfirm={() => reveal.mutate({ id: keyId })}
+        />
       )}
     </>
   );

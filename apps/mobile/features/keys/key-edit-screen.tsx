@@ -34,11 +34,18 @@ export function KeyEditScreen() {
 
   if (id && saved.data) return <KeyForm key={id} saved={saved.data} />;
   if (!id && (propertyId || choices?.length)) {
-    return <KeyForm key={propertyId} propertyId={propertyId ?? (choices?.length === 1 ? choices[0]?.id : undefined)} />;
+    return (
+      <KeyForm
+        key={propertyId}
+        propertyId={propertyId ?? (choices?.length === 1 ? choices[0]?.id : undefined)}
+      />
+    );
   }
   return (
     <Screen back="/keys" title={t(id ? 'edit' : 'new')}>
-      <QueryState<unknown> query={id ? saved : properties}>{() => <NoKeys hasProperties={false} />}</QueryState>
+      <QueryState<unknown> query={id ? saved : properties}>
+        {() => <NoKeys hasProperties={false} />}
+      </QueryState>
     </Screen>
   );
 }
@@ -48,17 +55,24 @@ function KeyForm({ saved, propertyId }: { saved?: Key; propertyId?: string }) {
   const isPro = useHasRole('manager', 'staff');
   const nextStep = useRef<(id: string) => Href>(undefined);
 
-  const form = useCallForm<typeof createKey | typeof updateKey, KeyValues>(saved ? updateKey : createKey, {
-    defaultValues: valuesOf(saved, propertyId),
-    // Unless it is switched on, a key is personal or not as its property is.
-    toInput: (values) => ({ ...inputOf(values, isPro), id: saved?.id, personal: values.personal || undefined }),
-    onSuccess: ({ id }) => {
-      toast.success(t('saved'));
-      if (nextStep.current) router.replace(nextStep.current(id));
-      else if (saved) goBack(`/keys/${id}`);
-      else router.replace(`/keys/${id}`);
+  const form = useCallForm<typeof createKey | typeof updateKey, KeyValues>(
+    saved ? updateKey : createKey,
+    {
+      defaultValues: valuesOf(saved, propertyId),
+      // Unless it is switched on, a key is personal or not as its property is.
+      toInput: (values) => ({
+        ...inputOf(values, isPro),
+        id: saved?.id,
+        personal: values.personal || undefined,
+      }),
+      onSuccess: ({ id }) => {
+        toast.success(t('saved'));
+        if (nextStep.current) router.replace(nextStep.current(id));
+        else if (saved) goBack(`/keys/${id}`);
+        else router.replace(`/keys/${id}`);
+      },
     },
-  });
+  );
   const { control } = form;
   const saveThen = (step?: (id: string) => Href) => () => {
     nextStep.current = step;
@@ -79,15 +93,43 @@ function KeyForm({ saved, propertyId }: { saved?: Key; propertyId?: string }) {
     >
       <Stack>
         <PropertyField control={control} name="propertyId" />
-        <TextField control={control} name="label" label={t('fields.label')} placeholder={t('hints.label')} autoFocus={!saved} onSubmitEditing={saveThen()} />
-        <TextField control={control} name="description" label={t('fields.description')} hint={t('hints.description')} />
+        <TextField
+          control={control}
+          name="label"
+          label={t('fields.label')}
+          placeholder={t('hints.label')}
+          autoFocus={!saved}
+          onSubmitEditing={saveThen()}
+        />
+        <TextField
+          control={control}
+          name="description"
+          label={t('fields.description')}
+          hint={t('hints.description')}
+        />
         <TagsField control={control} />
       </Stack>
       {isPro && <OfficeFields control={control} saved={saved} />}
       <Stack gap="none">
-        {!saved?.fobUid && <ListRow icon={Nfc} tone="accent" title={t('enrol.title')} subtitle={t('enrol.hint')} disabled={form.isSending} onPress={saveThen((id) => `/fobs/enrol?keyId=${id}`)} />}
+        {!saved?.fobUid && (
+          <ListRow
+            icon={Nfc}
+            tone="accent"
+            title={t('enrol.title')}
+            subtitle={t('enrol.hint')}
+            disabled={form.isSending}
+            onPress={saveThen((id) => `/fobs/enrol?keyId=${id}`)}
+          />
+        )}
         {(!saved || saved.status === 'in_office') && (
-          <ListRow icon={Store} tone="info" title={t('store.title')} subtitle={t('store.hint')} disabled={form.isSending} onPress={saveThen((id) => `/stores?keyId=${id}`)} />
+          <ListRow
+            icon={Store}
+            tone="info"
+            title={t('store.title')}
+            subtitle={t('store.hint')}
+            disabled={form.isSending}
+            onPress={saveThen((id) => `/stores?keyId=${id}`)}
+          />
         )}
       </Stack>
     </Screen>
@@ -101,13 +143,39 @@ function OfficeFields({ control, saved }: { control: Control<KeyValues>; saved?:
   return (
     <Section title={t('officeDetails')} gap="lg">
       <TextField control={control} name="hook" label={t('fields.hook')} hint={t('hints.hook')} />
-      <TextField control={control} name="proFields.ownerReference" label={t('fields.ownerReference')} />
-      <TextField control={control} name="proFields.keyCount" kind="number" label={t('fields.keyCount')} />
+      <TextField
+        control={control}
+        name="proFields.ownerReference"
+        label={t('fields.ownerReference')}
+      />
+      <TextField
+        control={control}
+        name="proFields.keyCount"
+        kind="number"
+        label={t('fields.keyCount')}
+      />
       {!removingNote && (
-        <TextField control={control} name="proFields.alarmNote" multiline autoComplete="off" autoCorrect={false} label={t('fields.alarmNote')} hint={t(hasNote ? 'hints.replaceAlarmNote' : 'hints.alarmNote')} />
+        <TextField
+          control={control}
+          name="proFields.alarmNote"
+          multiline
+          autoComplete="off"
+          autoCorrect={false}
+          label={t('fields.alarmNote')}
+          hint={t(hasNote ? 'hints.replaceAlarmNote' : 'hints.alarmNote')}
+        />
       )}
-      {hasNote && <SwitchField control={control} name="removeAlarmNote" label={t('fields.removeAlarmNote')} />}
-      {!saved && <SwitchField control={control} name="personal" label={t('fields.personal')} hint={t('hints.personal')} />}
+      {hasNote && (
+        <SwitchField control={control} name="removeAlarmNote" label={t('fields.removeAlarmNote')} />
+      )}
+      {!saved && (
+        <SwitchField
+          control={control}
+          name="personal"
+          label={t('fields.personal')}
+          hint={t('hints.personal')}
+        />
+      )}
     </Section>
   );
 }

@@ -13,11 +13,21 @@ import { formatRelative } from '@/lib/time';
 export function KeyPill({ keyRecord }: { keyRecord: Key }) {
   const { t } = useTranslation('keys');
   if (!isOverdue(keyRecord, new Date())) return <KeyStatusPill status={keyRecord.status} />;
-  return keyRecord.flaggedAt ? <Pill solid tone="danger" icon={Flag} label={t('flagged')} /> : <Pill tone="danger" label={t('overdue')} />;
+  return keyRecord.flaggedAt ? (
+    <Pill solid tone="danger" icon={Flag} label={t('flagged')} />
+  ) : (
+    <Pill tone="danger" label={t('overdue')} />
+  );
 }
 
 const whereabouts = ({ propertyName, holderName, dueAt, hook }: Key): string =>
-  [propertyName, holderName ?? (hook && t('keys:onHook', { hook })), dueAt && t('keys:due', { when: formatRelative(dueAt) })].filter(Boolean).join(' · ');
+  [
+    propertyName,
+    holderName ?? (hook && t('keys:onHook', { hook })),
+    dueAt && t('keys:due', { when: formatRelative(dueAt) }),
+  ]
+    .filter(Boolean)
+    .join(' · ');
 
 interface KeyRowProps {
   keyRecord: Key;

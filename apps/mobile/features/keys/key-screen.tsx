@@ -33,15 +33,27 @@ export function KeyScreen() {
       back="/keys"
       title={query.data?.label ?? t('one')}
       subtitle={query.data?.propertyName}
-      actions={query.data && <IconButton icon={Pencil} label={t('edit')} href={`/keys/edit?id=${id}`} />}
+      actions={
+        query.data && <IconButton icon={Pencil} label={t('edit')} href={`/keys/edit?id=${id}`} />
+      }
     >
       <QueryState query={query}>
         {(key) => (
           <Columns gap="xxl">
-<Stack gap="md"><Whereabouts keyRecord={key} /><Actions keyRecord={key} /></Stack>
-<Stack gap="xl"><About keyRecord={key} />
+            <Stack gap="md">
+              <Whereabouts keyRecord={key} />
+              <Actions keyRecord={key} />
+            </Stack>
+            <Stack gap="xl">
+              <About keyRecord={key} />
               <History keyId={id} />
-              <DeleteButton call={deleteKey} namespace="keys" record={key} name={key.label} afterwards="/keys" />
+              <DeleteButton
+                call={deleteKey}
+                namespace="keys"
+                record={key}
+                name={key.label}
+                afterwards="/keys"
+              />
             </Stack>
           </Columns>
         )}
@@ -87,7 +99,12 @@ function About({ keyRecord: key }: { keyRecord: Key }) {
   const inOffice = useHasRole('manager', 'staff');
   return (
     <Section title={t('details')} gap="none">
-      <ListRow icon={Building} title={key.propertyName} subtitle={key.propertyAddress} href={`/properties/${key.propertyId}`} />
+      <ListRow
+        icon={Building}
+        title={key.propertyName}
+        subtitle={key.propertyAddress}
+        href={`/properties/${key.propertyId}`}
+      />
       {key.proFields.hasAlarmNote && <AlarmNote keyId={key.id} />}
       <Details
         rows={[
@@ -115,7 +132,13 @@ function History({ keyId }: { keyId: string }) {
             {items.map((event) => (
               <EventRow key={event.id} event={event} ofOneKey />
             ))}
-            {nextCursor && <Button label={t('history.all')} variant="secondary" href={`/activity?keyId=${keyId}`} />}
+            {nextCursor && (
+              <Button
+                label={t('history.all')}
+                variant="secondary"
+                href={`/activity?keyId=${keyId}`}
+              />
+            )}
           </>
         )}
       </QueryState>

@@ -21,7 +21,10 @@ export const withTags = (tags: readonly string[], typed: string): string[] => [
   ...new Set([...tags, ...typed.split(',').map((tag) => tag.trim())].filter(Boolean)),
 ];
 
-export function inputOf({ tagDraft, removeAlarmNote, proFields, ...values }: KeyValues, isPro: boolean) {
+export function inputOf(
+  { tagDraft, removeAlarmNote, proFields, ...values }: KeyValues,
+  isPro: boolean,
+) {
   // The form never holds the saved note, so an empty box means "keep it".
   const alarmNote = removeAlarmNote ? null : proFields.alarmNote || undefined;
   return {

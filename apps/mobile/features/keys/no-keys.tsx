@@ -6,8 +6,16 @@ import { useTranslation } from '@/lib/text';
 export function NoKeys({ hasProperties }: { hasProperties: boolean }) {
   const { t } = useTranslation('keys');
   return (
-    <Empty icon={KeyRound} title={t('empty.title')} message={t(hasProperties ? 'empty.addKey' : 'empty.addProperty')}>
-      {hasProperties ? <Button label={t('add')} href="/keys/edit" /> : <Button label={t('properties:add')} href="/properties/edit" />}
+    <Empty
+      icon={KeyRound}
+      title={t('empty.title')}
+      message={t(hasProperties ? 'empty.addKey' : 'empty.addProperty')}
+    >
+      {hasProperties ? (
+        <Button label={t('add')} href="/keys/edit" />
+      ) : (
+        <Button label={t('properties:add')} href="/properties/edit" />
+      )}
       <Button label={t('import')} variant="text" href="/import" />
     </Empty>
   );

@@ -37,7 +37,15 @@ export function TagsField({ control }: { control: Control<KeyValues> }) {
       {list.length > 0 && (
         <Row gap="sm" wrap>
           {list.map((tag) => (
-            <Button key={tag} compact variant="secondary" icon={X} label={tag} spokenLabel={t('removeTag', { tag })} onPress={() => tags.onChange(list.filter((other) => other !== tag))} />
+            <Button
+              key={tag}
+              compact
+              variant="secondary"
+              icon={X}
+              label={tag}
+              spokenLabel={t('removeTag', { tag })}
+              onPress={() => tags.onChange(list.filter((other) => other !== tag))}
+            />
           ))}
         </Row>
       )}

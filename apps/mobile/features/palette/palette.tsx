@@ -49,7 +49,14 @@ function useResults(roles: Role[], { typed, settled: q }: ReturnType<typeof useS
     const best = [...(keys.data?.items ?? [])].sort((a, b) => rank(a) - rank(b));
     for (const key of best.slice(0, MOST_KEYS)) {
       const subtitle = [key.propertyName, key.holderName].filter(Boolean).join(' · ');
-      results.push({ icon: KeyRound, tone: KEY_STATUS_TONES[key.status], title: key.label, subtitle, value: <KeyPill keyRecord={key} />, href: `/keys/${key.id}` });
+      results.push({
+        icon: KeyRound,
+        tone: KEY_STATUS_TONES[key.status],
+        title: key.label,
+        subtitle,
+        value: <KeyPill keyRecord={key} />,
+        href: `/keys/${key.id}`,
+      });
     }
     for (const { id, name, address } of properties.data?.items ?? []) {
       results.push({ icon: Building, title: name, subtitle: address, href: `/properties/${id}` });
@@ -100,11 +107,18 @@ function OpenPalette({ roles }: { roles: Role[] }) {
         <Banner tone="danger" message={error?.message} />
         <Stack gap="none">
           {results.map((result) => (
-            <ListRow key={result.href} {...result} selected={result === active} onPress={closePalette} />
+            <ListRow
+              key={result.href}
+              {...result}
+              selected={result === active}
+              onPress={closePalette}
+            />
           ))}
         </Stack>
         <Text variant="small" tone="muted" aria-live="polite">
-          {active ? t('palette.enterOpens', { name: active.title }) : t(isSearching ? 'kit:loading' : 'kit:noMatches')}
+          {active
+            ? t('palette.enterOpens', { name: active.title })
+            : t(isSearching ? 'kit:loading' : 'kit:noMatches')}
         </Text>
       </Stack>
     </Dialog>

@@ -29,10 +29,13 @@ interface AddressFieldProps<Values extends FieldValues, Output> extends Bound<Va
 }
 
 /** A bare or half-typed town is worth completing; a street that the label lacks must stay. */
-const isTownOnly = (text: string): boolean => !/[\d,]/.test(text) && text.trim().split(/\s+/).length <= 2;
+const isTownOnly = (text: string): boolean =>
+  !/[\d,]/.test(text) && text.trim().split(/\s+/).length <= 2;
 
 /** An address, with suggestions, how closely it is pinned, and three ways to pin it exactly. */
-export function AddressField<Values extends FieldValues, Output>(props: AddressFieldProps<Values, Output>) {
+export function AddressField<Values extends FieldValues, Output>(
+  props: AddressFieldProps<Values, Output>,
+) {
   const { control, name, label, hint, pin, onPin, hereLabel } = props;
   const { t } = useTranslation('places');
   const field = useField({ control, name });
@@ -65,24 +68,48 @@ export function AddressField<Values extends FieldValues, Output>(props: AddressF
 
   return (
     <Stack gap="sm">
-      <Input ref={field.ref} label={label} hint={text ? undefined : (hint ?? t('hint'))} error={field.error} value={text} onChangeText={type} onBlur={field.onBlur} autoComplete="off" autoCorrect={false} />
+      <Input
+        ref={field.ref}
+        label={label}
+        hint={text ? undefined : (hint ?? t('hint'))}
+        error={field.error}
+        value={text}
+        onChangeText={type}
+        onBlur={field.onBlur}
+        autoComplete="off"
+        autoCorrect={false}
+      />
       {pin ? (
         <Banner
           tone={isGuessed(pin.precision) ? 'warning' : 'success'}
           title={t(`precision.${pin.precision}`)}
-          message={[chosenLabel ?? coordinatesOf(pin), ...(isGuessed(pin.precision) ? [t('guessed')] : [])].join('\n')}
+          message={[
+            chosenLabel ?? coordinatesOf(pin),
+            ...(isGuessed(pin.precision) ? [t('guessed')] : []),
+          ].join('\n')}
         />
       ) : (
         <PlaceSuggestions text={text} onChoose={choose} />
       )}
       <Row gap="sm" wrap>
-        <Chip icon={LocateFixed} label={position.isLocating ? t('position.finding') : (hereLabel ?? t('here'))} onPress={() => position.locate()} />
+        <Chip
+          icon={LocateFixed}
+          label={position.isLocating ? t('position.finding') : (hereLabel ?? t('here'))}
+          onPress={() => position.locate()}
+        />
         {pin && <Chip icon={Move} label={t('move.title')} onPress={() => setSheet('move')} />}
         <Chip icon={Link} label={t('link.title')} onPress={() => setSheet('link')} />
       </Row>
       <FieldMessage error={position.problem} />
-      {sheet === 'move' && pin && <MovePinSheet from={pin} onMoved={pinByHand} onClose={() => setSheet(null)} />}
-      {sheet === 'link' && <PasteLinkSheet onFound={(place) => pinByHand(place, place)} onClose={() => setSheet(null)} />}
+      {sheet === 'move' && pin && (
+        <MovePinSheet from={pin} onMoved={pinByHand} onClose={() => setSheet(null)} />
+      )}
+      {sheet === 'link' && (
+        <PasteLinkSheet
+          onFound={(place) => pinByHand(place, place)}
+          onClose={() => setSheet(null)}
+        />
+      )}
     </Stack>
   );
 }

@@ -12,7 +12,16 @@ const MIDDLE = { x: 0.5, y: 0.5 };
 
 const toLatLng = ({ lat, lng }: Point): LatLng => ({ latitude: lat, longitude: lng });
 
-export function GoogleMap({ centre, reachM, height, markers, selectedId, onSelect, pin, onPress }: PointMapProps) {
+export function GoogleMap({
+  centre,
+  reachM,
+  height,
+  markers,
+  selectedId,
+  onSelect,
+  pin,
+  onPress,
+}: PointMapProps) {
   const { colors, dark } = useTheme();
   const map = useRef<MapView>(null);
   const { lat, lng } = centre;
@@ -27,10 +36,29 @@ export function GoogleMap({ centre, reachM, height, markers, selectedId, onSelec
 
   return (
     <View style={[styles.frame, { height }]}>
-      <MapView ref={map} provider={PROVIDER_GOOGLE} initialRegion={region} userInterfaceStyle={dark ? 'dark' : 'light'} toolbarEnabled={false} onPress={movePin} style={StyleSheet.absoluteFill}>
-        <Marker coordinate={toLatLng(pin ?? centre)} pinColor={colors.ink} draggable={Boolean(pin)} onDragEnd={movePin} />
+      <MapView
+        ref={map}
+        provider={PROVIDER_GOOGLE}
+        initialRegion={region}
+        userInterfaceStyle={dark ? 'dark' : 'light'}
+        toolbarEnabled={false}
+        onPress={movePin}
+        style={StyleSheet.absoluteFill}
+      >
+        <Marker
+          coordinate={toLatLng(pin ?? centre)}
+          pinColor={colors.ink}
+          draggable={Boolean(pin)}
+          onDragEnd={movePin}
+        />
         {markers.map((marker) => (
-          <Marker key={marker.id} coordinate={toLatLng(marker)} anchor={MIDDLE} accessibilityLabel={marker.name} onPress={() => onSelect?.(marker.id)}>
+          <Marker
+            key={marker.id}
+            coordinate={toLatLng(marker)}
+            anchor={MIDDLE}
+            accessibilityLabel={marker.name}
+            onPress={() => onSelect?.(marker.id)}
+          >
             <MarkerBadge marker={marker} selected={marker.id === selectedId} />
           </Marker>
         ))}

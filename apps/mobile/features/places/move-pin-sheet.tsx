@@ -32,7 +32,11 @@ export function MovePinSheet({ from, onMoved, onClose }: MovePinSheetProps) {
   const { t } = useTranslation('places');
   const [point, setPoint] = useState<Point>(from);
   const reachM = isGuessed(from.precision) ? 3000 : 300;
-  const { data } = useCall(findStores, { lat: from.lat, lng: from.lng, withinM: reachM, limit: 8 }, { live: false });
+  const { data } = useCall(
+    findStores,
+    { lat: from.lat, lng: from.lng, withinM: reachM, limit: 8 },
+    { live: false },
+  );
   const landmarks = data?.items ?? [];
 
   return (
@@ -41,12 +45,30 @@ export function MovePinSheet({ from, onMoved, onClose }: MovePinSheetProps) {
       title={t('move.title')}
       message={t('move.message')}
       onClose={onClose}
-      footer={<Button label={t('move.confirm')} disabled={point === from} onPress={() => onMoved({ ...point, precision: 'exact' })} />}
+      footer={
+        <Button
+          label={t('move.confirm')}
+          disabled={point === from}
+          onPress={() => onMoved({ ...point, precision: 'exact' })}
+        />
+      }
     >
-      <PointMap centre={from} reachM={Math.max(reachM, distanceBetween(from, point))} height={260} pin={point} onPress={setPoint} markers={landmarks} />
+      <PointMap
+        centre={from}
+        reachM={Math.max(reachM, distanceBetween(from, point))}
+        height={260}
+        pin={point}
+        onPress={setPoint}
+        markers={landmarks}
+      />
       <Row justify="center">
         {DIRECTIONS.map(({ name, icon, bearing }) => (
-          <IconButton key={name} icon={icon} label={t(`move.${name}`)} onPress={() => setPoint(travel(point, bearing, reachM / STEPS_ACROSS_REACH))} />
+          <IconButton
+            key={name}
+            icon={icon}
+            label={t(`move.${name}`)}
+            onPress={() => setPoint(travel(point, bearing, reachM / STEPS_ACROSS_REACH))}
+          />
         ))}
       </Row>
       <Text variant="small" tone="muted" center role="status">

@@ -7,4 +7,5 @@ export interface Pin extends Point {
 
 export const pinOf = ({ lat, lng, precision }: Pin): Pin => ({ lat, lng, precision });
 
-export const coordinatesOf = ({ lat, lng }: Point): string => `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+export const coordinatesOf = ({ lat, lng }: Point): string =>
+  `${lat.toFixed(5)}, ${lng.toFixed(5)}`;

@@ -24,7 +24,11 @@ export function PlaceSuggestions({ text, onChoose, exactOnly }: PlaceSuggestions
   const { t } = useTranslation('places');
   const q = useDebounced(text.trim());
   const enabled = q.length >= SHORTEST_SEARCH;
-  const { data, error, refetch } = useCall(geocode, { q, suggest: true }, { enabled, live: false, secret: true, keepPrevious: true });
+  const { data, error, refetch } = useCall(
+    geocode,
+    { q, suggest: true },
+    { enabled, live: false, secret: true, keepPrevious: true },
+  );
   if (text.trim().length < SHORTEST_SEARCH) return null;
   if (error) {
     const retry = <Button compact label={t('kit:retry')} variant="secondary" onPress={refetch} />;
@@ -43,7 +47,13 @@ export function PlaceSuggestions({ text, onChoose, exactOnly }: PlaceSuggestions
   return (
     <Stack gap="none" role="group" aria-label={t('suggestions')}>
       {places.map((place) => (
-        <ListRow key={`${place.lat},${place.lng}`} icon={MapPin} title={place.label} subtitle={t(`precision.${place.precision}`)} onPress={() => onChoose(place)} />
+        <ListRow
+          key={`${place.lat},${place.lng}`}
+          icon={MapPin}
+          title={place.label}
+          subtitle={t(`precision.${place.precision}`)}
+          onPress={() => onChoose(place)}
+        />
       ))}
     </Stack>
   );

@@ -1,4 +1,10 @@
-import { bearingBetween, distanceBetween, metresIn, travel, type Point } from '@latchway/shared/rules/distance';
+import {
+  bearingBetween,
+  distanceBetween,
+  metresIn,
+  travel,
+  type Point,
+} from '@latchway/shared/rules/distance';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
@@ -17,7 +23,16 @@ const PIN_SIZE = 30;
 const LANDMARK_WIDTH = 120;
 
 /** A map with no tiles: north is up, and each place sits at its true bearing and distance. */
-export function RangeRings({ centre, reachM, height, markers, selectedId, onSelect, pin, onPress }: PointMapProps) {
+export function RangeRings({
+  centre,
+  reachM,
+  height,
+  markers,
+  selectedId,
+  onSelect,
+  pin,
+  onPress,
+}: PointMapProps) {
   const { t } = useTranslation('places');
   const styles = useStyles();
   const { colors } = useTheme();
@@ -27,10 +42,16 @@ export function RangeRings({ centre, reachM, height, markers, selectedId, onSele
   const ringPx = (Math.min(width, height) / 2 - space.lg) / RINGS;
   const pxPerMetre = ringPx / (step * metresIn(unit));
   const [x, y] = [width / 2, height / 2];
-  const rings = Array.from({ length: Math.ceil(Math.hypot(x, y) / ringPx) }, (_, index) => index + 1);
+  const rings = Array.from(
+    { length: Math.ceil(Math.hypot(x, y) / ringPx) },
+    (_, index) => index + 1,
+  );
 
   const place = (point: Point, dx: number, dy: number) => {
-    const [bearing, px] = [bearingBetween(centre, point), distanceBetween(centre, point) * pxPerMetre];
+    const [bearing, px] = [
+      bearingBetween(centre, point),
+      distanceBetween(centre, point) * pxPerMetre,
+    ];
     return { left: x + px * Math.sin(bearing) - dx, top: y - px * Math.cos(bearing) - dy };
   };
   const press = ({ nativeEvent: { locationX, locationY } }: GestureResponderEvent) => {
@@ -39,33 +60,58 @@ export function RangeRings({ centre, reachM, height, markers, selectedId, onSele
   };
 
   return (
-    <View role="group" aria-label={t('map.label')} onLayout={({ nativeEvent }) => nativeEvent.layout.width > TARGET && setWidth(nativeEvent.layout.width)} style={[styles.frame, { height }]}>
+    <View
+      role="group"
+      aria-label={t('map.label')}
+      onLayout={({ nativeEvent }) =>
+        nativeEvent.layout.width > TARGET && setWidth(nativeEvent.layout.width)
+      }
+      style={[styles.frame, { height }]}
+    >
       <View aria-hidden style={StyleSheet.absoluteFill}>
         <Svg width={width} height={height}>
           <Circle cx={x} cy={y} r={ringPx * RINGS} fill={colors.surface} fillOpacity={0.6} />
           <Line x1={x} x2={x} y1={0} y2={height} stroke={colors.hairline} />
           <Line x1={0} x2={width} y1={y} y2={y} stroke={colors.hairline} />
           {rings.map((ring) => (
-            <Circle key={ring} cx={x} cy={y} r={ring * ringPx} fill="none" stroke={colors.outline} strokeOpacity={ring > RINGS ? 0.2 : 0.5} />
+            <Circle
+              key={ring}
+              cx={x}
+              cy={y}
+              r={ring * ringPx}
+              fill="none"
+              stroke={colors.outline}
+              strokeOpacity={ring > RINGS ? 0.2 : 0.5}
+            />
           ))}
           <Circle cx={x} cy={y} r={14} fill={colors.ink} fillOpacity={0.12} />
           <Circle cx={x} cy={y} r={5} fill={colors.ink} />
         </Svg>
-        <Text variant="caption" tone="muted" style={styles.north}>{t('map.north')}</Text>
-        <Text variant="caption" tone="muted" style={styles.scale}>{t('map.scale', { distance: formatLength(step, unit) })}</Text>
+        <Text variant="caption" tone="muted" style={styles.north}>
+          {t('map.north')}
+        </Text>
+        <Text variant="caption" tone="muted" style={styles.scale}>
+          {t('map.scale', { distance: formatLength(step, unit) })}
+        </Text>
       </View>
       {[...markers].reverse().map((marker) =>
         marker.number === undefined ? (
           <View key={marker.id} style={[styles.landmark, place(marker, LANDMARK_WIDTH / 2, 4)]}>
             <MarkerBadge marker={marker} />
-            <Text variant="caption" tone="muted" numberOfLines={1}>{marker.name}</Text>
+            <Text variant="caption" tone="muted" numberOfLines={1}>
+              {marker.name}
+            </Text>
           </View>
         ) : (
           <Touchable
             key={marker.id}
             aria-label={t('map.marker', { number: marker.number, name: marker.name })}
             onPress={() => onSelect?.(marker.id)}
-            style={[styles.marker, place(marker, TARGET / 2, TARGET / 2), marker.id === selectedId && styles.onTop]}
+            style={[
+              styles.marker,
+              place(marker, TARGET / 2, TARGET / 2),
+              marker.id === selectedId && styles.onTop,
+            ]}
           >
             <MarkerBadge marker={marker} selected={marker.id === selectedId} />
           </Touchable>
@@ -76,7 +122,14 @@ export function RangeRings({ centre, reachM, height, markers, selectedId, onSele
           <Icon icon={MapPin} size={PIN_SIZE} tone="info" />
         </View>
       )}
-      {onPress && <View testID="map-surface" onStartShouldSetResponder={() => true} onResponderRelease={press} style={StyleSheet.absoluteFill} />}
+      {onPress && (
+        <View
+          testID="map-surface"
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={press}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
     </View>
   );
 }
@@ -85,7 +138,14 @@ const useStyles = makeStyles(({ colors }) => ({
   frame: { borderRadius: radius.card, overflow: 'hidden', backgroundColor: colors.fill },
   north: { position: 'absolute', top: space.sm, right: space.md },
   scale: { position: 'absolute', bottom: space.sm, left: space.md },
-  marker: { position: 'absolute', width: TARGET, height: TARGET, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
+  marker: {
+    position: 'absolute',
+    width: TARGET,
+    height: TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+  },
   onTop: { zIndex: 1 },
   landmark: { position: 'absolute', width: LANDMARK_WIDTH, alignItems: 'center' },
   pin: { position: 'absolute' },

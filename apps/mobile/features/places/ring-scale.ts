@@ -7,5 +7,7 @@ export const RINGS = 2;
 export function ringStep(reachM: number, unit: DistanceUnit): number {
   const least = Math.max(0.1, reachM / metresIn(unit) / RINGS);
   const magnitude = 10 ** Math.floor(Math.log10(least));
-  return Number((ROUND_STEPS.find((step) => step * magnitude >= least)! * magnitude).toPrecision(2));
+  return Number(
+    (ROUND_STEPS.find((step) => step * magnitude >= least)! * magnitude).toPrecision(2),
+  );
 }

@@ -11,17 +11,17 @@ export function usePosition(onFound: (pin: Pin) => void) {
     mutationFn: currentPosition,
     networkMode: 'always',
     onMutate: () => {
- wanted.current = true;
- },
+      wanted.current = true;
+    },
     onSuccess: (position) => wanted.current && typeof position === 'object' && onFound(position),
   });
   return {
     locate: mutate as () => void,
     /** Also drops a request under way, whose late answer would undo a choice made since. */
     forget: () => {
- wanted.current = false;
- reset();
- },
+      wanted.current = false;
+      reset();
+    },
     isLocating: isPending,
     problem: typeof data === 'string' ? t(`places:position.${data}`) : null,
   };

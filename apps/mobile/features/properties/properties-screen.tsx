@@ -33,7 +33,9 @@ export function PropertiesScreen() {
       subtitle={property.address}
       value={t('keyCount', { count: property.keyCount })}
       selected={property.id === opened?.id}
-      {...(isDesk ? { onPress: () => router.setParams({ open: property.id }) } : { href: `/properties/${property.id}` })}
+      {...(isDesk
+        ? { onPress: () => router.setParams({ open: property.id }) }
+        : { href: `/properties/${property.id}` })}
     />
   );
   const empty = search.settled ? (
@@ -45,7 +47,13 @@ export function PropertiesScreen() {
   );
 
   return (
-    <Screen wide scroll={false} back="/more" title={t('title')} actions={<AddButton label={t('add')} href="/properties/edit" />}>
+    <Screen
+      wide
+      scroll={false}
+      back="/more"
+      title={t('title')}
+      actions={<AddButton label={t('add')} href="/properties/edit" />}
+    >
       <ListBesideDetail
         detail={
           opened && (
@@ -57,7 +65,11 @@ export function PropertiesScreen() {
                   </Text>
                   <Text tone="muted">{opened.address}</Text>
                 </Stack>
-                <IconButton icon={Pencil} label={t('edit')} href={`/properties/edit?id=${opened.id}`} />
+                <IconButton
+                  icon={Pencil}
+                  label={t('edit')}
+                  href={`/properties/edit?id=${opened.id}`}
+                />
               </Row>
               <PropertyDetail property={opened} />
             </Stack>

@@ -19,8 +19,26 @@ export function PropertyDetail({ property }: { property: Property }) {
   const keys = useCall(listKeys, { propertyId: id, sort: 'label', limit: 10 });
   return (
     <>
-      {lat === null && <Banner tone="warning" message={t('unlocated')} action={<Button compact label={t('fixAddress')} href={`/properties/edit?id=${id}`} />} />}
-      <Section title={t('keys:title')} gap="none" action={<Button compact variant="text" icon={Plus} label={t('keys:add')} href={`/keys/edit?propertyId=${id}`} />}>
+      {lat === null && (
+        <Banner
+          tone="warning"
+          message={t('unlocated')}
+          action={<Button compact label={t('fixAddress')} href={`/properties/edit?id=${id}`} />}
+        />
+      )}
+      <Section
+        title={t('keys:title')}
+        gap="none"
+        action={
+          <Button
+            compact
+            variant="text"
+            icon={Plus}
+            label={t('keys:add')}
+            href={`/keys/edit?propertyId=${id}`}
+          />
+        }
+      >
         <QueryState query={keys} skeleton={<Skeleton rows={2} />}>
           {({ items, nextCursor }) => (
             <>
@@ -28,19 +46,38 @@ export function PropertyDetail({ property }: { property: Property }) {
               {items.map((key) => (
                 <KeyRow key={key.id} keyRecord={key} />
               ))}
-              {nextCursor && <Button variant="text" label={t('allKeys', { total: keyCount })} href={`/keys?propertyId=${id}`} />}
+              {nextCursor && (
+                <Button
+                  variant="text"
+                  label={t('allKeys', { total: keyCount })}
+                  href={`/keys?propertyId=${id}`}
+                />
+              )}
             </>
           )}
         </QueryState>
       </Section>
-      {lat !== null && <Button label={t('nearbyStores')} icon={MapPin} variant="secondary" href={`/stores?propertyId=${id}`} />}
+      {lat !== null && (
+        <Button
+          label={t('nearbyStores')}
+          icon={MapPin}
+          variant="secondary"
+          href={`/stores?propertyId=${id}`}
+        />
+      )}
       {notes !== '' && (
         <Section title={t('fields.notes')}>
           <Text selectable>{notes}</Text>
         </Section>
       )}
       <PropertyStays propertyId={id} />
-      <DeleteButton call={deleteProperty} namespace="properties" record={property} name={property.name} afterwards="/properties" />
+      <DeleteButton
+        call={deleteProperty}
+        namespace="properties"
+        record={property}
+        name={property.name}
+        afterwards="/properties"
+      />
     </>
   );
 }

@@ -1,4 +1,9 @@
-import { createProperty, getProperty, updateProperty, type Property } from '@latchway/shared/contracts/properties';
+import {
+  createProperty,
+  getProperty,
+  updateProperty,
+  type Property,
+} from '@latchway/shared/contracts/properties';
 import type { Precision } from '@latchway/shared/contracts/vocabulary';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
@@ -45,15 +50,23 @@ function PropertyForm({ saved }: { saved?: Property }) {
   const { t } = useTranslation('properties');
   const inOffice = useHasRole('manager', 'staff');
   const [pin, setPin] = useState(pinOf(saved));
-  const form = useCallForm<typeof createProperty | typeof updateProperty, Values>(saved ? updateProperty : createProperty, {
-    defaultValues: { name: saved?.name ?? '', address: saved?.address ?? '', notes: saved?.notes ?? '', personal: false },
-    toInput: (values) => ({ ...values, ...pin, id: saved?.id }),
-    onSuccess: ({ id }) => {
-      toast.success(t('saved'));
-      if (saved) goBack(`/properties/${id}`);
-      else router.replace(`/keys/edit?propertyId=${id}`);
+  const form = useCallForm<typeof createProperty | typeof updateProperty, Values>(
+    saved ? updateProperty : createProperty,
+    {
+      defaultValues: {
+        name: saved?.name ?? '',
+        address: saved?.address ?? '',
+        notes: saved?.notes ?? '',
+        personal: false,
+      },
+      toInput: (values) => ({ ...values, ...pin, id: saved?.id }),
+      onSuccess: ({ id }) => {
+        toast.success(t('saved'));
+        if (saved) goBack(`/properties/${id}`);
+        else router.replace(`/keys/edit?propertyId=${id}`);
+      },
     },
-  });
+  );
   const { control } = form;
   return (
     <Screen
@@ -69,10 +82,35 @@ function PropertyForm({ saved }: { saved?: Property }) {
       }
     >
       <Stack>
-        <TextField control={control} name="name" label={t('fields.name')} placeholder={t('hints.name')} autoFocus={!saved} />
-        <AddressField control={control} name="address" label={t('fields.address')} pin={pin} onPin={setPin} />
-        <TextField control={control} name="notes" multiline label={t('fields.notes')} hint={t('hints.notes')} />
-        {inOffice && !saved && <SwitchField control={control} name="personal" label={t('fields.personal')} hint={t('hints.personal')} />}
+        <TextField
+          control={control}
+          name="name"
+          label={t('fields.name')}
+          placeholder={t('hints.name')}
+          autoFocus={!saved}
+        />
+        <AddressField
+          control={control}
+          name="address"
+          label={t('fields.address')}
+          pin={pin}
+          onPin={setPin}
+        />
+        <TextField
+          control={control}
+          name="notes"
+          multiline
+          label={t('fields.notes')}
+          hint={t('hints.notes')}
+        />
+        {inOffice && !saved && (
+          <SwitchField
+            control={control}
+            name="personal"
+            label={t('fields.personal')}
+            hint={t('hints.personal')}
+          />
+        )}
       </Stack>
     </Screen>
   );

@@ -16,7 +16,11 @@ export function PropertyField<Values extends FieldValues>(bound: Bound<Values, V
   const [open, setOpen] = useState(false);
   const search = useSearch();
   const chosen = useCall(getProperty, { id }, { enabled: Boolean(id) });
-  const found = useCall(listProperties, { q: search.settled, limit: 20 }, { enabled: open, keepPrevious: true });
+  const found = useCall(
+    listProperties,
+    { q: search.settled, limit: 20 },
+    { enabled: open, keepPrevious: true },
+  );
   const close = () => setOpen(false);
   return (
     <FieldFrame label={t('one')} error={error}>
@@ -28,7 +32,9 @@ export function PropertyField<Values extends FieldValues>(bound: Bound<Values, V
         search={search}
         query={found}
         onClose={close}
-        footer={<Button label={t('add')} variant="secondary" href="/properties/edit" onPress={close} />}
+        footer={
+          <Button label={t('add')} variant="secondary" href="/properties/edit" onPress={close} />
+        }
         renderItem={(property) => (
           <ListRow
             key={property.id}

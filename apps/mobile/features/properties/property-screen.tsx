@@ -13,7 +13,16 @@ export function PropertyScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useCall(getProperty, { id });
   return (
-    <Screen back="/properties" title={query.data?.name ?? t('one')} subtitle={query.data?.address} actions={query.data && <IconButton icon={Pencil} label={t('edit')} href={`/properties/edit?id=${id}`} />}>
+    <Screen
+      back="/properties"
+      title={query.data?.name ?? t('one')}
+      subtitle={query.data?.address}
+      actions={
+        query.data && (
+          <IconButton icon={Pencil} label={t('edit')} href={`/properties/edit?id=${id}`} />
+        )
+      }
+    >
       <QueryState query={query}>{(property) => <PropertyDetail property={property} />}</QueryState>
     </Screen>
   );

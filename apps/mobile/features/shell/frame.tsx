@@ -23,7 +23,11 @@ export function Frame({ children }: { children: ReactNode }) {
   // The store finder is public, but it is part of the app for anyone signed in.
   const inApp = group === '(app)' || pathname === '/stores';
   const member = inApp && user?.roles.length ? user : null;
-  const places = member ? (isDesk ? destinationsFor(member.roles) : tabsFor(member.roles).tabs) : [];
+  const places = member
+    ? isDesk
+      ? destinationsFor(member.roles)
+      : tabsFor(member.roles).tabs
+    : [];
   // With a key or property named, the store finder is a step on the way from it.
   const { keyId, propertyId } = useGlobalSearchParams();
   const isStep = pathname === '/stores' && Boolean(keyId ?? propertyId);
@@ -39,10 +43,10 @@ export function Frame({ children }: { children: ReactNode }) {
         <View style={styles.fill}>
           {!isOnline && <OfflineBar />}
           <View role="main" style={styles.fill}>
-<AtTopLevel value={atTopLevel}>{children}</AtTopLevel>
+            <AtTopLevel value={atTopLevel}>{children}</AtTopLevel>
           </View>
           {member && <Palette roles={member.roles} />}
-{member && !isDesk && atTopLevel && <TabBar roles={member.roles} />}
+          {member && !isDesk && atTopLevel && <TabBar roles={member.roles} />}
         </View>
       </SafeAreaView>
     </KeyboardAvoidingView>

@@ -34,7 +34,11 @@ export function RequestStoreScreen() {
   const [pin, setPin] = useState(pinFrom(params));
   const form = useCallForm(requestStore, {
     defaultValues: { address: params.address ?? '' },
-    toInput: (values: { address: string; expectedVolume: number }) => ({ ...values, lat: pin?.lat, lng: pin?.lng }),
+    toInput: (values: { address: string; expectedVolume: number }) => ({
+      ...values,
+      lat: pin?.lat,
+      lng: pin?.lng,
+    }),
     onSuccess: () => {
       toast.success(t('request.sent'));
       form.reset({ address: '' });
@@ -42,9 +46,26 @@ export function RequestStoreScreen() {
     },
   });
   return (
-    <Screen title={t('request.title')} subtitle={t('request.subtitle')} back="/stores" unsaved={form.formState.isDirty}>
-      <AddressField control={form.control} name="address" label={t('request.address')} pin={pin} onPin={setPin} />
-      <TextField control={form.control} name="expectedVolume" kind="number" label={t('request.volume')} hint={t('request.volumeHint')} />
+    <Screen
+      title={t('request.title')}
+      subtitle={t('request.subtitle')}
+      back="/stores"
+      unsaved={form.formState.isDirty}
+    >
+      <AddressField
+        control={form.control}
+        name="address"
+        label={t('request.address')}
+        pin={pin}
+        onPin={setPin}
+      />
+      <TextField
+        control={form.control}
+        name="expectedVolume"
+        kind="number"
+        label={t('request.volume')}
+        hint={t('request.volumeHint')}
+      />
       <Banner tone="danger" message={form.error?.fields ? null : form.reason} />
       <Button label={t('request.send')} loading={form.isSending} onPress={form.submit} />
       <MyRequests />
@@ -67,7 +88,14 @@ function MyRequests() {
                 title={address}
                 subtitle={t('request.asked', { date: formatDate(createdAt) })}
                 value={<RequestStatusPill status={status} />}
-                href={status === 'opened' ? { pathname: '/stores', params: { lat, lng, near: address, precision: 'district' } } : undefined}
+                href={
+                  status === 'opened'
+                    ? {
+                        pathname: '/stores',
+                        params: { lat, lng, near: address, precision: 'district' },
+                      }
+                    : undefined
+                }
               >
                 {note ? <Text variant="small">{note}</Text> : null}
               </ListRow>

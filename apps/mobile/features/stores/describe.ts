@@ -28,7 +28,8 @@ export function describeOpening({ opening: { open, closesAt, opensAt }, open24h 
   return t(open ? 'stores:opening.until' : 'stores:opening.from', { time });
 }
 
-export const canReserve = ({ status, used, capacity }: Store): boolean => status === 'open' && used < capacity;
+export const canReserve = ({ status, used, capacity }: Store): boolean =>
+  status === 'open' && used < capacity;
 
 export function describeSpace({ status, used, capacity }: Store): { label: string; tone: Tone } {
   const count = capacity - used;
@@ -37,7 +38,8 @@ export function describeSpace({ status, used, capacity }: Store): { label: strin
   return { label: t('stores:free', { count }), tone: count <= FEW_SPOTS ? 'warning' : 'success' };
 }
 
-export const markerTone = (store: Store): Tone => (!canReserve(store) ? 'danger' : store.kind === 'locker' ? 'pending' : 'info');
+export const markerTone = (store: Store): Tone =>
+  !canReserve(store) ? 'danger' : store.kind === 'locker' ? 'pending' : 'info';
 
 export const directionsUrl = ({ lat, lng }: Store): string =>
   `https://www.google.com/maps/dir/?api=1&destination=${lat.toFixed(6)},${lng.toFixed(6)}&travelmode=walking`;

@@ -30,8 +30,16 @@ export function Filters({ value, onChange }: FiltersProps) {
   const [arrival, setArrival] = useState<string | null>(null);
   const isDesk = useIsDesk();
 
-  const toggle = <Name extends keyof StoreFilters>(name: Name, on: StoreFilters[Name], label: string) => (
-    <Chip label={label} selected={value[name] === on} onPress={() => onChange({ ...value, [name]: value[name] === on ? undefined : on })} />
+  const toggle = <Name extends keyof StoreFilters>(
+    name: Name,
+    on: StoreFilters[Name],
+    label: string,
+  ) => (
+    <Chip
+      label={label}
+      selected={value[name] === on}
+      onPress={() => onChange({ ...value, [name]: value[name] === on ? undefined : on })}
+    />
   );
   const arriveAt = (openAt?: string) => {
     onChange({ ...value, openAt });
@@ -42,7 +50,12 @@ export function Filters({ value, onChange }: FiltersProps) {
     <Row gap="sm" wrap={isDesk}>
       {toggle('openNow', true, t('filter.openNow'))}
       {toggle('open24h', true, t('filter.open24h'))}
-      <Chip icon={PlaneLanding} label={value.openAt ? formatWallClock(value.openAt) : t('filter.arrival')} selected={Boolean(value.openAt)} onPress={() => setArrival(value.openAt ?? '')} />
+      <Chip
+        icon={PlaneLanding}
+        label={value.openAt ? formatWallClock(value.openAt) : t('filter.arrival')}
+        selected={Boolean(value.openAt)}
+        onPress={() => setArrival(value.openAt ?? '')}
+      />
       {toggle('hasSpace', true, t('filter.hasSpace'))}
       {toggle('kind', 'shop', t('filter.shops'))}
       {toggle('kind', 'locker', t('filter.lockers'))}
@@ -51,7 +64,13 @@ export function Filters({ value, onChange }: FiltersProps) {
 
   return (
     <>
-      {isDesk ? chips : <ScrollView horizontal showsHorizontalScrollIndicator={false}>{chips}</ScrollView>}
+      {isDesk ? (
+        chips
+      ) : (
+        <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+          {chips}
+        </ScrollView>
+      )}
       <Sheet
         visible={arrival !== null}
         title={t('filter.arrival')}
@@ -59,7 +78,11 @@ export function Filters({ value, onChange }: FiltersProps) {
         onClose={() => setArrival(null)}
         footer={
           <>
-            <Button label={t('arrival.confirm')} disabled={!arrival} onPress={() => arriveAt(arrival!)} />
+            <Button
+              label={t('arrival.confirm')}
+              disabled={!arrival}
+              onPress={() => arriveAt(arrival!)}
+            />
             <Button label={t('arrival.any')} variant="text" onPress={() => arriveAt()} />
           </>
         }

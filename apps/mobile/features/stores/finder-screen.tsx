@@ -36,14 +36,31 @@ export function FinderScreen() {
       );
     }
     if (origin) return <NearbyStores origin={origin} keyId={keyId} />;
-    return <Empty icon={MapPinned} title={t(isLoading ? 'places:position.finding' : 'finder.askTitle')} message={[problem, t('finder.ask')].filter(Boolean).join(' ')} />;
+    return (
+      <Empty
+        icon={MapPinned}
+        title={t(isLoading ? 'places:position.finding' : 'finder.askTitle')}
+        message={[problem, t('finder.ask')].filter(Boolean).join(' ')}
+      />
+    );
   }
 
   return (
-    <Screen wide scroll={false} title={t('finder.title')} subtitle={origin && t('finder.near', { place: origin.label })} back={keyId ? `/keys/${keyId}` : !isSignedIn && '/welcome'}>
+    <Screen
+      wide
+      scroll={false}
+      title={t('finder.title')}
+      subtitle={origin && t('finder.near', { place: origin.label })}
+      back={keyId ? `/keys/${keyId}` : !isSignedIn && '/welcome'}
+    >
       <Row gap="sm">
         <Stack fill>
-          <SearchField label={t('finder.search')} maxLength={LONGEST_PLACE_QUERY} value={text} onChange={setText} />
+          <SearchField
+            label={t('finder.search')}
+            maxLength={LONGEST_PLACE_QUERY}
+            value={text}
+            onChange={setText}
+          />
         </Stack>
         <IconButton icon={LocateFixed} label={t('finder.useLocation')} onPress={() => locate()} />
       </Row>

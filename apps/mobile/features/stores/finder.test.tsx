@@ -32,9 +32,20 @@ test('with location refused, an address finds the stores', async () => {
 test('Google’s map reports the marker or the point that was pressed', () => {
   const [onSelect, onPress] = [jest.fn(), jest.fn()];
   const markers = [{ id: 'a', name: 'Kiosk', number: 1, lat: 51.5, lng: -0.1 }];
-  render(<GoogleMap centre={{ lat: 51.5, lng: -0.11 }} reachM={1000} height={200} markers={markers} onSelect={onSelect} onPress={onPress} />);
+  render(
+    <GoogleMap
+      centre={{ lat: 51.5, lng: -0.11 }}
+      reachM={1000}
+      height={200}
+      markers={markers}
+      onSelect={onSelect}
+      onPress={onPress}
+    />,
+  );
   fireEvent.press(screen.getByLabelText('Kiosk'));
-  fireEvent.press(screen.getByTestId('google-map'), { nativeEvent: { coordinate: { latitude: 1, longitude: 2 } } });
+  fireEvent.press(screen.getByTestId('google-map'), {
+    nativeEvent: { coordinate: { latitude: 1, longitude: 2 } },
+  });
   expect(onSelect).toHaveBeenCalledWith('a');
   expect(onPress).toHaveBeenCalledWith({ lat: 1, lng: 2 });
 });

@@ -4,10 +4,13 @@ import { currentLanguage } from '@/lib/text';
 const WHOLE = 'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX VND VUV XAF XOF XPF';
 const THOUSANDTHS = 'BHD IQD JOD KWD LYD OMR TND';
 
-const decimalsOf = (currency: string): number => (WHOLE.includes(currency) ? 0 : THOUSANDTHS.includes(currency) ? 3 : 2);
+const decimalsOf = (currency: string): number =>
+  WHOLE.includes(currency) ? 0 : THOUSANDTHS.includes(currency) ? 3 : 2;
 
-export const toMajorUnits = (minor: number, currency: string): number => minor / 10 ** decimalsOf(currency);
-export const toMinorUnits = (major: number, currency: string): number => Math.round(major * 10 ** decimalsOf(currency));
+export const toMajorUnits = (minor: number, currency: string): number =>
+  minor / 10 ** decimalsOf(currency);
+export const toMinorUnits = (major: number, currency: string): number =>
+  Math.round(major * 10 ** decimalsOf(currency));
 
 export function formatPrice(minor: number, currency: string): string {
   const decimals = decimalsOf(currency);

@@ -54,9 +54,11 @@ export function NearbyStores({ origin, keyId }: { origin: Origin; keyId?: string
   const closeSheet = () => setSelection(selection && { ...selection, isOpen: false });
 
   function reserve(store: NearbyStore) {
-    if (!canReserve(store)) return toast.error(t(store.status === 'open' ? 'isFull' : 'isPaused', { name: store.name }));
+    if (!canReserve(store))
+      return toast.error(t(store.status === 'open' ? 'isFull' : 'isPaused', { name: store.name }));
     closeSheet();
-    const next = `/bookings/new?${new URLSearchParams({ storeId: store.id, ...(keyId && { keyId }) })}` as const;
+    const next =
+      `/bookings/new?${new URLSearchParams({ storeId: store.id, ...(keyId && { keyId }) })}` as const;
     router.push(isSignedIn ? next : { pathname: '/sign-in', params: { next } });
   }
 
@@ -67,7 +69,9 @@ export function NearbyStores({ origin, keyId }: { origin: Origin; keyId?: string
       centre={origin}
       reachM={reachM}
       height={isDesk ? Math.max(320, height - DESK_HEADER_HEIGHT) : 220}
-      markers={items.filter(({ distanceM }) => distanceM <= reachM).map((store, index) => ({ ...store, number: index + 1, tone: markerTone(store) }))}
+      markers={items
+        .filter(({ distanceM }) => distanceM <= reachM)
+        .map((store, index) => ({ ...store, number: index + 1, tone: markerTone(store) }))}
       selectedId={selected?.id}
       onSelect={select}
     />
@@ -80,24 +84,41 @@ export function NearbyStores({ origin, keyId }: { origin: Origin; keyId?: string
       header={
         <Stack gap="md">
           {!isDesk && filterRow}
-          {nearest && nearest.distanceM > NEAR_M && !isFiltered && <NothingNearNote origin={origin} />}
+          {nearest && nearest.distanceM > NEAR_M && !isFiltered && (
+            <NothingNearNote origin={origin} />
+          )}
           {!isDesk && map}
           <RoughOriginNote origin={origin} />
           {nearest && <PriceNote country={nearest.country} />}
         </Stack>
       }
       renderItem={(store, index) => (
-        <StoreRow store={store} number={index + 1} precision={origin.precision} selected={store === selected} onSelect={() => select(store.id)} onReserve={() => reserve(store)} />
+        <StoreRow
+          store={store}
+          number={index + 1}
+          precision={origin.precision}
+          selected={store === selected}
+          onSelect={() => select(store.id)}
+          onReserve={() => reserve(store)}
+        />
       )}
       empty={
-        <Empty icon={SearchX} title={t(isFiltered ? 'finder.noMatch' : 'finder.nothingNear')} message={t('finder.onRequest')}>
-          {isFiltered && <Button label={t('filter.clear')} variant="secondary" onPress={() => setFilters({})} />}
+        <Empty
+          icon={SearchX}
+          title={t(isFiltered ? 'finder.noMatch' : 'finder.nothingNear')}
+          message={t('finder.onRequest')}
+        >
+          {isFiltered && (
+            <Button label={t('filter.clear')} variant="secondary" onPress={() => setFilters({})} />
+          )}
         </Empty>
       }
       footer={
         <Stack gap="sm">
           <Button label={t('request.title')} variant="text" href={requestHref(origin)} />
-          <Text variant="small" tone="muted" center>{t('places:credit')}</Text>
+          <Text variant="small" tone="muted" center>
+            {t('places:credit')}
+          </Text>
         </Stack>
       }
     />
@@ -114,7 +135,14 @@ export function NearbyStores({ origin, keyId }: { origin: Origin; keyId?: string
       ) : (
         list
       )}
-      {selected && selection?.isOpen && <StoreSheet store={selected} precision={origin.precision} onReserve={() => reserve(selected)} onClose={closeSheet} />}
+      {selected && selection?.isOpen && (
+        <StoreSheet
+          store={selected}
+          precision={origin.precision}
+          onReserve={() => reserve(selected)}
+          onClose={closeSheet}
+        />
+      )}
     </>
   );
 }

@@ -20,20 +20,42 @@ export function RoughOriginNote({ origin: { precision, propertyId } }: { origin:
   return (
     <Banner
       message={t('finder.rough', { precision: t(`places:precision.${precision}`) })}
-      action={propertyId && <Button compact variant="secondary" label={t('finder.fixPin')} href={{ pathname: '/properties/edit', params: { id: propertyId } }} />}
+      action={
+        propertyId && (
+          <Button
+            compact
+            variant="secondary"
+            label={t('finder.fixPin')}
+            href={{ pathname: '/properties/edit', params: { id: propertyId } }}
+          />
+        )
+      }
     />
   );
 }
 
 export function NothingNearNote({ origin }: { origin: Origin }) {
   const { t } = useTranslation('stores');
-  return <Banner tone="accent" title={t('finder.nothingNear')} message={t('finder.onRequest')} action={<Button compact label={t('request.title')} href={requestHref(origin)} />} />;
+  return (
+    <Banner
+      tone="accent"
+      title={t('finder.nothingNear')}
+      message={t('finder.onRequest')}
+      action={<Button compact label={t('request.title')} href={requestHref(origin)} />}
+    />
+  );
 }
 
 export function PriceNote({ country }: { country: string }) {
   const { t } = useTranslation('stores');
   const { data: price } = useCall(getCountryPrice, { country });
   if (!price) return null;
-  const [weekly, single] = [price.weekly, price.single].map((amount) => formatPrice(amount, price.currency));
-  return <Text variant="small" tone="muted">{t('price.summary', { weekly, single })}</Text>;
+  const [weekly, single] = [price.weekly, price.single].map((amount) =>
+    formatPrice(amount, price.currency),
+  );
+  return (
+    <Text variant="small" tone="muted">
+      {t('price.summary', { weekly, single })}
+    </Text>
+  );
 }

@@ -9,7 +9,14 @@ import { makeStyles, radius, space } from '@/components/theme';
 import { Touchable } from '@/components/touchable';
 import { MarkerBadge } from '@/features/places/marker-badge';
 import { useTranslation } from '@/lib/text';
-import { canReserve, describeDistance, describeKind, describeOpening, describeSpace, markerTone } from './describe';
+import {
+  canReserve,
+  describeDistance,
+  describeKind,
+  describeOpening,
+  describeSpace,
+  markerTone,
+} from './describe';
 
 interface StoreRowProps {
   store: NearbyStore;
@@ -20,7 +27,14 @@ interface StoreRowProps {
   onReserve: () => void;
 }
 
-export function StoreRow({ store, number, precision, selected, onSelect, onReserve }: StoreRowProps) {
+export function StoreRow({
+  store,
+  number,
+  precision,
+  selected,
+  onSelect,
+  onReserve,
+}: StoreRowProps) {
   const { t } = useTranslation('stores');
   const styles = useStyles();
   return (
@@ -42,15 +56,34 @@ export function StoreRow({ store, number, precision, selected, onSelect, onReser
           <Pill {...describeSpace(store)} />
           {store.isSample && <Pill label={t('sample')} />}
         </Row>
-        <Button compact label={t('reserve')} spokenLabel={t('reserveAt', { name: store.name })} variant={canReserve(store) ? 'primary' : 'secondary'} onPress={onReserve} />
+        <Button
+          compact
+          label={t('reserve')}
+          spokenLabel={t('reserveAt', { name: store.name })}
+          variant={canReserve(store) ? 'primary' : 'secondary'}
+          onPress={onReserve}
+        />
       </Row>
     </View>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  card: { marginBottom: space.sm, overflow: 'hidden', borderRadius: radius.card, borderWidth: 1, borderColor: colors.hairline, backgroundColor: colors.surface },
+  card: {
+    marginBottom: space.sm,
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.surface,
+  },
   selected: { borderColor: colors.ink },
-  summary: { flexDirection: 'row', gap: space.md, padding: space.md, paddingBottom: space.xs, outlineOffset: -3 },
+  summary: {
+    flexDirection: 'row',
+    gap: space.md,
+    padding: space.md,
+    paddingBottom: space.xs,
+    outlineOffset: -3,
+  },
   actions: { paddingHorizontal: space.md, paddingBottom: space.md },
 }));

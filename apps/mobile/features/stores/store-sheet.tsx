@@ -13,7 +13,14 @@ import { QueryState, Skeleton } from '@/components/states';
 import { Text } from '@/components/text';
 import { useCall } from '@/lib/api';
 import { useTranslation } from '@/lib/text';
-import { canReserve, describeDistance, describeKind, describeOpening, describeSpace, directionsUrl } from './describe';
+import {
+  canReserve,
+  describeDistance,
+  describeKind,
+  describeOpening,
+  describeSpace,
+  directionsUrl,
+} from './describe';
 import { formatPrice } from './money';
 import { WeekHours } from './week-hours';
 
@@ -36,8 +43,17 @@ export function StoreSheet({ store, precision, onReserve, onClose }: StoreSheetP
       onClose={onClose}
       footer={
         <>
-          <Button label={canReserve(store) ? t('reserve') : space.label} disabled={!canReserve(store)} onPress={onReserve} />
-          <Button label={t('directions')} icon={Navigation} variant="text" onPress={() => openURL(directionsUrl(store))} />
+          <Button
+            label={canReserve(store) ? t('reserve') : space.label}
+            disabled={!canReserve(store)}
+            onPress={onReserve}
+          />
+          <Button
+            label={t('directions')}
+            icon={Navigation}
+            variant="text"
+            onPress={() => openURL(directionsUrl(store))}
+          />
         </>
       }
     >
@@ -48,7 +64,12 @@ export function StoreSheet({ store, precision, onReserve, onClose }: StoreSheetP
       </Row>
       {store.accessNotes ? <Text>{store.accessNotes}</Text> : null}
       <Banner message={store.isSample ? t('sampleNote') : null} />
-      <Section title={t('hours.title')} hint={store.open24h ? undefined : t('hours.zone', { zone: store.timezone.replaceAll('_', ' ') })}>
+      <Section
+        title={t('hours.title')}
+        hint={
+          store.open24h ? undefined : t('hours.zone', { zone: store.timezone.replaceAll('_', ' ') })
+        }
+      >
         <WeekHours store={store} />
       </Section>
       <Section title={t('price.title')}>

@@ -42,7 +42,8 @@ export function useOrigin() {
 
   const findOrigin = (): Origin | undefined => {
     const { data: place } = searched.safeParse(params);
-    if (place) return { ...place, address: place.near, label: place.near || t('stores:finder.you') };
+    if (place)
+      return { ...place, address: place.near, label: place.near || t('stores:finder.you') };
     const { lat, lng, precision, name, address } = property.data ?? {};
     if (lat == null || lng == null) return undefined;
     return { lat, lng, precision: precision ?? 'exact', label: name!, address, propertyId };
@@ -55,9 +56,9 @@ export function useOrigin() {
   }, [needsPosition, locate]);
 
   const choose = (place: Place) => {
- forget();
- searchFrom(place, place.label);
- };
+    forget();
+    searchFrom(place, place.label);
+  };
 
   return { origin, keyId, choose, locate, isLoading: isLoading || isLocating, problem };
 }

@@ -13,7 +13,11 @@ function weekRows({ open24h, hours }: Store) {
   if (open24h) return [{ label: t('stores:hours.everyDay'), value: t('stores:opening.always') }];
   const runs: { from: string; to: string; value: string }[] = [];
   for (const day of WEEKDAYS) {
-    const [name, value, last] = [t(`stores:day.${day}`), describeDay(hours.weekly[day]), runs.at(-1)];
+    const [name, value, last] = [
+      t(`stores:day.${day}`),
+      describeDay(hours.weekly[day]),
+      runs.at(-1),
+    ];
     if (last?.value === value) last.to = name;
     else runs.push({ from: name, to: name, value });
   }

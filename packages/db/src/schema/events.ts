@@ -28,8 +28,12 @@ export const keyEvents = pgTable(
     index('key_events_by_tenant').on(table.tenantId, table.at, table.sequence),
     index('key_events_by_key').on(table.keyId, table.at, table.sequence),
     index('key_events_by_type').on(table.tenantId, table.type, table.at, table.sequence),
-    index('key_events_by_actor').on(table.actorId, table.tenantId, table.at, table.sequence).where(sql`actor_id is not null`),
-    index('key_events_by_party').on(table.partyId, table.tenantId, table.at, table.sequence).where(sql`party_id is not null`),
+    index('key_events_by_actor')
+      .on(table.actorId, table.tenantId, table.at, table.sequence)
+      .where(sql`actor_id is not null`),
+    index('key_events_by_party')
+      .on(table.partyId, table.tenantId, table.at, table.sequence)
+      .where(sql`party_id is not null`),
     index('key_events_by_booking')
       .on(table.bookingId)
       .where(sql`booking_id is not null`),

@@ -52,9 +52,13 @@ export const keys = pgTable(
     index('keys_by_status').on(table.tenantId, table.status, DUE_ORDER, table.sortLabel, table.id),
     index('keys_by_urgency').on(table.tenantId, DUE_ORDER, table.sortLabel, table.id),
     index('keys_by_move').on(table.tenantId, MOVE_ORDER, table.id),
-    index('keys_by_due').on(table.tenantId, table.dueAt).where(sql`due_at is not null`),
+    index('keys_by_due')
+      .on(table.tenantId, table.dueAt)
+      .where(sql`due_at is not null`),
     // Every search reads the whole pending list, so it is kept short.
-    index('keys_search').using('gin', table.tenantId, table.searchText.op('gin_trgm_ops')).with({ gin_pending_list_limit: 128 }),
+    index('keys_search')
+      .using('gin', table.tenantId, table.searchText.op('gin_trgm_ops'))
+      .with({ gin_pending_list_limit: 128 }),
     index('keys_by_property').on(table.propertyId),
     index('keys_by_holder')
       .on(table.holderId)

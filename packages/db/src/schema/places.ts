@@ -15,7 +15,10 @@ export const postcodes = pgTable(
     lng: doublePrecision('lng').notNull(),
     precision: text('precision').$type<Precision>().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.code, table.country, table.place] }), readAccess('anyone', sql`true`)],
+  (table) => [
+    primaryKey({ columns: [table.code, table.country, table.place] }),
+    readAccess('anyone', sql`true`),
+  ],
 );
 
 export const streetAddresses = pgTable(

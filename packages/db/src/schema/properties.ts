@@ -23,5 +23,11 @@ export const properties = pgTable(
     precision: text('precision').$type<Precision>(),
     createdAt: createdAt(),
   },
-  (table) => [index('properties_by_name').on(table.tenantId, table.name, table.id), index('properties_search').using('gin', table.tenantId, sql`${PROPERTY_WORDS} gin_trgm_ops`).with({ gin_pending_list_limit: 128 }), tenantAccess()],
+  (table) => [
+    index('properties_by_name').on(table.tenantId, table.name, table.id),
+    index('properties_search')
+      .using('gin', table.tenantId, sql`${PROPERTY_WORDS} gin_trgm_ops`)
+      .with({ gin_pending_list_limit: 128 }),
+    tenantAccess(),
+  ],
 );

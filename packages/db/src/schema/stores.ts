@@ -37,7 +37,10 @@ export const stores = pgTable(
     open24h: boolean('open_24h').notNull(),
     outdoors: boolean('outdoors').notNull().default(false),
     /** The postcode in its address, and the wider ones that hold it. They sharpen address search. */
-    postcodes: text('postcodes').array().notNull().default(sql`'{}'`),
+    postcodes: text('postcodes')
+      .array()
+      .notNull()
+      .default(sql`'{}'`),
     accessNotes: text('access_notes').notNull().default(''),
     capacity: integer('capacity').notNull(),
     used: integer('used').notNull().default(0),

@@ -16,7 +16,9 @@ function spellingsOf({ name }: SourceTown): string[] {
     nameKey(name),
     wordsOf(name).join(''),
     nameKey(name.toLowerCase().replace(/[äöüøå]/g, (letter) => UMLAUTS[letter]!)),
-    nameKey(name.replace(/( (am|an der|im|in der|bei|ob der|upon) .*| ?[(/].*|-(shi|ku|machi))$/, '')),
+    nameKey(
+      name.replace(/( (am|an der|im|in der|bei|ob der|upon) .*| ?[(/].*|-(shi|ku|machi))$/, ''),
+    ),
   ];
 }
 
@@ -53,9 +55,14 @@ function compile(): GazetteerIndex {
   const regions = readRegions();
   const regionNames = new Map(regions.map(({ code, name }) => [code, name]));
   const divisions = dictionary(
-    towns.map(({ country, region, county }) => [country, regionNames.get(region) ?? '', region, county].join('\t')),
+    towns.map(({ country, region, county }) =>
+      [country, regionNames.get(region) ?? '', region, county].join('\t'),
+    ),
   );
-  const zones = dictionary(towns.map(({ timezone }) => timezone), ['']);
+  const zones = dictionary(
+    towns.map(({ timezone }) => timezone),
+    [''],
+  );
   return {
     ...nameColumns(towns),
     names: packStrings(towns.map(({ name }) => name)),

@@ -5,10 +5,14 @@ import { wordsOf } from '../text.ts';
 export const readPackageFile = (path: string): string =>
   readFileSync(new URL(`../../node_modules/${path}`, import.meta.url), 'utf8');
 
-export const readPackageJson = <Shape>(path: string): Shape => JSON.parse(readPackageFile(path)) as Shape;
+export const readPackageJson = <Shape>(path: string): Shape =>
+  JSON.parse(readPackageFile(path)) as Shape;
 
 export const readPackageTable = (path: string): string[][] =>
-  readPackageFile(path).split('\n').filter(Boolean).map((line) => line.split('\t'));
+  readPackageFile(path)
+    .split('\n')
+    .filter(Boolean)
+    .map((line) => line.split('\t'));
 
 export interface SourceTown {
   name: string;
@@ -59,7 +63,8 @@ type NewerTown = Record<'name' | 'lat' | 'lng' | 'country' | 'admin1' | 'admin2'
 /** The older list, which has populations and other names, plus what only the newer one has. */
 export function readTowns(): SourceTown[] {
   const towns = readGeoNames();
-  const identity = (town: { country: string; name: string }) => town.country + wordsOf(town.name).join('');
+  const identity = (town: { country: string; name: string }) =>
+    town.country + wordsOf(town.name).join('');
   const byName = new Map<string, SourceTown[]>();
   const byPoint = new Map(towns.map((town) => [town.lat * 1000 + town.lng, town]));
   for (const town of towns) {
@@ -99,7 +104,8 @@ export function readTowns(): SourceTown[] {
     const [, city, number] = ARRONDISSEMENT.exec(town.name) ?? [];
     if (!city) continue;
     town.isDistrict = true;
-    for (const ending of ['', 'e', 'er', 'eme']) town.otherNames.push(`${city} ${Number(number)}${ending}`);
+    for (const ending of ['', 'e', 'er', 'eme'])
+      town.otherNames.push(`${city} ${Number(number)}${ending}`);
   }
   return towns;
 }

@@ -36,7 +36,18 @@ export const getOccupancy = defineCall({
   output: pageOf(countryOccupancy),
 });
 
-export const STORE_COLUMNS = ['name', 'kind', 'address', 'country', 'lat', 'lng', 'capacity', 'hours', 'accessNotes', 'partnerEmail'] as const;
+export const STORE_COLUMNS = [
+  'name',
+  'kind',
+  'address',
+  'country',
+  'lat',
+  'lng',
+  'capacity',
+  'hours',
+  'accessNotes',
+  'partnerEmail',
+] as const;
 export type StoreColumn = (typeof STORE_COLUMNS)[number];
 export const MOST_IMPORTED_STORES = 1000;
 

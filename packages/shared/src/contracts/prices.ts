@@ -14,7 +14,12 @@ export type ListedPrice = z.infer<typeof listedPrice>;
 
 const minorUnits = z.number().int().min(1).max(1_000_000_000);
 const letterCode = (length: number) =>
-  z.string().trim().toUpperCase().length(length).regex(/^[A-Z]+$/);
+  z
+    .string()
+    .trim()
+    .toUpperCase()
+    .length(length)
+    .regex(/^[A-Z]+$/);
 
 export const getCountryPrice = defineCall({
   method: 'GET',

@@ -1,6 +1,17 @@
 import { z } from 'zod';
 import { defineCall } from './call.ts';
-import { id, instant, latitude, line, longitude, nothing, pageOf, paging, paragraph, queryFlag } from './fields.ts';
+import {
+  id,
+  instant,
+  latitude,
+  line,
+  longitude,
+  nothing,
+  pageOf,
+  paging,
+  paragraph,
+  queryFlag,
+} from './fields.ts';
 
 export const REQUEST_STATUSES = ['open', 'planned', 'opened', 'declined'] as const;
 export type RequestStatus = (typeof REQUEST_STATUSES)[number];

@@ -1,6 +1,18 @@
 import { z } from 'zod';
 import { defineCall } from './call.ts';
-import { byId, email, id, latitude, line, longitude, pageOf, paging, paragraph, queryFlag, queryNumber } from './fields.ts';
+import {
+  byId,
+  email,
+  id,
+  latitude,
+  line,
+  longitude,
+  pageOf,
+  paging,
+  paragraph,
+  queryFlag,
+  queryNumber,
+} from './fields.ts';
 import { openingHours, openingState } from './hours.ts';
 import { STORE_KINDS, STORE_STATUSES } from './vocabulary.ts';
 
@@ -49,7 +61,10 @@ export const findStores = defineCall({
       .datetime({ local: true, offset: true })
       .refine((text) => text >= '1970' && text < '3000', 'validation:date')
       .optional(),
-    cursor: z.string().regex(/^\d{1,6}$/).optional(),
+    cursor: z
+      .string()
+      .regex(/^\d{1,6}$/)
+      .optional(),
     limit: paging.limit.default(20),
   }),
   output: pageOf(nearbyStore),

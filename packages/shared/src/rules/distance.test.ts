@@ -1,6 +1,13 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { bearingBetween, distanceBetween, roundDistance, travel, unitForLocale, walkingMinutes } from './distance.ts';
+import {
+  bearingBetween,
+  distanceBetween,
+  roundDistance,
+  travel,
+  unitForLocale,
+  walkingMinutes,
+} from './distance.ts';
 
 const between = (min: number, max: number) => fc.double({ min, max, noNaN: true });
 
@@ -11,21 +18,36 @@ it('measures across the antimeridian and over a pole', () => {
 
 it('finds its way back to where it travelled', () => {
   fc.assert(
-    fc.property(between(-85, 85), between(-180, 180), between(-3, 3), between(10, 100_000), (lat, lng, bearing, metres) => {
-      const there = travel({ lat, lng }, bearing, metres);
-      expect(distanceBetween({ lat, lng }, there)).toBeCloseTo(metres, 1);
-      expect(bearingBetween({ lat, lng }, there)).toBeCloseTo(bearing, 3);
-    }),
+    fc.property(
+      between(-85, 85),
+      between(-180, 180),
+      between(-3, 3),
+      between(10, 100_000),
+      (lat, lng, bearing, metres) => {
+        const there = travel({ lat, lng }, bearing, metres);
+        expect(distanceBetween({ lat, lng }, there)).toBeCloseTo(metres, 1);
+        expect(bearingBetween({ lat, lng }, there)).toBeCloseTo(bearing, 3);
+      },
+    ),
     { seed: 1 },
   );
 });
 
 it('gives no metres, fractions or walking time from a guessed point', () => {
   fc.assert(
-    fc.property(between(0, 1e6), fc.constantFrom('postcode', 'district', 'town' as const), (metres, precision) => {
-      const { value, unit, wording } = roundDistance(metres, 'km', precision);
-      expect([Number.isInteger(value), unit, wording === 'measured', walkingMinutes(metres, precision)]).toEqual([true, 'km', false, null]);
-    }),
+    fc.property(
+      between(0, 1e6),
+      fc.constantFrom('postcode', 'district', 'town' as const),
+      (metres, precision) => {
+        const { value, unit, wording } = roundDistance(metres, 'km', precision);
+        expect([
+          Number.isInteger(value),
+          unit,
+          wording === 'measured',
+          walkingMinutes(metres, precision),
+        ]).toEqual([true, 'km', false, null]);
+      },
+    ),
     { seed: 1 },
   );
 });

@@ -8,18 +8,29 @@ it.each(['24h', '24/7', '24 Hours', '00:00-24:00'])('reads “%s” as always op
 });
 
 it('reads one period as every day', () => {
-  expect(readHours('7:00 – 02:00')).toEqual({ open24h: false, hours: everyDay({ open: '07:00', close: '02:00' }) });
+  expect(readHours('7:00 – 02:00')).toEqual({
+    open24h: false,
+    hours: everyDay({ open: '07:00', close: '02:00' }),
+  });
 });
 
 it('reads day ranges that wrap, split days and closed days', () => {
-  const { weekly } = readHours('Fri-Mon 08:00-13:00, 15:00-19:00; Wednesday 09:00-12:00; Sun closed')!.hours!;
+  const { weekly } = readHours(
+    'Fri-Mon 08:00-13:00, 15:00-19:00; Wednesday 09:00-12:00; Sun closed',
+  )!.hours!;
   expect(Object.values(weekly).map((periods) => periods.length)).toEqual([2, 0, 1, 0, 2, 2, 0]);
 });
 
-it.each(['', ';', 'mornings', 'Mon 25:00-26:00', 'Someday 08:00-09:00', 'Mon 08:00'])('refuses “%s”', (cell) => {
-  expect(readHours(cell)).toBeNull();
-});
+it.each(['', ';', 'mornings', 'Mon 25:00-26:00', 'Someday 08:00-09:00', 'Mon 08:00'])(
+  'refuses “%s”',
+  (cell) => {
+    expect(readHours(cell)).toBeNull();
+  },
+);
 
 it('never throws', () => {
-  fc.assert(fc.property(fc.string(), (cell) => void readHours(cell)), { seed: 1 });
+  fc.assert(
+    fc.property(fc.string(), (cell) => void readHours(cell)),
+    { seed: 1 },
+  );
 });

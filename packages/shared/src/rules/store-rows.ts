@@ -1,4 +1,10 @@
-import { openingHours, WEEKDAYS, type OpeningHours, type OpeningPeriod, type Weekday } from '../contracts/hours.ts';
+import {
+  openingHours,
+  WEEKDAYS,
+  type OpeningHours,
+  type OpeningPeriod,
+  type Weekday,
+} from '../contracts/hours.ts';
 import type { StoreColumn } from '../contracts/network.ts';
 import { newStore, type NewStore } from '../contracts/stores.ts';
 import { describeIssue, type Translate } from '../contracts/validation.ts';
@@ -12,15 +18,21 @@ const SHOP = /^(|shop|store|magasin|commerce|tienda|laden|geschäft|negozio|loja
 function daysIn(text: string): Weekday[] | null {
   const days: Weekday[] = [];
   for (const range of text.match(DAY_NAME) ?? ['mon-sun']) {
-    const [from, to = from] = range.split('-').map((name) => WEEKDAYS.findIndex((day) => name.trim().startsWith(day)));
+    const [from, to = from] = range
+      .split('-')
+      .map((name) => WEEKDAYS.findIndex((day) => name.trim().startsWith(day)));
     if (from! < 0 || to! < 0) return null;
-    for (let step = 0; step <= (to! - from! + 7) % 7; step += 1) days.push(WEEKDAYS[(from! + step) % 7]!);
+    for (let step = 0; step <= (to! - from! + 7) % 7; step += 1)
+      days.push(WEEKDAYS[(from! + step) % 7]!);
   }
   return days;
 }
 
 function periodIn(text: string): Partial<OpeningPeriod> {
-  const [open, close] = PERIOD.exec(text.trim())?.slice(1).map((time) => time.padStart(5, '0')) ?? [];
+  const [open, close] =
+    PERIOD.exec(text.trim())
+      ?.slice(1)
+      .map((time) => time.padStart(5, '0')) ?? [];
   return { open, close };
 }
 
@@ -34,13 +46,15 @@ export function readHours(cell: string): { open24h: boolean; hours?: OpeningHour
     const days = timesAt < 0 ? null : daysIn(rule.slice(0, timesAt));
     if (!days) return null;
     const times = rule.slice(timesAt);
-    for (const day of days) weekly[day] = times.startsWith('closed') ? [] : times.split(',').map(periodIn);
+    for (const day of days)
+      weekly[day] = times.startsWith('closed') ? [] : times.split(',').map(periodIn);
   }
   const { data: hours } = openingHours.safeParse({ weekly });
   return hours && Object.keys(weekly).length > 0 ? { open24h: false, hours } : null;
 }
 
-const numberIn = (cell = ''): number | undefined => (cell.trim() ? Number(cell.replace(',', '.').replace('−', '-')) : undefined);
+const numberIn = (cell = ''): number | undefined =>
+  cell.trim() ? Number(cell.replace(',', '.').replace('−', '-')) : undefined;
 
 /** The store that a spreadsheet row describes, or the first cell that is wrong and why. */
 export function readStoreRow(
@@ -64,6 +78,7 @@ export function readStoreRow(
     },
     { reportInput: true },
   );
-  if (error) return { column: String(error.issues[0]!.path[0]), reason: describeIssue(error.issues[0]!, t) };
+  if (error)
+    return { column: String(error.issues[0]!.path[0]), reason: describeIssue(error.issues[0]!, t) };
   return schedule ? { store } : { column: 'hours', reason: t('network:import.hours') };
 }

@@ -15,7 +15,9 @@ export function firstOfEach(
 ): SQL {
   // A literal limit lets a prepared statement keep one plan.
   const tail = sql`order by ${sql.join(order, sql`, `)} limit ${sql.raw(String(limit))}`;
-  const pages = branches.map((where) => sql`(select ${table.id} from ${table} where ${where} ${tail})`);
+  const pages = branches.map(
+    (where) => sql`(select ${table.id} from ${table} where ${where} ${tail})`,
+  );
   return sql`array(${sql.join(pages, sql` union all `)})`;
 }
 
@@ -49,7 +51,9 @@ export function preparedForTenants<Rows>(
   const statements: Prepared<Rows>[] = [];
   return (tenantIds: readonly string[], values: Record<string, unknown> = {}): Promise<Rows> => {
     const count = tenantIds.length;
-    statements[count] ??= build(tenantIds.map((_, index) => sql.placeholder(String(index)))).prepare(`${name}_${count}`);
+    statements[count] ??= build(
+      tenantIds.map((_, index) => sql.placeholder(String(index))),
+    ).prepare(`${name}_${count}`);
     return statements[count].execute({ ...values, ...Object.fromEntries(tenantIds.entries()) });
   };
 }

@@ -28,10 +28,15 @@ export function selectEvents(
     type && eq(keyEvents.type, type),
     from ? gte(keyEvents.at, new Date(from)) : undefined,
     to ? lt(keyEvents.at, new Date(to)) : undefined,
-    after && sql`(${keyEvents.at}, ${keyEvents.sequence}) < (${new Date(after[0]).toISOString()}, ${after[1]})`,
+    after &&
+      sql`(${keyEvents.at}, ${keyEvents.sequence}) < (${new Date(after[0]).toISOString()}, ${after[1]})`,
   ];
-  const sides = personId ? [eq(keyEvents.actorId, personId), eq(keyEvents.partyId, personId)] : [undefined];
-  const branches = tenantIds.flatMap((tenantId) => sides.map((side) => and(eq(keyEvents.tenantId, tenantId), side, ...filters)));
+  const sides = personId
+    ? [eq(keyEvents.actorId, personId), eq(keyEvents.partyId, personId)]
+    : [undefined];
+  const branches = tenantIds.flatMap((tenantId) =>
+    sides.map((side) => and(eq(keyEvents.tenantId, tenantId), side, ...filters)),
+  );
   return orm
     .select()
     .from(keyEvents)

@@ -14,7 +14,15 @@ import type { Scope } from '../../infra/database/scope.ts';
 import type { Actor } from '../../infra/http/caller.ts';
 import { FieldRefusal } from '../../infra/http/refusal.ts';
 import { Live } from '../../infra/live/live.ts';
-import { COUNT_BY_DAY, cursorOf, eventCursor, selectEvents, toEvent, type DayCount, type EventRow } from './events.queries.ts';
+import {
+  COUNT_BY_DAY,
+  cursorOf,
+  eventCursor,
+  selectEvents,
+  toEvent,
+  type DayCount,
+  type EventRow,
+} from './events.queries.ts';
 
 export interface NewEvent {
   key: { id: string; tenantId: string; label: string };
@@ -42,7 +50,11 @@ export class EventsService {
     selectEvents(this.db, tenantIds, {}, RECENT_EVENTS),
   );
 
-  constructor(private readonly db: Database, private readonly clock: Clock, private readonly live: Live) {}
+  constructor(
+    private readonly db: Database,
+    private readonly clock: Clock,
+    private readonly live: Live,
+  ) {}
 
   /** `listener` runs in the transaction that records the events, under the recorder's scope. */
   onRecorded(listener: Listener): void {
@@ -76,8 +88,17 @@ export class EventsService {
     return rows;
   }
 
-  async list({ tenantIds }: Tenants, { cursor, limit, ...filters }: EventFilters & { cursor?: string; limit: number }): Promise<Page<KeyEvent>> {
-    const rows = await selectEvents(this.db, tenantIds, filters, limit + 1, readCursor(cursor, eventCursor));
+  async list(
+    { tenantIds }: Tenants,
+    { cursor, limit, ...filters }: EventFilters & { cursor?: string; limit: number },
+  ): Promise<Page<KeyEvent>> {
+    const rows = await selectEvents(
+      this.db,
+      tenantIds,
+      filters,
+      limit + 1,
+      readCursor(cursor, eventCursor),
+    );
     return toPage(rows, limit, toEvent, cursorOf);
   }
 
@@ -95,7 +116,9 @@ export class EventsService {
       in: 0,
       overdue: 0,
     }));
-    const starts = days.map(({ date }) => toInstant(`${date}T00:00`, timezone, 'start').toISOString());
+    const starts = days.map(({ date }) =>
+      toInstant(`${date}T00:00`, timezone, 'start').toISOString(),
+    );
     const { rows } = await this.db.query<DayCount>(COUNT_BY_DAY, [tenantIds, starts, now]);
     for (const { day, series, count } of rows) days[day - 1]![series] = count;
     return onePage(days);

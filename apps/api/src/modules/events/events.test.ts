@@ -29,12 +29,19 @@ beforeAll(async () => {
 });
 afterAll(() => server.stop());
 
-const summaries = async (filters: object) => (await manager.call(listEvents, filters)).items.map(({ keyLabel, type }) => `${keyLabel} ${type}`);
+const summaries = async (filters: object) =>
+  (await manager.call(listEvents, filters)).items.map(
+    ({ keyLabel, type }) => `${keyLabel} ${type}`,
+  );
 
 test('the log is newest first, with the halves of a transfer in order across pages', async () => {
   const first = await manager.call(listEvents, { limit: 1 });
   expect(first.items).toMatchObject([{ type: 'out', partyName: 'Pat' }]);
-  expect(await summaries({ cursor: first.nextCursor })).toEqual(['Gate in', 'Shed out', 'Gate out']);
+  expect(await summaries({ cursor: first.nextCursor })).toEqual([
+    'Gate in',
+    'Shed out',
+    'Gate out',
+  ]);
 });
 
 test('it filters by key, person, type and time', async () => {
@@ -42,7 +49,9 @@ test('it filters by key, person, type and time', async () => {
   expect(await summaries({ personId: contactId })).toEqual(['Gate out']);
   expect(await summaries({ personId: manager.user.id })).toHaveLength(4);
   expect(await summaries({ type: 'in' })).toEqual(['Gate in']);
-  expect(await summaries({ from: '2027-03-27T10:30:00Z', to: '2027-03-28T00:00:00Z' })).toEqual(['Shed out']);
+  expect(await summaries({ from: '2027-03-27T10:30:00Z', to: '2027-03-28T00:00:00Z' })).toEqual([
+    'Shed out',
+  ]);
 });
 
 test('another account sees none of it', async () => {

@@ -26,12 +26,25 @@ it('carries an office key to a store and back, in one history', async () => {
   await partner.call(acceptKeys, { storeId, code: booking.dropCode! });
   expect(await read(key)).toMatchObject({ status: 'in_store', holderType: 'store', dueAt: null });
   for (const call of [toggleKey, markKeyLost]) {
-    expect(await ana.attempt(call, key)).toMatchObject({ status: 409, body: { code: 'key_in_store' } });
+    expect(await ana.attempt(call, key)).toMatchObject({
+      status: 409,
+      body: { code: 'key_in_store' },
+    });
   }
 
   await partner.call(releaseKeys, { storeId, code: (await addCode(manager, booking)).code });
-  expect(await ana.call(toggleKey, { ...key, intent: 'in' })).toMatchObject({ status: 'in_office', tap: { previousHolderName: 'Ana Guest' } });
-  expect((await log(key)).map(({ type }) => type)).toEqual(['reserve', 'out', 'drop_off', 'code_created', 'collect', 'in']);
+  expect(await ana.call(toggleKey, { ...key, intent: 'in' })).toMatchObject({
+    status: 'in_office',
+    tap: { previousHolderName: 'Ana Guest' },
+  });
+  expect((await log(key)).map(({ type }) => type)).toEqual([
+    'reserve',
+    'out',
+    'drop_off',
+    'code_created',
+    'collect',
+    'in',
+  ]);
 });
 
 it('books a carried key back in as reserved only while its reservation lasts', async () => {

@@ -7,7 +7,10 @@ import { HomeService } from './home.service.ts';
 
 @Controller()
 export class HomeController {
-  constructor(private readonly home: HomeService, private readonly keys: KeysService) {}
+  constructor(
+    private readonly home: HomeService,
+    private readonly keys: KeysService,
+  ) {}
 
   @Route(getHome)
   get(@Caller() caller: Caller) {

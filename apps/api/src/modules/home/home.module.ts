@@ -5,5 +5,9 @@ import { PropertiesModule } from '../properties/properties.module.ts';
 import { HomeController } from './home.controller.ts';
 import { HomeService } from './home.service.ts';
 
-@Module({ imports: [EventsModule,KeysModule,PropertiesModule,], controllers: [HomeController], providers: [HomeService] })
+@Module({
+  imports: [EventsModule, KeysModule, PropertiesModule],
+  controllers: [HomeController],
+  providers: [HomeService],
+})
 export class HomeModule {}

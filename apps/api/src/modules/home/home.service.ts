@@ -7,7 +7,11 @@ import { PropertiesService } from '../properties/properties.service.ts';
 
 @Injectable()
 export class HomeService {
-  constructor(private readonly events: EventsService, private readonly keys: KeysService, private readonly properties: PropertiesService) {}
+  constructor(
+    private readonly events: EventsService,
+    private readonly keys: KeysService,
+    private readonly properties: PropertiesService,
+  ) {}
 
   async get(caller: Caller): Promise<Home> {
     const counts = await this.keys.counts(caller);

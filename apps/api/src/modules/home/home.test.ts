@@ -16,9 +16,17 @@ const NONE = { in_office: 0, out: 0, in_store: 0, reserved: 0, lost: 0, overdue:
 
 test('acceptance 1: a new user’s first key appears under In office', async () => {
   const host = await server.signUp();
-  expect(await host.call(getHome)).toEqual({ counts: NONE, hasProperties: false, keys: [], events: [] });
+  expect(await host.call(getHome)).toEqual({
+    counts: NONE,
+    hasProperties: false,
+    keys: [],
+    events: [],
+  });
 
-  const property = await host.call(createProperty, { name: 'Garden flat', address: '12 Baker Street, London' });
+  const property = await host.call(createProperty, {
+    name: 'Garden flat',
+    address: '12 Baker Street, London',
+  });
   expect((await host.call(getHome)).hasProperties).toBe(true);
   await host.call(createKey, { label: 'Front door', propertyId: property.id });
 
@@ -31,7 +39,11 @@ test('acceptance 1: a new user’s first key appears under In office', async () 
 test('the counts stay right through simultaneous adding, moving and deleting', async () => {
   const manager = await server.signUp('office');
   const { id: propertyId } = await manager.call(createProperty, { name: 'Block', address: '' });
-  const keys = await Promise.all(Array.from({ length: 30 }, (_, index) => manager.call(createKey, { label: `Flat ${index}`, propertyId })));
+  const keys = await Promise.all(
+    Array.from({ length: 30 }, (_, index) =>
+      manager.call(createKey, { label: `Flat ${index}`, propertyId }),
+    ),
+  );
   const ids = keys.map((key) => key.id);
   await Promise.all([
     ...ids.slice(0, 10).map((id) => manager.call(moveKeys, { keyIds: [id], intent: 'out' })),

@@ -14,10 +14,18 @@ let plumberId: string;
 beforeAll(async () => {
   server = await startServer();
   manager = await server.signUp('office');
-  const cafe = await manager.call(createProperty, { name: 'Café Rouge', address: '12 Baker Street' });
-  const own = await manager.call(createProperty, { name: 'Home', address: '112 Elm Road', personal: true });
+  const cafe = await manager.call(createProperty, {
+    name: 'Café Rouge',
+    address: '12 Baker Street',
+  });
+  const own = await manager.call(createProperty, {
+    name: 'Home',
+    address: '112 Elm Road',
+    personal: true,
+  });
   cafeId = cafe.id;
-  const add = (label: string, propertyId: string, fields = {}) => manager.call(createKey, { label, propertyId, ...fields });
+  const add = (label: string, propertyId: string, fields = {}) =>
+    manager.call(createKey, { label, propertyId, ...fields });
   const flat10 = await add('Flat 10', cafe.id, { tags: ['void'] });
   const cellar = await add('cellar', cafe.id, { fobUid: '04A1B2C3D4E580', hook: 'H7' });
   await add('Flat 2', own.id);
@@ -26,13 +34,19 @@ beforeAll(async () => {
 
   plumberId = (await manager.call(createContact, { name: 'Pat Plumber', kind: 'contractor' })).id;
   const dueIn = (hours: number) => server.clock.after(hours * HOUR).toISOString();
-  await manager.call(moveKeys, { keyIds: [flat10.id], intent: 'out', contactId: plumberId, dueAt: dueIn(1) });
+  await manager.call(moveKeys, {
+    keyIds: [flat10.id],
+    intent: 'out',
+    contactId: plumberId,
+    dueAt: dueIn(1),
+  });
   server.clock.advance(2 * HOUR);
   await manager.call(moveKeys, { keyIds: [cellar.id], intent: 'out', dueAt: dueIn(5) });
 });
 afterAll(() => server.stop());
 
-const labels = async (filters: object) => (await manager.call(listKeys, filters)).items.map((key) => key.label);
+const labels = async (filters: object) =>
+  (await manager.call(listKeys, filters)).items.map((key) => key.label);
 
 test.each([
   ['flat', ['Flat 2', 'Flat 10']],
@@ -55,7 +69,13 @@ test.each([
 
 test('overdue keys come first, and numbers in labels sort as numbers', async () => {
   expect(await labels({})).toEqual(['Flat 10', 'cellar', '100% spare', 'Flat 2', 'Ключ 東京']);
-  expect(await labels({ sort: 'label' })).toEqual(['100% spare', 'cellar', 'Flat 2', 'Flat 10', 'Ключ 東京']);
+  expect(await labels({ sort: 'label' })).toEqual([
+    '100% spare',
+    'cellar',
+    'Flat 2',
+    'Flat 10',
+    'Ключ 東京',
+  ]);
   expect(await labels({ sort: 'moved', limit: 2 })).toEqual(['cellar', 'Flat 10']);
 });
 

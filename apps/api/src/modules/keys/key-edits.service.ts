@@ -33,14 +33,28 @@ export class KeyEditsService {
 
   async create(caller: Caller, input: InputOf<typeof createKey>): Promise<Key> {
     const { label, fobUid, personal } = input;
-    const { id: propertyId, tenantId, orgId } = await this.properties.holdForKey(caller, input.propertyId, personal);
+    const {
+      id: propertyId,
+      tenantId,
+      orgId,
+    } = await this.properties.holdForKey(caller, input.propertyId, personal);
     const fobKind = fobUid ? ('standard' as const) : null;
     const rows = await this.db.orm
       .insert(keys)
-      .values({ ...this.columnsOf(caller, input), label, propertyId, tenantId, orgId, fobUid, fobKind })
+      .values({
+        ...this.columnsOf(caller, input),
+        label,
+        propertyId,
+        tenantId,
+        orgId,
+        fobUid,
+        fobKind,
+      })
       .returning({ id: keys.id })
       .catch((error: unknown) => {
-        throw violates(error, 'keys_fob_uid_unique') ? new Refusal(409, 'fob_in_use', 'keys:fobInUse') : error;
+        throw violates(error, 'keys_fob_uid_unique')
+          ? new Refusal(409, 'fob_in_use', 'keys:fobInUse')
+          : error;
       });
     return this.keys.get(found(rows).id);
   }
@@ -52,14 +66,20 @@ export class KeyEditsService {
       const { tenantId } = await this.properties.holdForKey(caller, propertyId);
       if (tenantId !== current.tenantId) throw new FieldRefusal('propertyId', 'keys:otherOwner');
     }
-    await this.db.orm.update(keys).set({ ...this.columnsOf(caller, changes), label, propertyId }).where(eq(keys.id, id));
+    await this.db.orm
+      .update(keys)
+      .set({ ...this.columnsOf(caller, changes), label, propertyId })
+      .where(eq(keys.id, id));
     return this.keys.get(id);
   }
 
   async remove(caller: Caller, id: string): Promise<void> {
     const key = await this.lock(id);
     if (!mayDelete(caller.roles, key)) throw new Refusal(403, 'forbidden', 'keys:managersDelete');
-    const live = await this.db.orm.$count(bookings, and(eq(bookings.keyId, id), isNull(bookings.endedAt)));
+    const live = await this.db.orm.$count(
+      bookings,
+      and(eq(bookings.keyId, id), isNull(bookings.endedAt)),
+    );
     if (live > 0) throw new Refusal(409, 'key_has_booking', 'keys:hasBooking');
     await this.db.orm.delete(keys).where(eq(keys.id, id));
   }
@@ -87,9 +107,13 @@ export class KeyEditsService {
     return found(await this.db.orm.select().from(keys).where(eq(keys.id, id)).for('update'));
   }
 
-  private columnsOf(caller: Caller, { description, tags, hook, proFields = {} }: Omit<Changes, 'id'>) {
+  private columnsOf(
+    caller: Caller,
+    { description, tags, hook, proFields = {} }: Omit<Changes, 'id'>,
+  ) {
     // Someone who has left their office may still clear these.
-    if (!caller.orgId && Object.values(proFields).some(Boolean)) throw new Refusal(403, 'pro_only', 'keys:proOnly');
+    if (!caller.orgId && Object.values(proFields).some(Boolean))
+      throw new Refusal(403, 'pro_only', 'keys:proOnly');
     const alarmNote = orNull(proFields.alarmNote);
     return {
       description,

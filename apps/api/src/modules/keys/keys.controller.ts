@@ -1,6 +1,14 @@
 import type { InputOf } from '@latchway/shared/contracts/call';
 import { DONE } from '@latchway/shared/contracts/fields';
-import { createKey, deleteKey, getKey, listKeys, revealAlarmNote, tagKeys, updateKey } from '@latchway/shared/contracts/keys';
+import {
+  createKey,
+  deleteKey,
+  getKey,
+  listKeys,
+  revealAlarmNote,
+  tagKeys,
+  updateKey,
+} from '@latchway/shared/contracts/keys';
 import { Controller } from '@nestjs/common';
 import { Caller } from '../../infra/http/caller.ts';
 import { Input, Route } from '../../infra/http/route.ts';
@@ -9,7 +17,10 @@ import { KeysService } from './keys.service.ts';
 
 @Controller()
 export class KeysController {
-  constructor(private readonly keys: KeysService, private readonly edits: KeyEditsService) {}
+  constructor(
+    private readonly keys: KeysService,
+    private readonly edits: KeyEditsService,
+  ) {}
 
   @Route(listKeys)
   list(@Caller() caller: Caller, @Input() input: InputOf<typeof listKeys>) {

@@ -5,5 +5,10 @@ import { KeyEditsService } from './key-edits.service.ts';
 import { KeysController } from './keys.controller.ts';
 import { KeysService } from './keys.service.ts';
 
-@Module({ imports: [EventsModule,PropertiesModule,], controllers: [KeysController], providers: [KeysService, KeyEditsService], exports: [KeysService, KeyEditsService] })
+@Module({
+  imports: [EventsModule, PropertiesModule],
+  controllers: [KeysController],
+  providers: [KeysService, KeyEditsService],
+  exports: [KeysService, KeyEditsService],
+})
 export class KeysModule {}

@@ -4,7 +4,19 @@ import { id, instant, storableText } from '@latchway/shared/contracts/fields';
 import type { Key, KeyFilters, KeySort } from '@latchway/shared/contracts/keys';
 import { KEY_STATUSES } from '@latchway/shared/contracts/vocabulary';
 import { normaliseFobUid } from '@latchway/shared/rules/fob-uid';
-import { and, arrayContains, desc, eq, getTableColumns, isNotNull, isNull, or, sql, type Placeholder, type SQL } from 'drizzle-orm';
+import {
+  and,
+  arrayContains,
+  desc,
+  eq,
+  getTableColumns,
+  isNotNull,
+  isNull,
+  or,
+  sql,
+  type Placeholder,
+  type SQL,
+} from 'drizzle-orm';
 import { z } from 'zod';
 import type { Database } from '../../infra/database/database.ts';
 import { firstOfEach, hasWords } from '../../infra/database/listing.ts';
@@ -34,15 +46,24 @@ export const toKey = ({ ownerReference, keyCount, hasAlarmNote, ...row }: KeyRow
 });
 
 /** A time, a label and an id: each sort reads the parts that it orders by. */
-export const keyCursor = z.tuple([instant.transform((text) => new Date(text).toISOString()).nullable(), storableText, id]);
+export const keyCursor = z.tuple([
+  instant.transform((text) => new Date(text).toISOString()).nullable(),
+  storableText,
+  id,
+]);
 type KeyCursor = z.output<typeof keyCursor>;
 
-export const cursorOf = (row: KeyRow, sort: KeySort) => [sort === 'moved' ? row.movedAt : row.dueAt, row.sortLabel, row.id];
+export const cursorOf = (row: KeyRow, sort: KeySort) => [
+  sort === 'moved' ? row.movedAt : row.dueAt,
+  row.sortLabel,
+  row.id,
+];
 
 const SORTS: Record<KeySort, { order: SQL[]; after: (cursor: KeyCursor) => SQL }> = {
   due: {
     order: [DUE_ORDER, sql`${keys.sortLabel}`, sql`${keys.id}`],
-    after: ([at, label, keyId]) => sql`(${DUE_ORDER}, ${keys.sortLabel}, ${keys.id}) > (${at ?? 'infinity'}, ${label}, ${keyId})`,
+    after: ([at, label, keyId]) =>
+      sql`(${DUE_ORDER}, ${keys.sortLabel}, ${keys.id}) > (${at ?? 'infinity'}, ${label}, ${keyId})`,
   },
   label: {
     order: [sql`${keys.sortLabel}`, sql`${keys.id}`],
@@ -59,11 +80,16 @@ function matches(search: string): SQL | undefined {
   return or(and(...hasWords(searchText, search)), uid ? eq(keys.fobUid, uid) : undefined);
 }
 
-function conditionsOf({ q, status, overdue, hasFob, propertyId, holderId, tag }: KeyFilters, now: Date) {
+function conditionsOf(
+  { q, status, overdue, hasFob, propertyId, holderId, tag }: KeyFilters,
+  now: Date,
+) {
   return [
     q ? matches(q) : undefined,
     status && eq(keys.status, status),
-    overdue === undefined ? undefined : sql`${DUE_ORDER} ${overdue ? sql`<` : sql`>=`} ${now.toISOString()}`,
+    overdue === undefined
+      ? undefined
+      : sql`${DUE_ORDER} ${overdue ? sql`<` : sql`>=`} ${now.toISOString()}`,
     hasFob === undefined ? undefined : (hasFob ? isNotNull : isNull)(keys.fobUid),
     propertyId ? eq(keys.propertyId, propertyId) : undefined,
     holderId ? eq(keys.holderId, holderId) : undefined,
@@ -77,7 +103,14 @@ const selectAmong = (db: Database, branches: (SQL | undefined)[], order: SQL[], 
     .where(sql`${keys.id} = any (${firstOfEach(keys, branches, order, limit)})`)
     .orderBy(...order);
 
-export function selectKeyPage(db: Database, tenantIds: readonly string[], filters: KeyFilters & { sort: KeySort }, now: Date, limit: number, after?: KeyCursor) {
+export function selectKeyPage(
+  db: Database,
+  tenantIds: readonly string[],
+  filters: KeyFilters & { sort: KeySort },
+  now: Date,
+  limit: number,
+  after?: KeyCursor,
+) {
   const sort = SORTS[filters.sort];
   const conditions = [...conditionsOf(filters, now), after && sort.after(after)];
   const branches = tenantIds.map((tenantId) => and(eq(keys.tenantId, tenantId), ...conditions));
@@ -87,7 +120,9 @@ export function selectKeyPage(db: Database, tenantIds: readonly string[], filter
 /** Up to `limit` keys of each status from each tenant. */
 export function selectFirstOfEachStatus(db: Database, tenantIds: Placeholder[], limit: number) {
   const branches = tenantIds.flatMap((tenantId) =>
-    KEY_STATUSES.map((status) => and(eq(keys.tenantId, tenantId), eq(keys.status, status).inlineParams())),
+    KEY_STATUSES.map((status) =>
+      and(eq(keys.tenantId, tenantId), eq(keys.status, status).inlineParams()),
+    ),
   );
   return selectAmong(db, branches, SORTS.due.order, limit);
 }

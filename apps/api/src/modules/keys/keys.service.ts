@@ -11,7 +11,14 @@ import { preparedForTenants } from '../../infra/database/listing.ts';
 import { readCursor, toPage } from '../../infra/database/paging.ts';
 import type { Scope } from '../../infra/database/scope.ts';
 import { found } from '../../infra/http/refusal.ts';
-import { cursorOf, keyCursor, selectFirstOfEachStatus, selectKeyPage, selectKeys, toKey } from './keys.queries.ts';
+import {
+  cursorOf,
+  keyCursor,
+  selectFirstOfEachStatus,
+  selectKeyPage,
+  selectKeys,
+  toKey,
+} from './keys.queries.ts';
 
 type Tenants = Pick<Scope, 'tenantIds'>;
 
@@ -34,24 +41,44 @@ export class KeysService {
     selectFirstOfEachStatus(this.db, tenantIds, FIRST_OF_A_STATUS),
   );
 
-  constructor(private readonly db: Database, private readonly clock: Clock) {
-    this.selectOne = selectKeys(db).where(eq(keys.id, sql.placeholder('id'))).prepare('one_key');
+  constructor(
+    private readonly db: Database,
+    private readonly clock: Clock,
+  ) {
+    this.selectOne = selectKeys(db)
+      .where(eq(keys.id, sql.placeholder('id')))
+      .prepare('one_key');
   }
 
   async get(id: string): Promise<Key> {
     return toKey(found(await this.selectOne.execute({ id })));
   }
 
-  async list({ tenantIds }: Tenants, { cursor, limit, sort = 'due', ...filters }: KeyFilters & { cursor?: string; limit: number }): Promise<Page<Key>> {
+  async list(
+    { tenantIds }: Tenants,
+    { cursor, limit, sort = 'due', ...filters }: KeyFilters & { cursor?: string; limit: number },
+  ): Promise<Page<Key>> {
     const after = readCursor(cursor, keyCursor);
-    const query = selectKeyPage(this.db, tenantIds, { ...filters, sort }, this.clock.now(), limit + 1, after);
+    const query = selectKeyPage(
+      this.db,
+      tenantIds,
+      { ...filters, sort },
+      this.clock.now(),
+      limit + 1,
+      after,
+    );
     const rows = await (filters.q || filters.tag ? this.db.asSystem(() => query) : query);
     return toPage(rows, limit, toKey, (row) => cursorOf(row, sort));
   }
 
   async firstOfEachStatus({ tenantIds }: Tenants): Promise<Key[]> {
     const rows = await this.selectFirst(tenantIds);
-    return KEY_STATUSES.flatMap((status) => rows.filter((row) => row.status === status).slice(0, FIRST_OF_A_STATUS).map(toKey));
+    return KEY_STATUSES.flatMap((status) =>
+      rows
+        .filter((row) => row.status === status)
+        .slice(0, FIRST_OF_A_STATUS)
+        .map(toKey),
+    );
   }
 
   async counts({ tenantIds }: Tenants): Promise<KeyCounts> {

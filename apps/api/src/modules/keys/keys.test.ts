@@ -1,7 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { createBooking, cancelBooking } from '@latchway/shared/contracts/bookings';
 import { listEvents } from '@latchway/shared/contracts/events';
-import { createKey, deleteKey, getKey, listKeys, revealAlarmNote, tagKeys, updateKey } from '@latchway/shared/contracts/keys';
+import {
+  createKey,
+  deleteKey,
+  getKey,
+  listKeys,
+  revealAlarmNote,
+  tagKeys,
+  updateKey,
+} from '@latchway/shared/contracts/keys';
 import { createProperty, listProperties } from '@latchway/shared/contracts/properties';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { openShop } from '../../../test/bookings.ts';
@@ -21,7 +29,10 @@ async function addKey(owner: Client, fields = {}) {
 async function officeOfTwo() {
   const manager = await server.signUp('office');
   const staff = await server.signUp('host');
-  await server.sql(`update users set roles = '{staff}', org_id = $1 where id = $2`, [manager.user.orgId, staff.user.id]);
+  await server.sql(`update users set roles = '{staff}', org_id = $1 where id = $2`, [
+    manager.user.orgId,
+    staff.user.id,
+  ]);
   return { manager, staff };
 }
 
@@ -35,12 +46,19 @@ test('a label has 1 to 60 characters', async () => {
 });
 
 test('a fob is stored in one spelling, and a clash does not name the other key', async () => {
-  const key = await addKey(await server.signUp(), { label: 'Secret annexe', fobUid: '04:a1:b2:c3' });
+  const key = await addKey(await server.signUp(), {
+    label: 'Secret annexe',
+    fobUid: '04:a1:b2:c3',
+  });
   expect(key.fobUid).toBe('04A1B2C3');
 
   const other = await server.signUp();
   const { propertyId } = await addKey(other);
-  const { status, body } = await other.attempt(createKey, { label: 'Mine', propertyId, fobUid: '04-A1-B2-C3' });
+  const { status, body } = await other.attempt(createKey, {
+    label: 'Mine',
+    propertyId,
+    fobUid: '04-A1-B2-C3',
+  });
   expect([status, body.code]).toEqual([409, 'fob_in_use']);
   expect(JSON.stringify(body)).not.toContain('Secret');
 });
@@ -75,7 +93,9 @@ test('a member’s key is the office’s unless it is marked personal', async ()
   expect(second.propertyId).toBe(personal.propertyId);
   expect((await manager.call(listKeys, {})).items.map((key) => key.id)).toEqual([shared.id]);
   expect((await staff.call(listKeys, {})).items).toHaveLength(3);
-  expect((await staff.attempt(updateKey, { id: shared.id, propertyId: personal.propertyId })).status).toBe(400);
+  expect(
+    (await staff.attempt(updateKey, { id: shared.id, propertyId: personal.propertyId })).status,
+  ).toBe(400);
 
   expect((await staff.attempt(deleteKey, { id: shared.id })).status).toBe(403);
   await staff.call(deleteKey, { id: personal.id });
@@ -88,10 +108,14 @@ test('the alarm note is encrypted, kept through edits, and logged when read', as
   const { id } = await addKey(manager, { proFields: { alarmNote: 'Panel 4471#', keyCount: 3 } });
   const edited = await manager.call(updateKey, { id, proFields: { ownerReference: 'LL-7' } });
   expect(edited.proFields).toEqual({ ownerReference: 'LL-7', keyCount: 3, hasAlarmNote: true });
-  expect(JSON.stringify(await server.sql('select * from keys where id = $1', [id]))).not.toContain('4471#');
+  expect(JSON.stringify(await server.sql('select * from keys where id = $1', [id]))).not.toContain(
+    '4471#',
+  );
 
   expect(await staff.call(revealAlarmNote, { id })).toEqual({ alarmNote: 'Panel 4471#' });
-  expect((await manager.call(listEvents, { keyId: id })).items).toMatchObject([{ type: 'alarm_note_revealed', actorId: staff.user.id, note: null }]);
+  expect((await manager.call(listEvents, { keyId: id })).items).toMatchObject([
+    { type: 'alarm_note_revealed', actorId: staff.user.id, note: null },
+  ]);
 
   await manager.call(updateKey, { id, proFields: { alarmNote: null } });
   expect((await staff.attempt(revealAlarmNote, { id })).status).toBe(404);
@@ -108,23 +132,38 @@ test('a key with a live booking cannot be deleted, and its log outlives it', asy
   const host = await server.signUp();
   const { id } = await addKey(host);
   const { storeId } = await openShop(server);
-  const booking = await host.call(createBooking, { keyId: id, storeId, plan: 'single', paymentRef: `local:single:${randomUUID()}` });
+  const booking = await host.call(createBooking, {
+    keyId: id,
+    storeId,
+    plan: 'single',
+    paymentRef: `local:single:${randomUUID()}`,
+  });
   const { status, body } = await host.attempt(deleteKey, { id });
   expect([status, body.code]).toEqual([409, 'key_has_booking']);
 
   await host.call(cancelBooking, { id: booking.id });
   await host.call(deleteKey, { id });
   expect((await host.attempt(getKey, { id })).status).toBe(404);
-  expect((await host.call(listEvents, { keyId: id })).items.at(-1)).toMatchObject({ type: 'reserve', keyLabel: 'Front door' });
+  expect((await host.call(listEvents, { keyId: id })).items.at(-1)).toMatchObject({
+    type: 'reserve',
+    keyLabel: 'Front door',
+  });
 });
 
 test('bulk tagging counts only the keys that change', async () => {
   const host = await server.signUp();
   const full = Array.from({ length: 20 }, (_, index) => `tag ${index}`);
-  const keys = [await addKey(host), await addKey(host, { tags: ['void', 'void'] }), await addKey(host, { tags: full })];
+  const keys = [
+    await addKey(host),
+    await addKey(host, { tags: ['void', 'void'] }),
+    await addKey(host, { tags: full }),
+  ];
   const keyIds = keys.map((key) => key.id);
   expect(await host.call(tagKeys, { keyIds, tag: 'void' })).toEqual({ changed: 1 });
-  expect((await host.call(listKeys, { tag: 'void' })).items.map((key) => key.tags)).toEqual([['void'], ['void']]);
+  expect((await host.call(listKeys, { tag: 'void' })).items.map((key) => key.tags)).toEqual([
+    ['void'],
+    ['void'],
+  ]);
   expect(await host.call(tagKeys, { keyIds, tag: 'void', remove: true })).toEqual({ changed: 2 });
   expect((await host.call(listKeys, { q: 'void' })).items).toEqual([]);
 });

@@ -1,6 +1,11 @@
 import type { InputOf, OutputOf } from '@latchway/shared/contracts/call';
 import type { Page } from '@latchway/shared/contracts/fields';
-import { getOccupancy, importStores, listAllStores, type CountryOccupancy } from '@latchway/shared/contracts/network';
+import {
+  getOccupancy,
+  importStores,
+  listAllStores,
+  type CountryOccupancy,
+} from '@latchway/shared/contracts/network';
 import { createStore, updateStore, type Store } from '@latchway/shared/contracts/stores';
 import type { Language } from '@latchway/shared/contracts/vocabulary';
 import { Controller } from '@nestjs/common';
@@ -15,7 +20,11 @@ import { StoreImportService } from './store-import.service.ts';
 
 @Controller()
 export class NetworkController {
-  constructor(private readonly network: NetworkService, private readonly overview: OverviewService, private readonly importer: StoreImportService) {}
+  constructor(
+    private readonly network: NetworkService,
+    private readonly overview: OverviewService,
+    private readonly importer: StoreImportService,
+  ) {}
 
   @Route(createStore)
   open(@Caller() caller: Caller, @Input() input: InputOf<typeof createStore>): Promise<Store> {
@@ -28,7 +37,11 @@ export class NetworkController {
   }
 
   @Route(importStores)
-  import(@Caller() caller: Caller, @Input() input: InputOf<typeof importStores>, @RequestLanguage() language: Language): Promise<OutputOf<typeof importStores>> {
+  import(
+    @Caller() caller: Caller,
+    @Input() input: InputOf<typeof importStores>,
+    @RequestLanguage() language: Language,
+  ): Promise<OutputOf<typeof importStores>> {
     return this.importer.import(caller, input, textIn(language));
   }
 

@@ -17,11 +17,20 @@ export class NetworkService {
     private readonly stores: StoresService,
   ) {}
 
-  async open(caller: Caller, { requestIds = [], ...input }: InputOf<typeof createStore>): Promise<Store> {
+  async open(
+    caller: Caller,
+    { requestIds = [], ...input }: InputOf<typeof createStore>,
+  ): Promise<Store> {
     const store = found(await this.stores.create([await this.stores.draft(input)]));
     const storeId = store.id;
-    if (input.partnerEmail) await this.invitations.invite(caller, { email: input.partnerEmail, role: 'partner', storeId });
-    if (requestIds.length > 0) await this.requests.answer({ ids: requestIds, status: 'opened', storeId });
+    if (input.partnerEmail)
+      await this.invitations.invite(caller, {
+        email: input.partnerEmail,
+        role: 'partner',
+        storeId,
+      });
+    if (requestIds.length > 0)
+      await this.requests.answer({ ids: requestIds, status: 'opened', storeId });
     return store;
   }
 

@@ -15,16 +15,27 @@ const nameAndId = z.tuple([optionalLine(80), id]);
 
 @Injectable()
 export class OverviewService {
-  constructor(private readonly db: Database, private readonly stores: StoresService) {}
+  constructor(
+    private readonly db: Database,
+    private readonly stores: StoresService,
+  ) {}
 
-  async list({ q, status, nearlyFull, cursor, limit }: InputOf<typeof listAllStores>): Promise<Page<Store>> {
+  async list({
+    q,
+    status,
+    nearlyFull,
+    cursor,
+    limit,
+  }: InputOf<typeof listAllStores>): Promise<Page<Store>> {
     const after = readCursor(cursor, nameAndId);
     const rows = await this.db.orm
       .select()
       .from(stores)
       .where(
         and(
-          q ? sql`(strpos(lower(${stores.name} || ' ' || ${stores.address}), lower(${q})) > 0 or ${stores.country} = ${q})` : undefined,
+          q
+            ? sql`(strpos(lower(${stores.name} || ' ' || ${stores.address}), lower(${q})) > 0 or ${stores.country} = ${q})`
+            : undefined,
           status && eq(stores.status, status),
           nearlyFull ? IS_NEARLY_FULL : undefined,
           after && sql`(${stores.name}, ${stores.id}) > (${after[0]}, ${after[1]})`,
@@ -32,7 +43,12 @@ export class OverviewService {
       )
       .orderBy(stores.name, stores.id)
       .limit(limit + 1);
-    return toPage(rows, limit, (row) => this.stores.present(row), (row) => [row.name, row.id]);
+    return toPage(
+      rows,
+      limit,
+      (row) => this.stores.present(row),
+      (row) => [row.name, row.id],
+    );
   }
 
   async occupancy(): Promise<CountryOccupancy[]> {
@@ -48,6 +64,8 @@ export class OverviewService {
       .where(ne(stores.status, 'closed'))
       .groupBy(stores.country);
     const share = ({ used, capacity }: CountryOccupancy) => used / Math.max(1, capacity);
-    return countries.sort((a, b) => share(b) - share(a) || b.stores - a.stores || a.country.localeCompare(b.country));
+    return countries.sort(
+      (a, b) => share(b) - share(a) || b.stores - a.stores || a.country.localeCompare(b.country),
+    );
   }
 }

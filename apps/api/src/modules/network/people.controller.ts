@@ -1,6 +1,12 @@
 import type { InputOf } from '@latchway/shared/contracts/call';
 import { DONE, type Page } from '@latchway/shared/contracts/fields';
-import { listPartners, listTeam, removeFromTeam, removePartner, type Person } from '@latchway/shared/contracts/network';
+import {
+  listPartners,
+  listTeam,
+  removeFromTeam,
+  removePartner,
+  type Person,
+} from '@latchway/shared/contracts/network';
 import { Controller } from '@nestjs/common';
 import { onePage } from '../../infra/database/paging.ts';
 import { Caller } from '../../infra/http/caller.ts';
@@ -10,7 +16,10 @@ import { PeopleService } from './people.service.ts';
 
 @Controller()
 export class PeopleController {
-  constructor(private readonly people: PeopleService, private readonly memberships: MembershipsService) {}
+  constructor(
+    private readonly people: PeopleService,
+    private readonly memberships: MembershipsService,
+  ) {}
 
   @Route(listPartners)
   async partners(@Input() { id }: InputOf<typeof listPartners>): Promise<Page<Person>> {
@@ -18,7 +27,9 @@ export class PeopleController {
   }
 
   @Route(removePartner)
-  async removePartner(@Input() { id, userId }: InputOf<typeof removePartner>): Promise<typeof DONE> {
+  async removePartner(
+    @Input() { id, userId }: InputOf<typeof removePartner>,
+  ): Promise<typeof DONE> {
     await this.memberships.removeFromStore(userId, id);
     return DONE;
   }
@@ -29,7 +40,10 @@ export class PeopleController {
   }
 
   @Route(removeFromTeam)
-  async removeFromTeam(@Caller() caller: Caller, @Input() input: InputOf<typeof removeFromTeam>): Promise<typeof DONE> {
+  async removeFromTeam(
+    @Caller() caller: Caller,
+    @Input() input: InputOf<typeof removeFromTeam>,
+  ): Promise<typeof DONE> {
     await this.people.removeFromTeam(caller, input);
     return DONE;
   }

@@ -16,12 +16,21 @@ const PERSON = { id: users.id, name: users.name, email: users.email };
 /** Reads as the system: row security shows an admin no one else's account. */
 @Injectable()
 export class PeopleService {
-  constructor(private readonly db: Database, private readonly memberships: MembershipsService, private readonly stores: StoresService) {}
+  constructor(
+    private readonly db: Database,
+    private readonly memberships: MembershipsService,
+    private readonly stores: StoresService,
+  ) {}
 
   async partnersOf(storeId: string): Promise<Person[]> {
     await this.stores.get(storeId);
     return this.db.asSystem(() =>
-      this.db.orm.select(PERSON).from(storePartners).innerJoin(users, eq(users.id, storePartners.userId)).where(eq(storePartners.storeId, storeId)).orderBy(users.email),
+      this.db.orm
+        .select(PERSON)
+        .from(storePartners)
+        .innerJoin(users, eq(users.id, storePartners.userId))
+        .where(eq(storePartners.storeId, storeId))
+        .orderBy(users.email),
     );
   }
 
@@ -30,8 +39,12 @@ export class PeopleService {
   }
 
   /** Nobody gives up their own admin role, so the network always keeps one admin. */
-  async removeFromTeam(caller: Caller, { role, userId }: InputOf<typeof removeFromTeam>): Promise<void> {
-    if (role === 'admin' && userId === caller.userId) throw new Refusal(409, 'own_role', 'network:ownRole');
+  async removeFromTeam(
+    caller: Caller,
+    { role, userId }: InputOf<typeof removeFromTeam>,
+  ): Promise<void> {
+    if (role === 'admin' && userId === caller.userId)
+      throw new Refusal(409, 'own_role', 'network:ownRole');
     // The lock stops two admins from removing each other at once.
     const holders = await this.db.asSystem(() => this.selectWithRole(role).for('no key update'));
     const holds = (id: string) => holders.some((person) => person.id === id);
@@ -41,6 +54,10 @@ export class PeopleService {
   }
 
   private selectWithRole(role: Role) {
-    return this.db.orm.select(PERSON).from(users).where(arrayContains(users.roles, [role])).orderBy(users.email);
+    return this.db.orm
+      .select(PERSON)
+      .from(users)
+      .where(arrayContains(users.roles, [role]))
+      .orderBy(users.email);
   }
 }

@@ -20,11 +20,16 @@ interface Accepted {
   partnerEmail?: string;
 }
 
-const identityOf = ({ name, address }: Pick<StoreDraft, 'name' | 'address'>): string => `${name}\n${address}`;
+const identityOf = ({ name, address }: Pick<StoreDraft, 'name' | 'address'>): string =>
+  `${name}\n${address}`;
 
 @Injectable()
 export class StoreImportService {
-  constructor(private readonly db: Database, private readonly invitations: InvitationsService, private readonly stores: StoresService) {}
+  constructor(
+    private readonly db: Database,
+    private readonly invitations: InvitationsService,
+    private readonly stores: StoresService,
+  ) {}
 
   /** A bad row is reported and the rest go in. A store that exists is skipped, so a file can be sent again. */
   async import(caller: Caller, { rows, preview }: Import, t: Translate): Promise<Outcome> {
@@ -45,14 +50,21 @@ export class StoreImportService {
     const errors: Outcome['errors'] = [];
     for (const { row, values } of rows) {
       const reject = (column: string, reason: string) =>
-        errors.push({ row, reason: t('network:import.cell', { column: t(`admin:field.${column}`), reason }) });
+        errors.push({
+          row,
+          reason: t('network:import.cell', { column: t(`admin:field.${column}`), reason }),
+        });
       const read = readStoreRow(values, t);
       if (!('store' in read)) {
         reject(read.column, read.reason);
         continue;
       }
       try {
-        accepted.push({ row, draft: await this.stores.draft(read.store), partnerEmail: read.store.partnerEmail });
+        accepted.push({
+          row,
+          draft: await this.stores.draft(read.store),
+          partnerEmail: read.store.partnerEmail,
+        });
       } catch (error) {
         if (!(error instanceof FieldRefusal)) throw error;
         reject(error.field, t(error.textKey, error.values));
@@ -65,7 +77,10 @@ export class StoreImportService {
   private async existing(accepted: Accepted[]): Promise<Set<string>> {
     await this.db.query({ text: `select pg_advisory_xact_lock(hashtext('store import'))` });
     const names = accepted.map(({ draft }) => draft.name);
-    const rows = await this.db.orm.select({ name: stores.name, address: stores.address }).from(stores).where(inArray(stores.name, names));
+    const rows = await this.db.orm
+      .select({ name: stores.name, address: stores.address })
+      .from(stores)
+      .where(inArray(stores.name, names));
     return new Set(rows.map(identityOf));
   }
 
@@ -73,7 +88,12 @@ export class StoreImportService {
     const made = await this.stores.create(fresh.map(({ draft }) => draft));
     const ids = new Map(made.map((store) => [identityOf(store), store.id]));
     for (const { draft, partnerEmail: email } of fresh) {
-      if (email) await this.invitations.invite(caller, { email, role: 'partner', storeId: ids.get(identityOf(draft)) });
+      if (email)
+        await this.invitations.invite(caller, {
+          email,
+          role: 'partner',
+          storeId: ids.get(identityOf(draft)),
+        });
     }
   }
 }

@@ -32,12 +32,29 @@ function indexBy<Row>(rows: Row[], keyOf: (row: Row) => string): (key: string) =
 }
 
 /** For each text, the loaded points and our own stores' points that may apply to it. */
-export async function knownPoints(db: Database, texts: readonly string[]): Promise<Pick<SearchOptions, 'postcodes' | 'addresses'>[]> {
+export async function knownPoints(
+  db: Database,
+  texts: readonly string[],
+): Promise<Pick<SearchOptions, 'postcodes' | 'addresses'>[]> {
   const wanted = texts.map(lookupKeys);
   const select = async <Row>(statement: typeof POSTCODES, keys: string[]) =>
-    keys.length ? (await db.asSystem(() => db.query<Row>(statement, [[...new Set(keys)]]))).rows : [];
-  const postcodes = await select<KnownPostcode>(POSTCODES, wanted.flatMap((keys) => keys.postcodes));
-  const addresses = await select<KnownAddress>(ADDRESSES, wanted.flatMap((keys) => keys.addresses));
-  const [withCode, withKey] = [indexBy(postcodes, ({ code }) => code), indexBy(addresses, ({ key }) => key)];
-  return wanted.map((keys) => ({ postcodes: keys.postcodes.flatMap(withCode), addresses: keys.addresses.flatMap(withKey) }));
+    keys.length
+      ? (await db.asSystem(() => db.query<Row>(statement, [[...new Set(keys)]]))).rows
+      : [];
+  const postcodes = await select<KnownPostcode>(
+    POSTCODES,
+    wanted.flatMap((keys) => keys.postcodes),
+  );
+  const addresses = await select<KnownAddress>(
+    ADDRESSES,
+    wanted.flatMap((keys) => keys.addresses),
+  );
+  const [withCode, withKey] = [
+    indexBy(postcodes, ({ code }) => code),
+    indexBy(addresses, ({ key }) => key),
+  ];
+  return wanted.map((keys) => ({
+    postcodes: keys.postcodes.flatMap(withCode),
+    addresses: keys.addresses.flatMap(withKey),
+  }));
 }

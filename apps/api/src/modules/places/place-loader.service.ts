@@ -18,10 +18,13 @@ const MARK_SHARED_POINTS = `
     select country, lat, lng from postcodes where country = any ($1::text[])
     group by country, lat, lng having count(distinct code) > 2)`;
 
-const cellOf = ({ lat, lng }: Point): number => Math.floor((lat + 90) * 100) * 36_001 + Math.floor((lng + 180) * 100);
+const cellOf = ({ lat, lng }: Point): number =>
+  Math.floor((lat + 90) * 100) * 36_001 + Math.floor((lng + 180) * 100);
 
 /** One statement may not touch a row twice. */
-const lastOfEach = <Row>(rows: Row[], identify: (row: Row) => string): Row[] => [...new Map(rows.map((row) => [identify(row), row])).values()];
+const lastOfEach = <Row>(rows: Row[], identify: (row: Row) => string): Row[] => [
+  ...new Map(rows.map((row) => [identify(row), row])).values(),
+];
 
 interface PointSum extends Point {
   code: string;
@@ -32,7 +35,10 @@ interface PointSum extends Point {
 /** Loading a file again updates its rows, so an interrupted load can simply be repeated. */
 @Injectable()
 export class PlaceLoader {
-  constructor(private readonly db: Database, private readonly places: PlacesService) {}
+  constructor(
+    private readonly db: Database,
+    private readonly places: PlacesService,
+  ) {}
 
   async load(file: PlaceFile, onProgress: () => void = () => {}) {
     const totals = { postcodes: 0, addresses: 0, skipped: 0 };
@@ -78,12 +84,20 @@ export class PlaceLoader {
   private async saveAddresses(rows: KnownAddress[]): Promise<number> {
     const placed = rows.map((row) => ({ ...row, cell: cellOf(row) }));
     const distinct = lastOfEach(placed, ({ key, cell }) => `${key} ${cell}`);
-    if (distinct.length > 0) await this.db.query(...insertRows(streetAddresses, distinct, `on conflict (key, cell) ${TAKE_NEW_POINT}`));
+    if (distinct.length > 0)
+      await this.db.query(
+        ...insertRows(streetAddresses, distinct, `on conflict (key, cell) ${TAKE_NEW_POINT}`),
+      );
     return rows.length;
   }
 }
 
-function addTo(sums: Map<string, PointSum>, code: string, place: string, { lat, lng }: Point): void {
+function addTo(
+  sums: Map<string, PointSum>,
+  code: string,
+  place: string,
+  { lat, lng }: Point,
+): void {
   const key = `${code} ${place}`;
   const sum = sums.get(key) ?? { code, place, lat: 0, lng: 0, count: 0 };
   sums.set(key, { code, place, lat: sum.lat + lat, lng: sum.lng + lng, count: sum.count + 1 });

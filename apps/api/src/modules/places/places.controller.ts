@@ -12,7 +12,10 @@ export class PlacesController {
   constructor(private readonly places: PlacesService) {}
 
   @Route(geocode, { ownTransactions: true })
-  async search(@Input() { q, suggest, lat, lng }: InputOf<typeof geocode>, @RequestLanguage() language: Language): Promise<OutputOf<typeof geocode>> {
+  async search(
+    @Input() { q, suggest, lat, lng }: InputOf<typeof geocode>,
+    @RequestLanguage() language: Language,
+  ): Promise<OutputOf<typeof geocode>> {
     const near = lat === undefined || lng === undefined ? undefined : { lat, lng };
     return onePage(await this.places.search(q, { suggest, near }, language));
   }

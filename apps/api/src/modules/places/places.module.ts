@@ -3,5 +3,9 @@ import { PlaceLoader } from './place-loader.service.ts';
 import { PlacesController } from './places.controller.ts';
 import { PlacesService } from './places.service.ts';
 
-@Module({ controllers: [PlacesController], providers: [PlaceLoader, PlacesService], exports: [PlacesService] })
+@Module({
+  controllers: [PlacesController],
+  providers: [PlaceLoader, PlacesService],
+  exports: [PlacesService],
+})
 export class PlacesModule {}

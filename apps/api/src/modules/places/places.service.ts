@@ -7,7 +7,9 @@ import { Injectable } from '@nestjs/common';
 import { Database } from '../../infra/database/database.ts';
 import { knownPoints } from './known-points.ts';
 
-const COUNTRY_NAMES = new Map(LANGUAGES.map((language) => [language, new Intl.DisplayNames(language, { type: 'region' })]));
+const COUNTRY_NAMES = new Map(
+  LANGUAGES.map((language) => [language, new Intl.DisplayNames(language, { type: 'region' })]),
+);
 const BATCH = 250;
 
 let opening: Promise<Geocoder> | undefined;
@@ -25,7 +27,9 @@ export class PlacesService {
 
   async search(text: string, options: SearchOptions = {}, language?: Language): Promise<Place[]> {
     const [known] = await knownPoints(this.db, [text]);
-    return (await geocoder()).search(text, { ...options, ...known }).map((match) => toPlace(match, language));
+    return (await geocoder())
+      .search(text, { ...options, ...known })
+      .map((match) => toPlace(match, language));
   }
 
   /** The best match, or null. `country` decides between towns that share a name. */
@@ -34,7 +38,10 @@ export class PlacesService {
     return place ?? null;
   }
 
-  async locateAll(addresses: readonly string[], country?: string | null): Promise<(Place | null)[]> {
+  async locateAll(
+    addresses: readonly string[],
+    country?: string | null,
+  ): Promise<(Place | null)[]> {
     const finder = await geocoder();
     const distinct = [...new Set(addresses)];
     const places = new Map<string, Place>();
@@ -66,7 +73,9 @@ export class PlacesService {
   /** The town whose area a point is in. */
   async areaAround(point: Point): Promise<{ area: string; country: string | null }> {
     const town = (await geocoder()).townAround(point);
-    const names = town ? [town.name, town.regionName] : [point.lat.toFixed(0), point.lng.toFixed(0)];
+    const names = town
+      ? [town.name, town.regionName]
+      : [point.lat.toFixed(0), point.lng.toFixed(0)];
     return { area: [...new Set(names.filter(Boolean))].join(', '), country: town?.country ?? null };
   }
 }

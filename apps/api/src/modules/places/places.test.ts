@@ -30,24 +30,45 @@ async function load(content: string | Buffer) {
 }
 
 const postalFile = (...rows: [string, string, string, number, number][]) =>
-  rows.map(([country, code, place, lat, lng]) => [country, code, place, '', '', '', '', '', '', lat, lng, 4].join('\t')).join('\n');
+  rows
+    .map(([country, code, place, lat, lng]) =>
+      [country, code, place, '', '', '', '', '', '', lat, lng, 4].join('\t'),
+    )
+    .join('\n');
 
 it('finds a town with its zone and precision, and names the country in the caller’s language', async () => {
-  const { items } = await server.anonymous.call(geocode, { q: 'Rua Augusta 1, Lisboa' }, { 'accept-language': 'it' });
-  expect(items[0]).toMatchObject({ label: 'Lisbon, Portogallo', country: 'PT', timezone: 'Europe/Lisbon', precision: 'town' });
+  const { items } = await server.anonymous.call(
+    geocode,
+    { q: 'Rua Augusta 1, Lisboa' },
+    { 'accept-language': 'it' },
+  );
+  expect(items[0]).toMatchObject({
+    label: 'Lisbon, Portogallo',
+    country: 'PT',
+    timezone: 'Europe/Lisbon',
+    precision: 'town',
+  });
   expect(await best('qwxz vbnm')).toBeUndefined();
   expect((await server.anonymous.attempt(geocode, { q: ' ' })).status).toBe(400);
 });
 
 it('locates a property from its address, and keeps one that can’t be located', async () => {
   const host = await server.signUp();
-  expect(await host.call(createProperty, { name: 'Flat', address: '東京都新宿区' })).toMatchObject({ timezone: 'Asia/Tokyo' });
-  expect(await host.call(createProperty, { name: 'Flat', address: 'qwxz' })).toMatchObject({ lat: null });
-  expect(await host.call(createProperty, { name: 'Flat', address: 'qwxz', lat: 27.7, lng: 85.3 })).toMatchObject({ timezone: 'Asia/Kathmandu', precision: 'exact' });
+  expect(await host.call(createProperty, { name: 'Flat', address: '東京都新宿区' })).toMatchObject({
+    timezone: 'Asia/Tokyo',
+  });
+  expect(await host.call(createProperty, { name: 'Flat', address: 'qwxz' })).toMatchObject({
+    lat: null,
+  });
+  expect(
+    await host.call(createProperty, { name: 'Flat', address: 'qwxz', lat: 27.7, lng: 85.3 }),
+  ).toMatchObject({ timezone: 'Asia/Kathmandu', precision: 'exact' });
 });
 
 it('locates many addresses at once, in the hinted country', async () => {
-  const places = await server.app.get(PlacesService).locateAll(['1 High St, Perth', 'qwxz', '1 High St, Perth'], 'GB');
+  const places = await server.app
+    .get(PlacesService)
+    .locateAll(['1 High St, Perth', 'qwxz', '1 High St, Perth'], 'GB');
   expect(places.map((place) => place?.country)).toEqual(['GB', undefined, 'GB']);
 });
 
@@ -63,12 +84,21 @@ it('loads a gzipped postal file, twice over, and treats a shared centre point as
     postalFile(
       ['DE', '12047', 'Berlin', 52.49, 13.428],
       ['DE', '99999', 'Nowhere', 999, 0],
-      ...['00118', '00119', '00120'].map((code): [string, string, string, number, number] => ['IT', code, 'Roma', 41.89, 12.48]),
+      ...['00118', '00119', '00120'].map((code): [string, string, string, number, number] => [
+        'IT',
+        code,
+        'Roma',
+        41.89,
+        12.48,
+      ]),
     ),
   );
   await load(file);
   expect(await load(file)).toEqual({ postcodes: 4, addresses: 0, skipped: 1 });
-  expect(await best('Weserstraße 12, 12047 Berlin')).toMatchObject({ lat: 52.49, precision: 'postcode' });
+  expect(await best('Weserstraße 12, 12047 Berlin')).toMatchObject({
+    lat: 52.49,
+    precision: 'postcode',
+  });
   expect(await best('12047 Deutschland')).toMatchObject({ lat: 52.49 });
   expect((await best('Via Appia 3, 00118 Roma'))!.precision).toBe('town');
 });
@@ -82,12 +112,20 @@ it('loads OpenAddresses rows as street addresses and postcode centres', async ()
     ',,267,Prinsengracht,,Amsterdam,,,1016GV,,d',
   ];
   expect(await load(rows.join('\r\n'))).toEqual({ postcodes: 1, addresses: 3, skipped: 1 });
-  expect(await best('Prinsengracht 265, Amsterdam')).toMatchObject({ lat: 52.373, precision: 'address' });
-  expect(await best('Prinsengracht 999, 1016 GV Amsterdam')).toMatchObject({ lat: expect.closeTo(52.371, 4), precision: 'postcode' });
+  expect(await best('Prinsengracht 265, Amsterdam')).toMatchObject({
+    lat: 52.373,
+    precision: 'address',
+  });
+  expect(await best('Prinsengracht 999, 1016 GV Amsterdam')).toMatchObject({
+    lat: expect.closeTo(52.371, 4),
+    precision: 'postcode',
+  });
 });
 
 it('refuses a file of another kind, an empty one and a truncated one', async () => {
   await expect(load('name,age\nAna,3\n')).rejects.toThrow('neither');
   await expect(load('')).rejects.toThrow('empty');
-  await expect(load(gzipSync(postalFile(['DE', '12049', 'Berlin', 52.47, 13.42])).subarray(0, 20))).rejects.toThrow('unexpected end');
+  await expect(
+    load(gzipSync(postalFile(['DE', '12049', 'Berlin', 52.47, 13.42])).subarray(0, 20)),
+  ).rejects.toThrow('unexpected end');
 });

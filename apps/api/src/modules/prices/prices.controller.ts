@@ -1,6 +1,12 @@
 import type { InputOf } from '@latchway/shared/contracts/call';
 import type { Page } from '@latchway/shared/contracts/fields';
-import { getCountryPrice, listPrices, setPrice, type ListedPrice, type Price } from '@latchway/shared/contracts/prices';
+import {
+  getCountryPrice,
+  listPrices,
+  setPrice,
+  type ListedPrice,
+  type Price,
+} from '@latchway/shared/contracts/prices';
 import { Controller } from '@nestjs/common';
 import { onePage } from '../../infra/database/paging.ts';
 import { Input, Route } from '../../infra/http/route.ts';

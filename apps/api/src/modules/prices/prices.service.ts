@@ -22,13 +22,16 @@ export class PricesService {
   async forCountry(country: string): Promise<Price> {
     const own = CURRENCY_OF.get(country) ?? FALLBACK_CURRENCY;
     const { rows } = await this.db.query<Price>(PRICES_IN, [[own, FALLBACK_CURRENCY]]);
-    const priceIn = (wanted: string) => [...rows, ...DEFAULT_PRICES].find(({ currency }) => currency === wanted);
+    const priceIn = (wanted: string) =>
+      [...rows, ...DEFAULT_PRICES].find(({ currency }) => currency === wanted);
     return priceIn(own) ?? priceIn(FALLBACK_CURRENCY)!;
   }
 
   async list(): Promise<ListedPrice[]> {
     const set = await this.db.orm.select().from(prices);
-    const unset = DEFAULT_PRICES.filter(({ currency }) => !set.some((price) => price.currency === currency));
+    const unset = DEFAULT_PRICES.filter(
+      ({ currency }) => !set.some((price) => price.currency === currency),
+    );
     return [
       ...set.map((price) => ({ ...price, isDefault: false })),
       ...unset.map((price) => ({ ...price, isDefault: true })),
@@ -36,8 +39,12 @@ export class PricesService {
   }
 
   async set(price: Price): Promise<ListedPrice> {
-    if (!CURRENCIES.has(price.currency)) throw new Refusal(400, 'unknown_currency', 'network:unknownCurrency', price);
-    await this.db.orm.insert(prices).values(price).onConflictDoUpdate({ target: prices.currency, set: price });
+    if (!CURRENCIES.has(price.currency))
+      throw new Refusal(400, 'unknown_currency', 'network:unknownCurrency', price);
+    await this.db.orm
+      .insert(prices)
+      .values(price)
+      .onConflictDoUpdate({ target: prices.currency, set: price });
     return { ...price, isDefault: false };
   }
 }

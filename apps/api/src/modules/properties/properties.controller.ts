@@ -1,6 +1,12 @@
 import type { InputOf } from '@latchway/shared/contracts/call';
 import { DONE } from '@latchway/shared/contracts/fields';
-import { createProperty, deleteProperty, getProperty, listProperties, updateProperty } from '@latchway/shared/contracts/properties';
+import {
+  createProperty,
+  deleteProperty,
+  getProperty,
+  listProperties,
+  updateProperty,
+} from '@latchway/shared/contracts/properties';
 import { Controller } from '@nestjs/common';
 import { Caller } from '../../infra/http/caller.ts';
 import { Input, Route } from '../../infra/http/route.ts';

@@ -4,5 +4,9 @@ import { PropertiesController } from './properties.controller.ts';
 import { PropertiesService } from './properties.service.ts';
 
 @Module({
- imports: [PlacesModule],  controllers: [PropertiesController], providers: [PropertiesService], exports: [PropertiesService] })
+  imports: [PlacesModule],
+  controllers: [PropertiesController],
+  providers: [PropertiesService],
+  exports: [PropertiesService],
+})
 export class PropertiesModule {}

@@ -24,7 +24,13 @@ export const propertyCursor = z.tuple([storableText, id]);
 
 const BY_NAME = [properties.name, properties.id];
 
-export function selectProperties({ orm }: Database, tenantIds: readonly string[], search: string, limit: number, after?: z.infer<typeof propertyCursor>) {
+export function selectProperties(
+  { orm }: Database,
+  tenantIds: readonly string[],
+  search: string,
+  limit: number,
+  after?: z.infer<typeof propertyCursor>,
+) {
   const branches = tenantIds.map((tenantId) =>
     and(
       eq(properties.tenantId, tenantId),

@@ -1,5 +1,11 @@
 import { createKey, deleteKey } from '@latchway/shared/contracts/keys';
-import { createProperty, deleteProperty, getProperty, listProperties, updateProperty } from '@latchway/shared/contracts/properties';
+import {
+  createProperty,
+  deleteProperty,
+  getProperty,
+  listProperties,
+  updateProperty,
+} from '@latchway/shared/contracts/properties';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { startServer, type TestServer } from '../../../test/harness.ts';
 
@@ -11,14 +17,24 @@ afterAll(() => server.stop());
 
 test('an address is located, and a pin stays until the address changes', async () => {
   const host = await server.signUp();
-  const { id, ...made } = await host.call(createProperty, { name: 'Loft', address: 'Lisbon, Portugal' });
+  const { id, ...made } = await host.call(createProperty, {
+    name: 'Loft',
+    address: 'Lisbon, Portugal',
+  });
   expect(made).toMatchObject({ timezone: 'Europe/Lisbon', orgId: null });
   expect(made.lat).toBeCloseTo(38.7, 0);
 
   await host.call(updateProperty, { id, lat: 38.71, lng: -9.14 });
-  expect(await host.call(updateProperty, { id, name: 'Attic', address: 'Lisbon, Portugal' })).toMatchObject({ name: 'Attic', lat: 38.71, precision: 'exact' });
-  expect(await host.call(updateProperty, { id, address: 'Tokyo, Japan' })).toMatchObject({ timezone: 'Asia/Tokyo' });
-  expect(await host.call(updateProperty, { id, address: 'zzqx vvkj' })).toMatchObject({ lat: null, timezone: null });
+  expect(
+    await host.call(updateProperty, { id, name: 'Attic', address: 'Lisbon, Portugal' }),
+  ).toMatchObject({ name: 'Attic', lat: 38.71, precision: 'exact' });
+  expect(await host.call(updateProperty, { id, address: 'Tokyo, Japan' })).toMatchObject({
+    timezone: 'Asia/Tokyo',
+  });
+  expect(await host.call(updateProperty, { id, address: 'zzqx vvkj' })).toMatchObject({
+    lat: null,
+    timezone: null,
+  });
   expect((await host.attempt(updateProperty, { id, lat: 1 })).status).toBe(400);
 });
 
@@ -29,8 +45,14 @@ test('properties page by name and are found by name or address', async () => {
   }
   const first = await host.call(listProperties, { limit: 2 });
   const rest = await host.call(listProperties, { cursor: first.nextCursor! });
-  expect([...first.items, ...rest.items].map(({ name }) => name)).toEqual(['Annexe', 'Barn', 'Cottage']);
-  expect((await host.call(listProperties, { q: '4 eglise' })).items).toMatchObject([{ name: 'Barn' }]);
+  expect([...first.items, ...rest.items].map(({ name }) => name)).toEqual([
+    'Annexe',
+    'Barn',
+    'Cottage',
+  ]);
+  expect((await host.call(listProperties, { q: '4 eglise' })).items).toMatchObject([
+    { name: 'Barn' },
+  ]);
 });
 
 test('a property can be deleted only once it has no keys, and only by its owner', async () => {

@@ -1,6 +1,13 @@
 import type { InputOf } from '@latchway/shared/contracts/call';
 import type { Page } from '@latchway/shared/contracts/fields';
-import { answerStoreRequests, listMyStoreRequests, listRequestAreas, requestStore, type RequestArea, type StoreRequest } from '@latchway/shared/contracts/store-requests';
+import {
+  answerStoreRequests,
+  listMyStoreRequests,
+  listRequestAreas,
+  requestStore,
+  type RequestArea,
+  type StoreRequest,
+} from '@latchway/shared/contracts/store-requests';
 import { Controller } from '@nestjs/common';
 import { onePage } from '../../infra/database/paging.ts';
 import { Caller } from '../../infra/http/caller.ts';
@@ -12,7 +19,10 @@ export class StoreRequestsController {
   constructor(private readonly requests: StoreRequestsService) {}
 
   @Route(requestStore)
-  create(@Caller() { userId }: Caller, @Input() input: InputOf<typeof requestStore>): Promise<StoreRequest> {
+  create(
+    @Caller() { userId }: Caller,
+    @Input() input: InputOf<typeof requestStore>,
+  ): Promise<StoreRequest> {
     return this.requests.create(userId, input);
   }
 

@@ -31,7 +31,10 @@ const READ_AHEAD = 200;
 
 @Injectable()
 export class FinderService {
-  constructor(private readonly db: Database, private readonly clock: Clock) {}
+  constructor(
+    private readonly db: Database,
+    private readonly clock: Clock,
+  ) {}
 
   async nearest(search: Search): Promise<Page<NearbyStore>> {
     const { limit, openNow, openAt, withinM = Infinity } = search;
@@ -44,7 +47,8 @@ export class FinderService {
     for (const [index, row] of rows.entries()) {
       const distanceM = Math.round(distanceBetween(search, row));
       if (distanceM > withinM) break;
-      if (items.length === limit || index === reading) return { items, nextCursor: String(offset + index) };
+      if (items.length === limit || index === reading)
+        return { items, nextCursor: String(offset + index) };
       if (openAt && !isOpenAt(row, toInstant(openAt, row.timezone))) continue;
       const opening = openingStateAt(row, now);
       if (opening.open || !openNow) items.push({ ...row, opening, distanceM });
@@ -53,7 +57,11 @@ export class FinderService {
   }
 
   /** Stores are public, so this one statement needs no transaction or row security around it. */
-  private async read({ lat, lng, kind, open24h, hasSpace }: Search, limit: number, offset: number): Promise<Row[]> {
+  private async read(
+    { lat, lng, kind, open24h, hasSpace }: Search,
+    limit: number,
+    offset: number,
+  ): Promise<Row[]> {
     const values = [lat, lng, kind ?? null, open24h, hasSpace, limit, offset];
     return (await this.db.asSystem(() => this.db.query<Row>(NEAREST, values))).rows;
   }

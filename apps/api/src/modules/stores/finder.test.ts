@@ -15,14 +15,23 @@ beforeAll(async () => {
 });
 afterAll(() => server.stop());
 
-const find = async (search: RequestOf<typeof findStores>) => (await server.anonymous.call(findStores, search)).items;
+const find = async (search: RequestOf<typeof findStores>) =>
+  (await server.anonymous.call(findStores, search)).items;
 
 it('lists stores by ascending distance with their hours, to anyone', async () => {
   const stores = await find(LONDON);
   const distances = stores.map(({ distanceM }) => distanceM);
   expect(distances).toEqual(distances.toSorted((a, b) => a - b));
-  expect(stores[0]).toMatchObject({ name: 'Night Owl Grocery London', distanceM: 220, open24h: true, isSample: true, opening: { open: true } });
-  expect(stores.find(({ name }) => name === 'Lantern Café London')!.hours.weekly.mon).toEqual([{ open: '07:00', close: '23:00' }]);
+  expect(stores[0]).toMatchObject({
+    name: 'Night Owl Grocery London',
+    distanceM: 220,
+    open24h: true,
+    isSample: true,
+    opening: { open: true },
+  });
+  expect(stores.find(({ name }) => name === 'Lantern Café London')!.hours.weekly.mon).toEqual([
+    { open: '07:00', close: '23:00' },
+  ]);
 });
 
 it('shows a full store as full, and reserving there makes no booking', async () => {
@@ -32,7 +41,12 @@ it('shows a full store as full, and reserving there makes no booking', async () 
   const host = await server.signUp();
   const { id: keyId } = await addKey(host);
 
-  const refused = await host.attempt(createBooking, { keyId, storeId: shop.storeId, plan: 'single', paymentRef: paidFor('single') });
+  const refused = await host.attempt(createBooking, {
+    keyId,
+    storeId: shop.storeId,
+    plan: 'single',
+    paymentRef: paidFor('single'),
+  });
   expect(refused.body.code).toBe('store_full');
   expect((await host.call(listBookings, {})).items).toEqual([]);
   expect(await find({ ...here, withinM: 100 })).toMatchObject([{ used: 1, capacity: 1 }]);
@@ -41,10 +55,19 @@ it('shows a full store as full, and reserving there makes no booking', async () 
 
 it('filters by kind and by hours on each store’s own clock', async () => {
   const names = async (filter: object) =>
-    (await find({ ...LONDON, withinM: 5000, ...filter })).map(({ name }) => name.replace(' London', ''));
+    (await find({ ...LONDON, withinM: 5000, ...filter })).map(({ name }) =>
+      name.replace(' London', ''),
+    );
   expect(await names({ kind: 'locker' })).toEqual(['Station Lockers', 'Spin Laundry']);
-  expect(await names({ open24h: true, hasSpace: true })).toEqual(['Night Owl Grocery', 'Station Lockers']);
-  expect(await names({ openAt: '2027-07-06T01:00', hasSpace: true })).toEqual(['Night Owl Grocery', 'Station Lockers', 'Spin Laundry']);
+  expect(await names({ open24h: true, hasSpace: true })).toEqual([
+    'Night Owl Grocery',
+    'Station Lockers',
+  ]);
+  expect(await names({ openAt: '2027-07-06T01:00', hasSpace: true })).toEqual([
+    'Night Owl Grocery',
+    'Station Lockers',
+    'Spin Laundry',
+  ]);
   // 22:30Z is 23:30 in a London summer, when the café has shut.
   server.clock.set('2027-07-06T22:30:00Z');
   expect(await names({ openNow: true })).not.toContain('Lantern Café');
@@ -54,9 +77,19 @@ it('filters by kind and by hours on each store’s own clock', async () => {
 });
 
 it('says when a store closes, across a clock change', async () => {
-  const { storeId: id } = await openShop(server, { country: 'PT', lat: 39.5, lng: -8.5, open24h: false, hours: everyDay({ open: '18:00', close: '03:00' }) });
+  const { storeId: id } = await openShop(server, {
+    country: 'PT',
+    lat: 39.5,
+    lng: -8.5,
+    open24h: false,
+    hours: everyDay({ open: '18:00', close: '03:00' }),
+  });
   server.clock.set('2027-03-27T23:00:00Z');
-  expect((await server.anonymous.call(getStore, { id })).opening).toEqual({ open: true, closesAt: '2027-03-28T03:00:00+01:00', opensAt: null });
+  expect((await server.anonymous.call(getStore, { id })).opening).toEqual({
+    open: true,
+    closesAt: '2027-03-28T03:00:00+01:00',
+    opensAt: null,
+  });
   server.clock.reset();
 });
 
@@ -82,14 +115,24 @@ it('keeps a paused store in the list and drops a closed one', async () => {
   expect(await find(here)).toEqual([]);
 });
 
-it.each(['lat=91&lng=0', 'lat=x&lng=0', 'lng=0', 'lat=0&lng=0&openAt=soon', 'lat=0&lng=0&cursor=-1'])('refuses %s', async (query) => {
+it.each([
+  'lat=91&lng=0',
+  'lat=x&lng=0',
+  'lng=0',
+  'lat=0&lng=0&openAt=soon',
+  'lat=0&lng=0&cursor=-1',
+])('refuses %s', async (query) => {
   expect((await server.anonymous.http('GET', `/stores?${query}`)).status).toBe(400);
 });
 
 it('has sample stores in at least 30 cities on six continents', async () => {
-  const samples = await server.sql(`select distinct split_part(address, ', ', 2) as city, country from stores where is_sample`);
+  const samples = await server.sql(
+    `select distinct split_part(address, ', ', 2) as city, country from stores where is_sample`,
+  );
   expect(samples.length).toBeGreaterThanOrEqual(30);
-  expect(samples.map(({ country }) => country)).toEqual(expect.arrayContaining(['GB', 'US', 'BR', 'ZA', 'JP', 'AU']));
+  expect(samples.map(({ country }) => country)).toEqual(
+    expect.arrayContaining(['GB', 'US', 'BR', 'ZA', 'JP', 'AU']),
+  );
 });
 
 describe('against brute force', () => {
@@ -105,18 +148,30 @@ describe('against brute force', () => {
       from seed, generate_series(1, $1::int) as n`,
       [onPostgres ? 100_000 : 5000, JSON.stringify(everyDay())],
     );
-    all = (await server.sql(`select id, lat, lng from stores where status <> 'closed'`)) as typeof all;
+    all = (await server.sql(
+      `select id, lat, lng from stores where status <> 'closed'`,
+    )) as typeof all;
   }, 300_000);
 
-  it.each([[90, 0], [-90, 77], [89.9, -179.9], [0, 180], [0, -180], [-17.7, 179.99], [65, -179.99], [0, 0], [38.7, -9.1], [-33.9, 151.2]])(
-    'orders the stores around %d, %d alike',
-    async (lat, lng) => {
-      const expected = all
-        .map((store) => ({ id: store.id, metres: distanceBetween({ lat, lng }, store) }))
-        .sort((a, b) => a.metres - b.metres)
-        .slice(0, 50);
-      const found = await find({ lat, lng, limit: 50 });
-      expect(found.map(({ id, distanceM }) => [id, distanceM])).toEqual(expected.map(({ id, metres }) => [id, Math.round(metres)]));
-    },
-  );
+  it.each([
+    [90, 0],
+    [-90, 77],
+    [89.9, -179.9],
+    [0, 180],
+    [0, -180],
+    [-17.7, 179.99],
+    [65, -179.99],
+    [0, 0],
+    [38.7, -9.1],
+    [-33.9, 151.2],
+  ])('orders the stores around %d, %d alike', async (lat, lng) => {
+    const expected = all
+      .map((store) => ({ id: store.id, metres: distanceBetween({ lat, lng }, store) }))
+      .sort((a, b) => a.metres - b.metres)
+      .slice(0, 50);
+    const found = await find({ lat, lng, limit: 50 });
+    expect(found.map(({ id, distanceM }) => [id, distanceM])).toEqual(
+      expected.map(({ id, metres }) => [id, Math.round(metres)]),
+    );
+  });
 });

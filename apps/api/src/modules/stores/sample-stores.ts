@@ -18,19 +18,54 @@ const SPLIT_DAYS: OpeningHours = {
   closures: [],
 };
 
-type Format = Pick<StoreDraft, 'name' | 'kind' | 'capacity'> & Partial<StoreDraft> & { metres: number };
+type Format = Pick<StoreDraft, 'name' | 'kind' | 'capacity'> &
+  Partial<StoreDraft> & { metres: number };
 
 /** Every city has one of each. None is a real business. */
 const FORMATS: Format[] = [
-  { name: 'Night Owl Grocery', kind: 'shop', capacity: 40, open24h: true, metres: 220, accessNotes: 'Ask at the till. After midnight, use the hatch beside the door.' },
-  { name: 'Station Lockers', kind: 'locker', capacity: 24, open24h: true, outdoors: true, metres: 480, accessNotes: 'Under the canopy, left of the main entrance. Step-free.' },
-  { name: 'Lantern Café', kind: 'shop', capacity: 15, hours: everyDay({ open: '07:00', close: '23:00' }), metres: 640 },
-  { name: 'Spin Laundry', kind: 'locker', capacity: 12, hours: everyDay({ open: '06:00', close: '02:00' }), metres: 850, accessNotes: 'The lockers are at the back, past the dryers.' },
+  {
+    name: 'Night Owl Grocery',
+    kind: 'shop',
+    capacity: 40,
+    open24h: true,
+    metres: 220,
+    accessNotes: 'Ask at the till. After midnight, use the hatch beside the door.',
+  },
+  {
+    name: 'Station Lockers',
+    kind: 'locker',
+    capacity: 24,
+    open24h: true,
+    outdoors: true,
+    metres: 480,
+    accessNotes: 'Under the canopy, left of the main entrance. Step-free.',
+  },
+  {
+    name: 'Lantern Café',
+    kind: 'shop',
+    capacity: 15,
+    hours: everyDay({ open: '07:00', close: '23:00' }),
+    metres: 640,
+  },
+  {
+    name: 'Spin Laundry',
+    kind: 'locker',
+    capacity: 12,
+    hours: everyDay({ open: '06:00', close: '02:00' }),
+    metres: 850,
+    accessNotes: 'The lockers are at the back, past the dryers.',
+  },
   { name: 'Paper & Ink', kind: 'shop', capacity: 10, hours: SPLIT_DAYS, metres: 1100 },
 ];
 
 /** No spots at all, so that it is full while `used` still counts real bookings. */
-const FULL: Format = { name: 'Corner Kiosk', kind: 'shop', capacity: 0, open24h: true, metres: 360 };
+const FULL: Format = {
+  name: 'Corner Kiosk',
+  kind: 'shop',
+  capacity: 0,
+  open24h: true,
+  metres: 360,
+};
 /** Where the sample partner works every counter. */
 const PARTNER_CITIES = ['London', 'Lisbon'];
 const GOLDEN_ANGLE = 2.4;
@@ -52,16 +87,27 @@ const sampleStores = (): StoreDraft[] =>
 
 @Injectable()
 export class SampleStores {
-  constructor(private readonly db: Database, samples: Samples) {
+  constructor(
+    private readonly db: Database,
+    samples: Samples,
+  ) {
     samples.add('stores', 20, () => this.load());
   }
 
   private async load(): Promise<void> {
     const { orm } = this.db;
-    const made = await orm.insert(stores).values(sampleStores()).returning({ id: stores.id, name: stores.name });
-    const [partner] = await orm.select({ id: users.id }).from(users).where(eq(users.email, 'partner@example.com'));
+    const made = await orm
+      .insert(stores)
+      .values(sampleStores())
+      .returning({ id: stores.id, name: stores.name });
+    const [partner] = await orm
+      .select({ id: users.id })
+      .from(users)
+      .where(eq(users.email, 'partner@example.com'));
     if (!partner) return;
     const worked = made.filter(({ name }) => PARTNER_CITIES.some((city) => name.endsWith(city)));
-    await orm.insert(storePartners).values(worked.map(({ id }) => ({ userId: partner.id, storeId: id })));
+    await orm
+      .insert(storePartners)
+      .values(worked.map(({ id }) => ({ userId: partner.id, storeId: id })));
   }
 }

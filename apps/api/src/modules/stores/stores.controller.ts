@@ -1,6 +1,11 @@
 import type { InputOf } from '@latchway/shared/contracts/call';
 import type { Page } from '@latchway/shared/contracts/fields';
-import { findStores, getStore, type NearbyStore, type Store } from '@latchway/shared/contracts/stores';
+import {
+  findStores,
+  getStore,
+  type NearbyStore,
+  type Store,
+} from '@latchway/shared/contracts/stores';
 import { Controller } from '@nestjs/common';
 import { Input, Route } from '../../infra/http/route.ts';
 import { FinderService } from './finder.service.ts';
@@ -8,7 +13,10 @@ import { StoresService } from './stores.service.ts';
 
 @Controller()
 export class StoresController {
-  constructor(private readonly finder: FinderService, private readonly stores: StoresService) {}
+  constructor(
+    private readonly finder: FinderService,
+    private readonly stores: StoresService,
+  ) {}
 
   @Route(findStores, { ownTransactions: true })
   nearest(@Input() search: InputOf<typeof findStores>): Promise<Page<NearbyStore>> {

@@ -47,14 +47,27 @@ export class StoresService {
     return rows.map((row) => this.present(row));
   }
 
-  async update({ id, ...changes }: InputOf<typeof updateStore>): Promise<{ before: StoreRow; after: Store }> {
+  async update({
+    id,
+    ...changes
+  }: InputOf<typeof updateStore>): Promise<{ before: StoreRow; after: Store }> {
     // The lock keeps a reservation from slipping in between the check and the new capacity.
-    const before = found(await this.db.orm.select().from(stores).where(eq(stores.id, id)).for('no key update'));
+    const before = found(
+      await this.db.orm.select().from(stores).where(eq(stores.id, id)).for('no key update'),
+    );
     const next = { ...before, ...changes };
-    if (next.capacity < before.used) throw new FieldRefusal('capacity', 'network:belowUse', { used: before.used });
+    if (next.capacity < before.used)
+      throw new FieldRefusal('capacity', 'network:belowUse', { used: before.used });
     const hasMoved = next.lat !== before.lat || next.lng !== before.lng;
-    const situation = await this.situate({ ...next, timezone: hasMoved ? changes.timezone : next.timezone });
-    const saved = await this.db.orm.update(stores).set({ ...changes, ...situation }).where(eq(stores.id, id)).returning();
+    const situation = await this.situate({
+      ...next,
+      timezone: hasMoved ? changes.timezone : next.timezone,
+    });
+    const saved = await this.db.orm
+      .update(stores)
+      .set({ ...changes, ...situation })
+      .where(eq(stores.id, id))
+      .returning();
     this.live.changed(id, 'admin');
     return { before, after: this.present(found(saved)) };
   }

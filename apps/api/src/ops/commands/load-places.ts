@@ -5,10 +5,14 @@ import { withApp } from '../with-app.ts';
 const PROGRESS_STEP = 10;
 
 export const command = new Command('load-places')
-  .description('Sharpen address search with GeoNames postal files or OpenAddresses CSV, plain or gzipped')
+  .description(
+    'Sharpen address search with GeoNames postal files or OpenAddresses CSV, plain or gzipped',
+  )
   .argument('<files...>')
   .action(async (paths: string[]) => {
-    const files = await Promise.all(paths.map(async (path) => ({ path, file: await PlaceFile.open(path) })));
+    const files = await Promise.all(
+      paths.map(async (path) => ({ path, file: await PlaceFile.open(path) })),
+    );
     const { PlaceLoader } = await import('../../modules/places/place-loader.service.ts');
     await withApp(async (app) => {
       for (const { path, file } of files) {
@@ -19,7 +23,9 @@ export const command = new Command('load-places')
           reported = percent;
           console.error(`${path}: ${percent}%`);
         });
-        console.log(`${path}: loaded ${postcodes} postcode rows and ${addresses} addresses, skipped ${skipped} unusable rows`);
+        console.log(
+          `${path}: loaded ${postcodes} postcode rows and ${addresses} addresses, skipped ${skipped} unusable rows`,
+        );
       }
     });
   });
