@@ -39,6 +39,6 @@ export async function createApp(
   const infra = InfraModule.on({ config, clock, db, secrets, log: new Log(config) });
   return NestFactory.create<NestExpressApplication>(
     { module: AppModule, imports: [infra, ...modules] },
-    { logger: ['fatal'], abortOnError: false, bodyParser: false, rawBody: true },
+    { logger: ['fatal'], abortOnError: false, bodyParser: false },
   );
 }

@@ -3,7 +3,7 @@ import { get } from 'node:http';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { Database } from '../src/infra/database/database.ts';
 import { Notifier } from '../src/infra/messages/notifier.ts';
-import { startServer } from './harness.ts';
+import { onPostgres, startServer } from './harness.ts';
 
 let server;
 beforeAll(async () => (server = await startServer()));
@@ -111,4 +111,18 @@ test('jobs run on request, and the API describes itself', async () => {
     body.paths['/v1/auth/otp/verify'].post.requestBody.content['application/json'].schema.required,
   ).toEqual(['email', 'code']);
   expect((await server.anonymous.http('GET', '/docs')).body).toContain('Latchway API');
+});
+
+test('a stranger is turned away before a large body is read', async () => {
+  const { status } = await server.anonymous.http('POST', '/import', 'not JSON');
+  expect(status).toBe(401);
+});
+
+test.skipIf(onPostgres)('the embedded engine learns how large a table has grown', async () => {
+  await server.sql('create table grown as select generate_series(1, 2000)');
+  const knownSize = async () => {
+    await server.runJobs();
+    return server.sql(`select reltuples from pg_class where relname = 'grown'`);
+  };
+  await expect.poll(knownSize, SLOW).toEqual([{ reltuples: 2000 }]);
 });

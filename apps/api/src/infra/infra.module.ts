@@ -3,6 +3,7 @@ import { APP_FILTER, APP_INTERCEPTOR, DiscoveryModule } from '@nestjs/core';
 import { Clock } from './clock.ts';
 import { Config } from './config/config.ts';
 import { Database } from './database/database.ts';
+import { Upkeep } from './database/upkeep.ts';
 import { CallInterceptor } from './http/call.interceptor.ts';
 import { Credentials } from './http/caller.ts';
 import { ErrorFilter } from './http/error.filter.ts';
@@ -49,7 +50,7 @@ export class InfraModule {
       controllers: [HealthController, LiveController],
       providers: [
         ...shared,
-        ...[Idempotency, Metrics, SendingCaps, Streams],
+        ...[Idempotency, Metrics, SendingCaps, Streams, Upkeep],
         { provide: APP_INTERCEPTOR, useClass: CallInterceptor },
         { provide: APP_FILTER, useClass: ErrorFilter },
       ],

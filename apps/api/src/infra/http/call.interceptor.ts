@@ -12,6 +12,7 @@ import { Database } from '../database/database.ts';
 import { NOBODY } from '../database/scope.ts';
 import { Live } from '../live/live.ts';
 import { bearerToken, isFromThisMachine, mayCall } from './access.ts';
+import { readBody } from './body.ts';
 import { Credentials, type Caller, type CallRequest } from './caller.ts';
 import { InvalidInput } from './error.filter.ts';
 import { Idempotency } from './idempotency.ts';
@@ -43,6 +44,8 @@ export class CallInterceptor implements NestInterceptor {
     const { call } = route;
     if (route.localOnly && !(this.config.isLocal && isFromThisMachine(request))) throw notFound();
     if (call.access !== 'public') request.caller = await this.admit(call, request);
+    // Only now, so that a stranger can't make the server read megabytes.
+    if (sendsBody(call)) await readBody(route, request, request.res!);
     request.input = readInput(call, request);
 
     const handle = async (): Promise<unknown> =>

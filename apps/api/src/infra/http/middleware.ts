@@ -11,11 +11,6 @@ import { isFromThisMachine } from './access.ts';
 import { Metrics } from './metrics.ts';
 import { forbidden } from './refusal.ts';
 
-const SMALL_BODY = '256kb';
-// Room for 5,000 spreadsheet rows, or the ids of a whole cabinet.
-const LARGE_BODY = '8mb';
-const TAKES_LARGE_BODY = /^\/v1\/(.*import|stock-takes)/;
-
 export function useMiddleware(app: NestExpressApplication): void {
   const config = app.get(Config);
   const { TRUST_PROXY, REQUESTS_PER_MINUTE } = config.settings;
@@ -40,13 +35,6 @@ export function useMiddleware(app: NestExpressApplication): void {
   );
   // Expo's development server runs on a port of its own.
   if (config.isLoopbackOnly) app.enableCors({ origin: true });
-  app.useBodyParser('json', {
-    limit: LARGE_BODY,
-    type: ({ url = '', headers }) =>
-      TAKES_LARGE_BODY.test(url) && /json/.test(headers['content-type'] ?? ''),
-  });
-  app.useBodyParser('json', { limit: SMALL_BODY });
-  app.useBodyParser('urlencoded', { limit: SMALL_BODY, extended: false });
 }
 
 /** Records the route's template, never its URL, which can hold a token. */

@@ -13,6 +13,8 @@ import type { CallRequest } from './caller.ts';
 export interface RouteOptions {
   /** The handler waits on the network or streams, so it opens its own short transactions. */
   ownTransactions?: true;
+  /** Takes 8 MB, not 256 KB: room for 5,000 spreadsheet rows, or the ids of a whole cabinet. */
+  largeBody?: true;
   /** Answers 404 in production, and to any other machine. */
   localOnly?: true;
 }

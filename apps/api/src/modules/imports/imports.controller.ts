@@ -21,7 +21,7 @@ export class ImportsController {
     private readonly history: ImportHistoryService,
   ) {}
 
-  @Route(checkImport)
+  @Route(checkImport, { largeBody: true })
   check(
     @Caller() caller: Caller,
     @Input() input: InputOf<typeof checkImport>,
@@ -30,7 +30,7 @@ export class ImportsController {
     return this.imports.check(caller, input, textIn(language));
   }
 
-  @Route(importKeys)
+  @Route(importKeys, { largeBody: true })
   run(
     @Caller() caller: Caller,
     @Input() input: InputOf<typeof importKeys>,

@@ -36,7 +36,7 @@ export class NetworkController {
     return this.network.change(input);
   }
 
-  @Route(importStores)
+  @Route(importStores, { largeBody: true })
   import(
     @Caller() caller: Caller,
     @Input() input: InputOf<typeof importStores>,

@@ -14,7 +14,7 @@ import { StockTakeService } from './stock-take.service.ts';
 export class StockTakeController {
   constructor(private readonly stockTakes: StockTakeService) {}
 
-  @Route(finishStockTake)
+  @Route(finishStockTake, { largeBody: true })
   finish(@Caller() caller: Caller, @Input() input: InputOf<typeof finishStockTake>) {
     return this.stockTakes.finish(caller, input);
   }
