@@ -10,6 +10,7 @@ export interface ChannelEvent {
   arrival: string;
   departure: string;
   email: string;
+  language?: string;
   /** Orders one reservation's versions. */
   minute: number;
 }
@@ -33,6 +34,7 @@ export const BODIES = {
       guestName: 'Ana Silva',
       guestEmail: event.email,
       phone: GUEST_PHONE,
+      guestLocale: event.language,
       arrivalDate: event.arrival,
       departureDate: event.departure,
       checkInTime: 16,
@@ -53,6 +55,7 @@ export const BODIES = {
         last_name: 'Silva',
         email: event.email,
         phone_numbers: [GUEST_PHONE],
+        language: event.language,
       },
       check_in: `${event.arrival}T16:00:00+09:00`,
       check_out: `${event.departure}T10:00:00+09:00`,
@@ -72,6 +75,7 @@ export const BODIES = {
       'guest-name': 'Ana Silva',
       email: event.email,
       phone: GUEST_PHONE,
+      language: event.language,
       arrival: event.arrival,
       departure: event.departure,
       'check-in': '16:00',

@@ -53,7 +53,7 @@ export async function newRental(server: TestServer) {
     notices: async (): Promise<string[]> =>
       (
         await server.sql(
-          `select kind from notices where user_id = $1 and kind ~ '^(stay|calendar|listing)_' order by sequence`,
+          `select kind from notices where user_id = $1 and kind ~ '^(stay|calendar|channel|listing)_' order by sequence`,
           [host.user.id],
         )
       ).map(({ kind }) => String(kind)),

@@ -42,6 +42,7 @@ export function ListingSheet({ channelId, listing, onClose }: ListingSheetProps)
     <Sheet
       visible
       title={listing ? (listing.name ?? listing.listingId) : t('listings.link')}
+      message={listing?.propertyId ? t('listings.follow') : undefined}
       onClose={onClose}
       footer={<Button label={t('save')} loading={isSending} onPress={submit} />}
     >

@@ -9,6 +9,7 @@ import { Sheet } from '@/components/sheet';
 import { useCall } from '@/lib/api';
 import { useCallForm } from '@/lib/forms';
 import { useTranslation } from '@/lib/text';
+import { languageOptions } from './language-options';
 
 interface SettingsSheetProps {
   propertyId: string;
@@ -34,6 +35,13 @@ export function SettingsSheet({ propertyId, settings, onClose }: SettingsSheetPr
       <DateTimeField control={control} name="checkInTime" mode="time" label={t('checkIn')} />
       <DateTimeField control={control} name="checkOutTime" mode="time" label={t('checkOut')} />
       <TextField control={control} name="leadHours" kind="number" label={t('settings.leadHours')} />
+      <ChoiceField
+        control={control}
+        name="language"
+        look="select"
+        label={t('settings.language')}
+        options={languageOptions(t('settings.byPhone'))}
+      />
       {keys.length > 1 && (
         <ChoiceField
           control={control}

@@ -15,10 +15,13 @@ export const STEP_TONES: Record<StayStep, Tone> = {
   collected: 'success',
   code_revoked: 'danger',
   cancelled: 'neutral',
+  blocked: 'neutral',
 };
 
-export const guestOf = ({ guestName, sources }: Stay): string =>
-  guestName ?? t('stays:unnamedGuest', { source: t(`stays:source.${sources[0]}`) });
+export function guestOf({ guestName, sources, step }: Stay): string {
+  const source = t(`stays:source.${sources[0]}`);
+  return step === 'blocked' ? source : (guestName ?? t('stays:unnamedGuest', { source }));
+}
 
 export const StepPill = ({ step }: { step: StayStep }) => (
   <Pill label={t(`stays:step.${step}`)} tone={STEP_TONES[step]} />

@@ -7,7 +7,7 @@ import { Details } from '@/components/details';
 import { Sheet } from '@/components/sheet';
 import { useAction } from '@/lib/api';
 import { shareText } from '@/lib/share';
-import { useTranslation } from '@/lib/text';
+import { LANGUAGE_NAMES, useTranslation } from '@/lib/text';
 import { formatWallClock } from '@/lib/time';
 import { GuestSheet } from './guest-sheet';
 import { STEP_TONES } from './stay-row';
@@ -27,20 +27,20 @@ export function StaySheet({ stay, onClose }: { stay: Stay; onClose: () => void }
   const isLive = ['share', 'scheduled', 'sent', 'undelivered'].includes(step);
   const footer = (
     <>
+      {(step === 'confirm' || step === 'blocked') && (
+        <Button
+          label={t('isStay')}
+          loading={decide.isPending}
+          onPress={() => decide.mutate({ id, isStay: true })}
+        />
+      )}
       {step === 'confirm' && (
-        <>
-          <Button
-            label={t('isStay')}
-            loading={decide.isPending}
-            onPress={() => decide.mutate({ id, isStay: true })}
-          />
-          <Button
-            label={t('isBlock')}
-            variant="text"
-            disabled={decide.isPending}
-            onPress={() => decide.mutate({ id, isStay: false })}
-          />
-        </>
+        <Button
+          label={t('isBlock')}
+          variant="text"
+          disabled={decide.isPending}
+          onPress={() => decide.mutate({ id, isStay: false })}
+        />
       )}
       {step === 'needs_booking' &&
         (stay.keyId ? (
@@ -83,6 +83,7 @@ export function StaySheet({ stay, onClose }: { stay: Stay; onClose: () => void }
           { label: t('code'), value: isLive && code?.code },
           { label: t('guest.email'), value: stay.guestEmail },
           { label: t('guest.phone'), value: stay.guestPhone },
+          { label: t('guest.language'), value: isLive && LANGUAGE_NAMES[stay.language] },
           { label: t('from'), value: stay.sources.map((one) => t(`source.${one}`)).join(', ') },
         ]}
       />

@@ -15,6 +15,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { properties } from './properties.ts';
+import { guest } from './stays.ts';
 import { createdAt, fullAccess, isMe, moment, primaryId } from './tenancy.ts';
 import { users } from './users.ts';
 
@@ -82,9 +83,7 @@ export const waitingReservations = pgTable(
     status: text('status').$type<'confirmed' | 'unconfirmed' | 'cancelled'>().notNull(),
     arrival: text('arrival').notNull(),
     departure: text('departure').notNull(),
-    guestName: text('guest_name'),
-    guestEmail: text('guest_email'),
-    guestPhone: text('guest_phone'),
+    ...guest(),
     changedAt: moment('changed_at'),
   },
   (table) => [primaryKey({ columns: [table.channelId, table.externalId] }), ofMyChannel()],

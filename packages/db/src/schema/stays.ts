@@ -5,6 +5,7 @@ import type {
   StayStatus,
   StayStep,
 } from '@latchway/shared/contracts/stays';
+import type { Language } from '@latchway/shared/contracts/vocabulary';
 import { boolean, index, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { keys } from './keys.ts';
 import { properties } from './properties.ts';
@@ -15,10 +16,11 @@ const propertyId = () =>
     .notNull()
     .references(() => properties.id, { onDelete: 'cascade' });
 
-const guest = () => ({
+export const guest = () => ({
   guestName: text('guest_name'),
   guestEmail: text('guest_email'),
   guestPhone: text('guest_phone'),
+  guestLanguage: text('guest_language').$type<Language>(),
 });
 
 /** A property's row is also the lock under which its stays change. */
@@ -30,6 +32,7 @@ export const staySettings = pgTable(
     checkInTime: text('check_in_time').notNull(),
     checkOutTime: text('check_out_time').notNull(),
     leadHours: integer('lead_hours').notNull(),
+    language: text('language').$type<Language>(),
     keyId: uuid('key_id').references(() => keys.id, { onDelete: 'set null' }),
   },
   () => [tenantAccess()],
@@ -51,6 +54,8 @@ export const stays = pgTable(
     ...guest(),
     /** The host typed the guest's details, so no source overwrites them. */
     guestByHost: boolean('guest_by_host').notNull().default(false),
+    /** Of the pass, as last worked out. */
+    language: text('language').$type<Language>().notNull().default('en'),
     codeId: uuid('code_id'),
     tellAt: moment('tell_at').notNull(),
     toldAt: moment('told_at'),
@@ -79,6 +84,8 @@ export const reservations = pgTable(
     /** The calendar or channel; for the reservation call, the property's tenant. */
     sourceId: uuid('source_id').notNull(),
     externalId: text('external_id').notNull(),
+    /** A channel manager's listing, so that the reservation follows when it is linked elsewhere. */
+    listingId: text('listing_id'),
     status: text('status').$type<Exclude<StayStatus, 'dismissed'>>().notNull(),
     arrival: text('arrival').notNull(),
     departure: text('departure').notNull(),

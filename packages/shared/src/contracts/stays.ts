@@ -3,6 +3,7 @@ import { defineCall } from './call.ts';
 import { collectionCode } from './codes.ts';
 import { byId, done, email, id, instant, line, optionalLine, pageOf, paging } from './fields.ts';
 import { clockTime } from './hours.ts';
+import { LANGUAGES } from './vocabulary.ts';
 
 const access = ['host', 'manager', 'staff'] as const;
 
@@ -30,13 +31,23 @@ export const STAY_STEPS = [
   'collected',
   'code_revoked',
   'cancelled',
+  'blocked',
 ] as const;
 export type StayStep = (typeof STAY_STEPS)[number];
 
-/** A day, a time at the property, or a moment with its offset. */
 export const stayMoment = z
   .union([z.iso.date(), z.iso.datetime({ local: true, offset: true })], 'validation:date')
-  .refine((text) => text.length <= 40 && text >= '2000' && text < '2200', 'validation:date');
+  .refine((text) => text.length <= 40 && text >= '2000' && text < '2200', 'validation:date')
+  .meta({
+    description: 'A day, a time at the property (`2040-06-04T16:00`), or a time with its offset.',
+    examples: ['2040-06-04'],
+  });
+
+export const languageTag = z
+  .string()
+  .max(35)
+  .regex(/^[A-Za-z]{2,3}(?:[-_][A-Za-z\d]+)*$/, 'validation:invalid')
+  .meta({ description: 'A language that has no translation gets English.', examples: ['pt-BR'] });
 
 export const stay = z.object({
   id,
@@ -52,6 +63,9 @@ export const stay = z.object({
   guestName: z.string().nullable(),
   guestEmail: z.string().nullable(),
   guestPhone: z.string().nullable(),
+  guestLanguage: z.enum(LANGUAGES).nullable(),
+  /** Of the pass: the guest's, or the best guess at it. */
+  language: z.enum(LANGUAGES),
   tellAt: instant,
   toldAt: instant.nullable(),
   /** The key that guests collect, if the property has one. */
@@ -72,7 +86,7 @@ export type Stay = z.infer<typeof stay>;
 export const listStays = defineCall({
   method: 'GET',
   path: '/stays',
-  summary: 'Stays that have not ended, soonest first',
+  summary: 'Stays that have not ended, soonest first; with `propertyId`, its blocked dates too',
   access,
   apiKeys: true,
   input: z.object({ propertyId: id.optional(), ...paging }),
@@ -90,9 +104,10 @@ export const decideStay = defineCall({
 });
 
 export const stayGuest = z.object({
-  guestName: optionalLine(80).optional(),
-  guestEmail: email.or(z.literal('')).optional(),
-  guestPhone: optionalLine(32).optional(),
+  guestName: optionalLine(80).nullish(),
+  guestEmail: email.or(z.literal('')).nullish(),
+  guestPhone: optionalLine(32).nullish(),
+  guestLanguage: languageTag.nullish(),
 });
 
 export const setStayGuest = defineCall({
@@ -110,6 +125,8 @@ export const staySettings = z.object({
   checkOutTime: clockTime,
   /** How long before check-in the guest is sent the pass. */
   leadHours: z.number().int().min(0).max(720),
+  /** For guests whose reservation names no language. Null goes by their phone number. */
+  language: z.enum(LANGUAGES).nullable(),
   /** The key that guests collect. Null takes whichever key of the property is booked at a store. */
   keyId: id.nullable(),
 });
@@ -118,7 +135,7 @@ export type StaySettings = z.infer<typeof staySettings>;
 export const getStaySettings = defineCall({
   method: 'GET',
   path: '/properties/:id/stay-settings',
-  summary: 'A property’s check-in and check-out times, lead time and guest key',
+  summary: 'A property’s check-in and check-out times, lead time, pass language and guest key',
   access,
   apiKeys: true,
   input: byId,
@@ -214,14 +231,16 @@ export const putReservation = defineCall({
   access,
   apiKeys: true,
   input: stayGuest.extend({
-    /** Your id for the reservation. Sending it again changes that reservation. */
-    externalId: line(200),
+    externalId: line(200).describe('Your id for it. Sending it again changes that reservation.'),
     propertyId: id,
     status: z.enum(['confirmed', 'cancelled']).default('confirmed'),
     arrival: stayMoment,
     departure: stayMoment,
-    /** When it last changed in your system, so that a late delivery can't undo a newer one. */
-    updatedAt: instant.optional(),
+    updatedAt: instant
+      .nullish()
+      .describe(
+        'When it last changed in your system, so that a late delivery can’t undo a newer one.',
+      ),
   }),
   output: z.object({ outcome: z.enum(RESERVATION_OUTCOMES), stay: stay.nullable() }),
 });

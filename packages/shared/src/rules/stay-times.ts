@@ -5,6 +5,7 @@ export const DEFAULT_STAY_SETTINGS: StaySettings = {
   checkInTime: '15:00',
   checkOutTime: '11:00',
   leadHours: 24,
+  language: null,
   keyId: null,
 };
 
@@ -36,7 +37,7 @@ export interface StayWindow {
 /** When the stay's code works, and when its guest is told. A source's own times win. */
 export function stayWindow(
   dates: StayDates,
-  settings: Omit<StaySettings, 'keyId'>,
+  settings: Omit<StaySettings, 'keyId' | 'language'>,
   timezone: string,
 ): StayWindow {
   const withTime = (moment: string, time: string) =>

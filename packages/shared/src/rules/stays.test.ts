@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { nearestLanguage, passLanguage } from './guest-language.ts';
 import { DEFAULT_STAY_SETTINGS, stayDays, stayWindow } from './stay-times.ts';
 import {
   afterMissedPoll,
@@ -20,6 +21,7 @@ const reservation = (changes: Partial<Reservation> = {}): Reservation => ({
   guestName: null,
   guestEmail: null,
   guestPhone: null,
+  guestLanguage: null,
   changedAt: null,
   ...changes,
 });
@@ -154,4 +156,26 @@ describe('a stay’s code', () => {
     const code = codeStatus && { bookingId: 'b1', status: codeStatus };
     expect(nextCodeMove({ status, checkOut: future, code }, bookingId, now)).toBe(move);
   });
+});
+
+describe('a pass’s language', () => {
+  it.each([
+    ['pt-BR', 'pt'],
+    ['DE_at', 'de'],
+    ['ja', 'en'],
+  ])('reads %s as %s', (tag, language) => expect(nearestLanguage(tag)).toBe(language));
+
+  it.each([
+    ['fr', 'it', '+4915123456789', 'fr'],
+    [null, 'it', '+4915123456789', 'it'],
+    [null, null, '+4915123456789', 'de'],
+    [null, null, '+5511961234567', 'pt'],
+    [null, null, '+819012345678', 'en'],
+    [null, null, null, 'en'],
+  ] as const)(
+    'for guest %s, property %s and phone %s is %s',
+    (guestLanguage, chosen, guestPhone, language) => {
+      expect(passLanguage({ guestLanguage, guestPhone }, chosen)).toBe(language);
+    },
+  );
 });

@@ -6,12 +6,14 @@ import {
   type StayStatus,
   type StayStep,
 } from '../contracts/stays.ts';
+import type { Language } from '../contracts/vocabulary.ts';
 import type { StayDates } from './stay-times.ts';
 
 export interface Guest {
   guestName: string | null;
   guestEmail: string | null;
   guestPhone: string | null;
+  guestLanguage: Language | null;
 }
 
 /** What one source, a feed or a channel manager, says of one stay. */
@@ -22,7 +24,15 @@ export interface Reservation extends StayDates, Guest {
   changedAt: Date | null;
 }
 
-const FACTS = ['status', 'arrival', 'departure', 'guestName', 'guestEmail', 'guestPhone'] as const;
+const FACTS = [
+  'status',
+  'arrival',
+  'departure',
+  'guestName',
+  'guestEmail',
+  'guestPhone',
+  'guestLanguage',
+] as const;
 
 /** Deliveries repeat and arrive out of order. Only a provably later one undoes a cancellation. */
 export function judgeDelivery(
@@ -58,7 +68,8 @@ export function combineReservations(
   const ranked = [...reservations].sort((a, b) => rank(a) - rank(b));
   const [leading] = ranked;
   if (!leading) return null;
-  const firstKnown = (field: keyof Guest) => ranked.find((one) => one[field])?.[field] ?? null;
+  const firstKnown = <Field extends keyof Guest>(field: Field) =>
+    ranked.find((one) => one[field])?.[field] ?? null;
   const decided = leading.status === 'unconfirmed' && isStay !== null;
   return {
     status: decided ? (isStay ? 'confirmed' : 'dismissed') : leading.status,
@@ -67,6 +78,7 @@ export function combineReservations(
     guestName: firstKnown('guestName'),
     guestEmail: firstKnown('guestEmail'),
     guestPhone: firstKnown('guestPhone'),
+    guestLanguage: firstKnown('guestLanguage'),
   };
 }
 
@@ -140,7 +152,8 @@ export function stayStep(
   bookingId: string | null,
 ): StayStep {
   if (stay.status === 'unconfirmed') return 'confirm';
-  if (stay.status !== 'confirmed') return 'cancelled';
+  if (stay.status === 'dismissed') return 'blocked';
+  if (stay.status === 'cancelled') return 'cancelled';
   if (stay.code?.status === 'used') return 'collected';
   if (stay.code?.bookingId !== bookingId) return 'needs_booking';
   if (stay.code.status !== 'active') return 'code_revoked';

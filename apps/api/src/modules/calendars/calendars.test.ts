@@ -4,6 +4,7 @@ import {
   addCalendar,
   decideStay,
   listCalendars,
+  listStays,
   removeCalendar,
   syncCalendar,
 } from '@latchway/shared/contracts/stays';
@@ -93,7 +94,12 @@ it('waits for the host’s word on a Booking.com entry', async () => {
   await rental.host.call(decideStay, { id: stay!.id, isStay: true });
   await rental.host.call(decideStay, { id: block!.id, isStay: false });
   await sync();
-  expect(await rental.stays()).toMatchObject([{ id: stay!.id, step: 'share' }]);
+  expect(await rental.stays()).toMatchObject([
+    { id: stay!.id, step: 'share' },
+    { id: block!.id, step: 'blocked', code: null },
+  ]);
+  expect((await rental.host.call(listStays)).items).toMatchObject([{ id: stay!.id }]);
+  expect((await rental.host.call(decideStay, { id: block!.id, isStay: true })).step).toBe('share');
 });
 
 it('keeps the six digits when the dates change, on the polling job’s own schedule', async () => {

@@ -22,6 +22,10 @@ it.each(['Airbnb (Not available)', 'Blocked', 'Bloqué'])('leaves out “%s”',
   expect(readFeed(feedOf('vrbo', [{ uid: 'a', summary, ...days }]))?.reservations).toEqual([]);
 });
 
+it.each(['\n', '\r', ' \r\n'])('reads lines that end in %j', (end) => {
+  expect(readFeed(plain.replaceAll('\r\n', end))?.reservations).toMatchObject([days]);
+});
+
 it.each([
   ['nothing', ''],
   ['HTML', '<!doctype html><html><body>Sign in: please</body></html>'],

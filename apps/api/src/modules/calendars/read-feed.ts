@@ -25,7 +25,7 @@ const PLATFORM_SIGNS = [
 /** Null unless the whole text is a calendar: half of one would look like cancellations. */
 export function readFeed(text: string): Feed | null {
   try {
-    const calendar = new ICAL.Component(ICAL.parse(text.trim()));
+    const calendar = new ICAL.Component(ICAL.parse(tidyLines(text)));
     if (calendar.name !== 'vcalendar') return null;
     const maker = textOf(calendar, 'prodid');
     const entries = calendar.getAllSubcomponents('vevent').flatMap(readEntry);
@@ -37,6 +37,14 @@ export function readFeed(text: string): Feed | null {
     return null;
   }
 }
+
+/** ical.js refuses a lone carriage return, and a space after a date or an `END`. */
+const tidyLines = (text: string): string =>
+  text
+    .trim()
+    .split(/\r\n?|\n/)
+    .map((line) => line.trimEnd())
+    .join('\n');
 
 const textOf = (component: ICAL.Component, name: string): string =>
   String(component.getFirstPropertyValue(name) ?? '').trim();
@@ -63,6 +71,7 @@ function readEntry(entry: ICAL.Component): Reservation[] {
       guestName: cleanLine(stay?.groups?.name ?? '', 80),
       guestEmail: null,
       guestPhone: null,
+      guestLanguage: null,
       changedAt: null,
     },
   ];

@@ -13,6 +13,7 @@ import { found, Refusal } from '../../infra/http/refusal.ts';
 import { Jobs } from '../../infra/jobs/jobs.ts';
 import { Live } from '../../infra/live/live.ts';
 import { Notifier } from '../../infra/messages/notifier.ts';
+import { Limits } from '../../infra/security/limits.ts';
 import { Secrets } from '../../infra/security/secrets.ts';
 import { ReservationsService } from '../stays/reservations.service.ts';
 import type { Delivery, ListedReservation } from './adapters/adapter.ts';
@@ -29,6 +30,7 @@ export class ChannelInbox {
   constructor(
     private readonly db: Database,
     private readonly clock: Clock,
+    private readonly limits: Limits,
     private readonly live: Live,
     private readonly notifier: Notifier,
     private readonly secrets: Secrets,
@@ -66,6 +68,8 @@ export class ChannelInbox {
           .update(channels)
           .set({ lastOutcome, lastDeliveryAt: this.clock.now() })
           .where(eq(channels.id, channelId));
+        if (lastOutcome === 'bad_credentials' || lastOutcome === 'unreadable')
+          await this.reportRefusal(channel, lastOutcome);
         return lastOutcome;
       },
     );
@@ -105,7 +109,7 @@ export class ChannelInbox {
     if (judgeDelivery(waiting, reservation) === 'stale') return 'stale';
     if (waiting) await this.db.orm.delete(waitingReservations).where(sameReservation);
 
-    const origin = { source: provider, sourceId: id };
+    const origin = { source: provider, sourceId: id, listingId: listed.listingId };
     const propertyId = await this.propertyOf(channel, listed);
     if (propertyId)
       return (await this.reservations.record(propertyId, origin, reservation)).outcome;
@@ -114,6 +118,29 @@ export class ChannelInbox {
       .insert(waitingReservations)
       .values({ ...reservation, channelId: id, listingId: listed.listingId });
     return 'unmapped';
+  }
+
+  /** A refused reservation leaves a guest with no code, and the next delivery hides the outcome. */
+  private async reportRefusal(
+    { id, userId, provider }: ChannelRow,
+    outcome: 'bad_credentials' | 'unreadable',
+  ): Promise<void> {
+    const [timesToday] = await this.limits.count([`channel-${outcome}:${id}`], DAY);
+    if (timesToday !== 1) return;
+    await this.notifier.send([
+      {
+        to: [userId],
+        kind: 'channel_refused',
+        text: (t) => ({
+          title: t('integrations:notice.refused.title', {
+            provider: t(`stays:source.${provider}`),
+          }),
+          body: t(`integrations:notice.refused.${outcome}`),
+        }),
+        link: '/account/integrations',
+        email: true,
+      },
+    ]);
   }
 
   /** Notes a listing the first time that it is seen, and asks the host to link it. */

@@ -107,7 +107,19 @@ export class ChannelsService {
         target: [channelListings.channelId, channelListings.listingId],
         set: { propertyId },
       });
-    if (!propertyId) return;
+
+    const origin = { source: provider, sourceId: id, listingId };
+    // Guests of a listing that was linked by mistake must not keep codes for the wrong keys.
+    const recorded = await this.reservations.ofListing(origin);
+    if (!propertyId) {
+      for (const reservation of recorded) {
+        await this.reservations.withdraw(origin, reservation);
+        await this.db.orm
+          .insert(waitingReservations)
+          .values({ ...reservation, channelId: id, listingId });
+      }
+      return;
+    }
 
     const waiting = await this.db.orm
       .delete(waitingReservations)
@@ -115,12 +127,9 @@ export class ChannelsService {
         and(eq(waitingReservations.channelId, id), eq(waitingReservations.listingId, listingId)),
       )
       .returning();
-    for (const { channelId, listingId: _, ...reservation } of waiting) {
-      await this.reservations.record(
-        propertyId,
-        { source: provider, sourceId: channelId },
-        reservation,
-      );
+    const released = waiting.map(({ channelId: _, ...reservation }) => reservation);
+    for (const reservation of [...recorded, ...released]) {
+      await this.reservations.record(propertyId, origin, reservation);
     }
     await this.db.orm
       .update(channels)

@@ -114,6 +114,14 @@ describe.each(CHANNEL_PROVIDERS)('%s', (provider) => {
     }
     expect(await channelState()).toMatchObject({ lastOutcome: 'unreadable' });
     expect(await rental.stays()).toEqual([]);
+    // One notice a day for each kind of fault.
+    expect(await rental.notices()).toEqual(['channel_refused', 'channel_refused']);
+  });
+
+  it('writes the pass in the guest’s language', async () => {
+    const { send } = await linked(provider);
+    await send({ ...booked, language: 'fr-CA' });
+    expect(await liveCodes()).toMatchObject([{ language: 'fr' }]);
   });
 
   it('answers 200 to what is not a stay', async () => {
@@ -174,6 +182,34 @@ it.each(['linked', 'unlinked'])(
     ).toEqual(kind === 'linked' ? ['Garden house'] : []);
   },
 );
+
+it('takes the codes back when a listing’s link is corrected or removed', async () => {
+  const { id, send } = await linked('smoobu');
+  const other = await addFlat(rental.host, 'Garden house');
+  const link = (propertyId: string | null) =>
+    rental.host.call(mapListing, { id, listingId: '7', propertyId });
+  const allStays = async () => (await rental.host.call(listStays)).items;
+  await send(booked);
+  const [first] = await liveCodes();
+  await link(rental.propertyId);
+  expect(await liveCodes()).toMatchObject([{ id: first!.id }]);
+
+  await link(other.propertyId);
+  expect(await liveCodes()).toEqual([]);
+  expect(await allStays()).toMatchObject([{ propertyName: 'Garden house' }]);
+  await link(null);
+  expect(await allStays()).toEqual([]);
+  await link(rental.propertyId);
+  expect(await liveCodes()).toMatchObject([{ recipientEmail: booked.email }]);
+});
+
+it('revokes the code of a Hostaway reservation that is declined', async () => {
+  const { post, send } = await linked('hostaway');
+  await send(booked);
+  const body = BODIES.hostaway({ ...booked, minute: 2 });
+  await post({ ...body, data: { ...body.data, status: 'declined' } });
+  expect(await liveCodes()).toEqual([]);
+});
 
 it.each(['feed', 'channel'])(
   'makes one code for a stay that arrives both ways, %s first',

@@ -9,7 +9,7 @@ import {
   type Reservation,
 } from '@latchway/shared/rules/stays';
 import { Injectable } from '@nestjs/common';
-import { and, eq, gte, inArray, isNull, lte } from 'drizzle-orm';
+import { and, eq, gt, gte, inArray, isNull, lte } from 'drizzle-orm';
 import { Clock, DAY } from '../../infra/clock.ts';
 import { Database } from '../../infra/database/database.ts';
 import { found } from '../../infra/http/refusal.ts';
@@ -20,6 +20,7 @@ import { StaySettler } from './stay-settler.ts';
 export interface Origin {
   source: StaySource;
   sourceId: string;
+  listingId?: string;
 }
 
 const MAX_STAYS_A_FEED = 400;
@@ -58,6 +59,33 @@ export class ReservationsService {
     await this.db.orm.delete(reservations).where(eq(reservations.id, known.id));
     await this.settler.settle(rental, { including: [known.stayId] });
     return verdict;
+  }
+
+  /** A listing's reservations whose stays have not ended. */
+  ofListing({ sourceId, listingId }: Required<Origin>): Promise<Reservation[]> {
+    const { externalId, status, arrival, departure, changedAt } = reservations;
+    const { guestName, guestEmail, guestPhone, guestLanguage } = reservations;
+    return this.db.orm
+      .select({
+        externalId,
+        status,
+        arrival,
+        departure,
+        changedAt,
+        guestName,
+        guestEmail,
+        guestPhone,
+        guestLanguage,
+      })
+      .from(reservations)
+      .innerJoin(stays, eq(stays.id, reservations.stayId))
+      .where(
+        and(
+          eq(reservations.sourceId, sourceId),
+          eq(reservations.listingId, listingId),
+          gt(stays.checkOut, this.clock.now()),
+        ),
+      );
   }
 
   /** Takes the whole of one good poll, so that what is missing counts too. */

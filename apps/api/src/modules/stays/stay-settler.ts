@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { stays } from '@latchway/db/schema/stays';
 import { CODE_CHANNELS } from '@latchway/shared/contracts/codes';
+import { passLanguage } from '@latchway/shared/rules/guest-language';
 import { stayWindow } from '@latchway/shared/rules/stay-times';
 import {
   combineReservations,
@@ -29,10 +30,11 @@ interface Occasion {
   sendNow?: boolean;
 }
 
-const guestOf = ({ guestName, guestEmail, guestPhone }: Guest): Guest => ({
+const guestOf = ({ guestName, guestEmail, guestPhone, guestLanguage }: Guest): Guest => ({
   guestName,
   guestEmail,
   guestPhone,
+  guestLanguage,
 });
 
 /** What a guest who has the pass must hear about again. */
@@ -95,12 +97,14 @@ export class StaySettler {
       this.live.changed(rental.tenantId);
       return null;
     }
+    const details = guestOf(guest ?? (before.guestByHost ? before : said));
     const after: StayRecord = {
       ...before,
       status: said.status,
       timezone: rental.timezone,
       ...stayWindow(said, rental.settings, rental.timezone),
-      ...guestOf(guest ?? (before.guestByHost ? before : said)),
+      ...details,
+      language: passLanguage(details, rental.settings.language),
       guestByHost: before.guestByHost || guest !== undefined,
     };
     if (sendNow || !isDeepStrictEqual(passFacts(before), passFacts(after))) after.toldAt = null;
@@ -161,7 +165,8 @@ export class StaySettler {
 }
 
 const codeFields = (stay: StayRecord) => ({
-  recipientName: stay.guestName ?? textIn('en')('stays:defaultGuest'),
+  recipientName: stay.guestName ?? textIn(stay.language)('stays:defaultGuest'),
+  language: stay.language,
   recipientEmail: stay.guestEmail,
   recipientPhone: stay.guestPhone,
   validFrom: stay.checkIn.toISOString(),

@@ -27,9 +27,9 @@ export class StayViews {
   async list({ propertyId, cursor, limit }: InputOf<typeof listStays>) {
     const after = readCursor(cursor, z.tuple([instant, id]));
     const matches = and(
-      propertyId === undefined ? undefined : eq(stays.propertyId, propertyId),
+      // A property's own list keeps what the host called a block, so that a slip can be undone.
+      propertyId ? eq(stays.propertyId, propertyId) : ne(stays.status, 'dismissed'),
       gt(stays.checkOut, this.clock.now()),
-      ne(stays.status, 'dismissed'),
       after && sql`(${stays.checkIn}, ${stays.id}) > (${new Date(after[0])}, ${after[1]})`,
     );
     const records = await readStays(this.db, matches, this.clock.now(), limit + 1);

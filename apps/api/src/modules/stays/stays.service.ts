@@ -8,6 +8,7 @@ import type {
   stayGuest,
   updateStaySettings,
 } from '@latchway/shared/contracts/stays';
+import { nearestLanguage } from '@latchway/shared/rules/guest-language';
 import { toE164 } from '@latchway/shared/rules/phone';
 import { datesInOrder } from '@latchway/shared/rules/stay-times';
 import type { Guest } from '@latchway/shared/rules/stays';
@@ -21,10 +22,20 @@ import { ReservationsService } from './reservations.service.ts';
 import { StaySettler } from './stay-settler.ts';
 import { StayViews } from './stay-views.ts';
 
-function readGuest({ guestName, guestEmail, guestPhone }: z.output<typeof stayGuest>): Guest {
+function readGuest({
+  guestName,
+  guestEmail,
+  guestPhone,
+  guestLanguage,
+}: z.output<typeof stayGuest>): Guest {
   const phone = guestPhone ? toE164(guestPhone) : null;
   if (guestPhone && !phone) throw new FieldRefusal('guestPhone', 'validation:phone');
-  return { guestName: guestName || null, guestEmail: guestEmail || null, guestPhone: phone };
+  return {
+    guestName: guestName || null,
+    guestEmail: guestEmail || null,
+    guestPhone: phone,
+    guestLanguage: guestLanguage ? nearestLanguage(guestLanguage) : null,
+  };
 }
 
 /** What the host does to stays. */

@@ -103,6 +103,21 @@ it('sends the pass once the host adds the guest’s details, which no source ove
   expect(await guestMail()).toHaveLength(1);
 });
 
+it('writes to the guest in the property’s language until their own is known', async () => {
+  await rental.storeKey();
+  const { code } = await put({ guestName: null, guestPhone: null, guestLanguage: null });
+  await rental.host.call(updateStaySettings, { id: rental.propertyId, language: 'it' });
+  expect(await rental.host.call(getCollectionCode, code!)).toMatchObject({
+    language: 'it',
+    recipientName: 'Ospite',
+  });
+
+  expect(await put({ arrival: dayIn(0), guestLanguage: 'de-AT' })).toMatchObject({
+    language: 'de',
+  });
+  expect(await guestMail()).toEqual([expect.stringContaining('Schlüssel')]);
+});
+
 it('tells the host when the guest’s only message is held back', async () => {
   await rental.storeKey();
   await server.app.get(Limits).count(Array(1000).fill(`sms-from:${rental.host.user.id}`), DAY);

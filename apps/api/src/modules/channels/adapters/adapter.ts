@@ -1,5 +1,7 @@
 import type { IncomingHttpHeaders } from 'node:http';
 import { email, instant, optionalLine } from '@latchway/shared/contracts/fields';
+import { languageTag } from '@latchway/shared/contracts/stays';
+import { nearestLanguage } from '@latchway/shared/rules/guest-language';
 import type { Reservation } from '@latchway/shared/rules/stays';
 import { toE164 } from '@latchway/shared/rules/phone';
 import { z } from 'zod';
@@ -42,6 +44,7 @@ export const looseEmail = orNull(email);
 export const loosePhone = orNull(z.string().max(40)).transform((text) =>
   text ? toE164(text) : null,
 );
+export const looseLanguage = orNull(languageTag.transform(nearestLanguage));
 
 /** `2027-03-01 10:00:00` names no zone, but is only ever compared with the same source's times. */
 export const looseTimestamp = orNull(

@@ -3,6 +3,7 @@ import { stayMoment } from '@latchway/shared/contracts/stays';
 import { z } from 'zod';
 import {
   looseEmail,
+  looseLanguage,
   looseName,
   loosePhone,
   looseTimestamp,
@@ -32,6 +33,7 @@ const reservation = z.object({
       first_name: looseName,
       last_name: looseName,
       email: looseEmail,
+      language: looseLanguage,
       phone_numbers: z.array(loosePhone).max(20).catch([]),
     }),
   ),
@@ -58,6 +60,7 @@ export const hospitable: Adapter = {
         guestName: looseName.parse(`${guest?.first_name ?? ''} ${guest?.last_name ?? ''}`),
         guestEmail: guest?.email ?? null,
         guestPhone: guest?.phone_numbers.find(Boolean) ?? null,
+        guestLanguage: guest?.language ?? null,
         changedAt: event.created,
       },
     };

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import {
   dayAndTime,
   looseEmail,
+  looseLanguage,
   looseName,
   loosePhone,
   looseTimestamp,
@@ -14,11 +15,12 @@ import {
 
 export const HOSTAWAY_LOGIN = 'latchway';
 
-const STATUSES = { new: 'confirmed', modified: 'confirmed', cancelled: 'cancelled' } as const;
+const LIVE = ['new', 'modified'];
+const ENDED = ['cancelled', 'declined', 'expired'];
 
 const used = z.object({
   object: z.literal('reservation'),
-  data: z.looseObject({ status: z.enum(['new', 'modified', 'cancelled']) }),
+  data: z.looseObject({ status: z.enum([...LIVE, ...ENDED]) }),
 });
 
 const wholeHour = orNull(
@@ -36,11 +38,13 @@ const reservation = z.object({
   guestName: looseName,
   guestEmail: looseEmail,
   phone: loosePhone,
+  guestLocale: looseLanguage,
   arrivalDate: theirDay,
   departureDate: theirDay,
   checkInTime: wholeHour,
   checkOutTime: wholeHour,
   updatedOn: looseTimestamp,
+  latestActivityOn: looseTimestamp,
 });
 
 export const hostaway: Adapter = {
@@ -56,13 +60,14 @@ export const hostaway: Adapter = {
       listingName: data.listingName,
       reservation: {
         externalId: data.id,
-        status: STATUSES[event.data.status],
+        status: LIVE.includes(event.data.status) ? 'confirmed' : 'cancelled',
         arrival: dayAndTime(data.arrivalDate, data.checkInTime),
         departure: dayAndTime(data.departureDate, data.checkOutTime),
         guestName: data.guestName,
         guestEmail: data.guestEmail,
         guestPhone: data.phone,
-        changedAt: data.updatedOn,
+        guestLanguage: data.guestLocale,
+        changedAt: data.updatedOn ?? data.latestActivityOn,
       },
     };
   },

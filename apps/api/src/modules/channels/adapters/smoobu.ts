@@ -3,6 +3,7 @@ import { z } from 'zod';
 import {
   dayAndTime,
   looseEmail,
+  looseLanguage,
   looseName,
   loosePhone,
   looseTimestamp,
@@ -25,6 +26,7 @@ const reservation = z.object({
   'guest-name': looseName,
   email: looseEmail,
   phone: loosePhone,
+  language: looseLanguage,
   arrival: theirDay,
   departure: theirDay,
   'check-in': orNull(clockTime),
@@ -54,6 +56,7 @@ export const smoobu: Adapter = {
         guestName: data['guest-name'],
         guestEmail: data.email,
         guestPhone: data.phone,
+        guestLanguage: data.language,
         changedAt: data.modifiedAt,
       },
     };
