@@ -1,7 +1,17 @@
 import type { ExpoConfig } from 'expo/config';
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
 
 const APP_ID = process.env.APP_ID ?? 'app.latchway';
 const MAPS_KEY = process.env.EXPO_PUBLIC_GOOGLE_MAPS_KEY;
+
+const LOCALES = join(__dirname, '../../packages/shared/locales');
+const LANGUAGES = readdirSync(LOCALES).filter((name) => !name.startsWith('.'));
+
+/** What iOS shows when it asks for a permission, by `Info.plist` key. */
+const promptsIn = (language: string): Record<string, string> =>
+  JSON.parse(readFileSync(join(LOCALES, language, 'permissions.json'), 'utf8'));
+const prompts = promptsIn('en');
 
 const config: ExpoConfig = {
   name: 'Latchway',
@@ -10,6 +20,9 @@ const config: ExpoConfig = {
   version: '0.1.0',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
+  locales: Object.fromEntries(
+    LANGUAGES.map((language) => [language, { ios: promptsIn(language) }]),
+  ),
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
@@ -32,6 +45,9 @@ const config: ExpoConfig = {
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
     ],
   },
   web: { bundler: 'metro', output: 'single', favicon: './assets/splash.png' },
@@ -41,7 +57,7 @@ const config: ExpoConfig = {
     [
       'expo-camera',
       {
-        cameraPermission: 'Latchway uses the camera to scan key codes.',
+        cameraPermission: prompts.NSCameraUsageDescription,
         microphonePermission: false,
         recordAudioAndroid: false,
       },
@@ -49,8 +65,7 @@ const config: ExpoConfig = {
     [
       'expo-location',
       {
-        locationWhenInUsePermission:
-          'Latchway uses your location to list the nearest stores and to place a property.',
+        locationWhenInUsePermission: prompts.NSLocationWhenInUseUsageDescription,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
         motionUsagePermission: false,
@@ -59,7 +74,7 @@ const config: ExpoConfig = {
     [
       'react-native-nfc-manager',
       {
-        nfcPermission: 'Latchway reads key fobs to book keys out and in.',
+        nfcPermission: prompts.NFCReaderUsageDescription,
         includeNdefEntitlement: false,
       },
     ],
@@ -73,7 +88,7 @@ const config: ExpoConfig = {
         dark: { backgroundColor: '#141310' },
       },
     ],
-    'expo-localization',
+    ['expo-localization', { supportedLocales: LANGUAGES }],
     'expo-web-browser',
   ],
 };

@@ -1,5 +1,6 @@
 import { Config } from './infra/config/config.ts';
 import { openEngine } from './infra/database/open-engine.ts';
+import { explainFailure } from './infra/explain-failure.ts';
 
 const SAMPLE_ACCOUNTS = 'host@, manager@, staff@, partner@, support@ and admin@example.com';
 
@@ -29,6 +30,6 @@ async function start(): Promise<void> {
 }
 
 await start().catch((error: Error) => {
-  console.error(`Latchway could not start. ${error.message || String(error.cause ?? error.stack)}`);
+  console.error(`Latchway could not start. ${explainFailure(error)}`);
   process.exit(1);
 });

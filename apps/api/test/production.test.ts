@@ -10,7 +10,16 @@ test('production names the settings that it lacks', () => {
     'APP_SECRET, SMTP_URL',
   );
   expect(() => new Config({ PORT: 'eighty' })).toThrow('PORT');
+  expect(() => new Config({ TRUST_PROXY: 'true' })).toThrow('TRUST_PROXY');
+  expect(() => new Config({ TRUST_PROXY: 'loopback, 10.0.0.0/8' })).not.toThrow();
 });
+
+test.each([undefined, 'prod'])(
+  'production settings never run locally by a slip: %s',
+  (NODE_ENV) => {
+    expect(() => new Config({ ...PRODUCTION, NODE_ENV })).toThrow('NODE_ENV');
+  },
+);
 
 test('logs hold no codes, tokens or addresses, metrics need their token, and a flood is refused', async () => {
   const METRICS_TOKEN = 'a token for the scraper';

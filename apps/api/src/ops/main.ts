@@ -1,10 +1,11 @@
 import { readdir } from 'node:fs/promises';
 import { extname } from 'node:path';
 import { program, type Command } from 'commander';
+import { explainFailure } from '../infra/explain-failure.ts';
 
 // npm runs scripts from the project's root; paths on the command line mean the caller's folder.
 process.chdir(process.env['INIT_CWD'] ?? '.');
-program.name('npm run -s ops --').description('Latchway operator commands');
+program.name('ops').description('Latchway operator commands');
 
 const folder = new URL('./commands/', import.meta.url);
 for (const file of await readdir(folder)) {
@@ -14,6 +15,6 @@ for (const file of await readdir(folder)) {
 }
 
 await program.parseAsync().catch((error: Error) => {
-  console.error((error.cause as Error | undefined)?.message ?? error.message);
+  console.error(explainFailure(error));
   process.exitCode = 1;
 });

@@ -1,3 +1,4 @@
+import { isIP } from 'node:net';
 import { resolve } from 'node:path';
 import { z } from 'zod';
 
@@ -5,8 +6,21 @@ export type Environment = Record<string, string | undefined>;
 
 const count = z.coerce.number().int().min(0);
 
+const isProxy = (entry: string): boolean =>
+  /^(loopback|linklocal|uniquelocal)$/.test(entry) || isIP(entry.split('/')[0]!) > 0;
+
+const proxies = z.string().refine(
+  (text) =>
+    /^\d+$/.test(text) ||
+    text
+      .trim()
+      .split(/\s*,\s*/)
+      .every(isProxy),
+  'Give how many proxies are in front, or their addresses',
+);
+
 const settings = z.object({
-  NODE_ENV: z.string().optional(),
+  NODE_ENV: z.enum(['production', 'development', 'test']).optional(),
   PORT: count.max(65_535).default(3000),
   HOST: z.string().optional(),
   LAN: z.stringbool().default(false),
@@ -15,7 +29,7 @@ const settings = z.object({
   DATABASE_POOL_SIZE: count.min(2).default(10),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
   APP_SECRET: z.string().min(32).optional(),
-  TRUST_PROXY: z.string().optional(),
+  TRUST_PROXY: proxies.optional(),
   REQUESTS_PER_MINUTE: count.min(1).default(3000),
   SUPPORT_PHONE: z.e164().optional(),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
@@ -64,6 +78,10 @@ export class Config {
     const missing = NEEDED_IN_PRODUCTION.filter((name) => !this.settings[name]);
     if (this.isProduction && missing.length > 0) {
       throw new Error(`Production needs these settings: ${missing.join(', ')}`);
+    }
+    // Local mode would add sample accounts to the real database, and let 123456 open any account.
+    if (!this.settings.NODE_ENV && missing.length === 0) {
+      throw new Error('These are production settings. Set NODE_ENV=production as well.');
     }
   }
 

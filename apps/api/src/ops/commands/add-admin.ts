@@ -2,7 +2,7 @@ import { Command } from 'commander';
 import { withApp } from '../with-app.ts';
 
 export const command = new Command('add-admin')
-  .description('make the person with this email address an admin')
+  .description('Make the person with this email address an admin')
   .argument('<email>')
   .action(async (address: string) => {
     const { email } = await import('@latchway/shared/contracts/fields');

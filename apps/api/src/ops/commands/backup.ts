@@ -2,7 +2,7 @@ import { Command } from 'commander';
 import { withEngine } from '../with-app.ts';
 
 export const command = new Command('backup')
-  .description('write every table to one file')
+  .description('Write every table to one file')
   .argument('<file>')
   .action(async (file: string) => {
     const { writeBackup } = await import('../backup/write-backup.ts');

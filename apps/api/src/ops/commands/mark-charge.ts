@@ -3,7 +3,9 @@ import { z } from 'zod';
 import { withApp } from '../with-app.ts';
 
 export const command = new Command('mark-charge')
-  .description('Mark a charge paid or unpaid; an unpaid one stops the account’s next renewal')
+  .description(
+    'Mark a charge paid or unpaid; an unpaid one stops the account’s renewals and new bookings',
+  )
   .argument('<id>', 'from `charges`')
   .addArgument(new Argument('<state>').choices(['paid', 'unpaid']))
   .action(async (id: string, state: 'paid' | 'unpaid') => {

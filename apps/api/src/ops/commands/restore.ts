@@ -2,7 +2,7 @@ import { Command } from 'commander';
 import { withEngine } from '../with-app.ts';
 
 export const command = new Command('restore')
-  .description('load a backup into a new database')
+  .description('Load a backup into a new database')
   .argument('<file>')
   .action(async (file: string) => {
     const { restoreBackup } = await import('../backup/restore-backup.ts');
