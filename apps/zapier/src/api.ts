@@ -1,16 +1,16 @@
 import type { ErrorEnvelope } from '@latchway/shared/contracts/fields';
-import type { Bundle, HttpRequestOptions, ZObject } from 'zapier-platform-core';
+import type { ApiRequest, Bundle, Zapier } from './platform.ts';
 
 /** Calls the user's own Latchway server, and shows its reason if it refuses. */
 export async function callApi<Answer>(
-  z: ZObject,
-  { authData }: Pick<Bundle, 'authData'>,
+  z: Zapier,
+  { authData }: Bundle,
   path: string,
-  options: Pick<HttpRequestOptions, 'method' | 'body' | 'params'> = {},
+  options: ApiRequest = {},
 ): Promise<Answer> {
   const response = await z.request({
     ...options,
-    url: `${String(authData.serverUrl).replace(/\/+$/, '')}/v1${path}`,
+    url: `${authData.serverUrl.replace(/\/+$/, '')}/v1${path}`,
     headers: { authorization: `Bearer ${authData.apiKey}` },
     skipThrowForStatus: true,
   });

@@ -1,25 +1,25 @@
 import type { Booking } from '@latchway/shared/contracts/bookings';
 import type { CollectionCode } from '@latchway/shared/contracts/codes';
 import type { Page } from '@latchway/shared/contracts/fields';
-import { defineCreate, defineTrigger } from 'zapier-platform-core';
 import { callApi } from './api.ts';
+import type { Bundle, Zapier } from './platform.ts';
 
 /** Fills the action's drop-down. */
-export const liveBooking = defineTrigger({
+export const liveBooking = {
   key: 'live_booking',
   noun: 'Booking',
   display: { label: 'Live Booking', description: 'Lists keys booked at a store.', hidden: true },
   operation: {
     type: 'polling',
-    perform: async (z, bundle) => {
+    perform: async (z: Zapier, bundle: Bundle) => {
       const params = { live: true, limit: 500 };
       const { items } = await callApi<Page<Booking>>(z, bundle, '/bookings', { params });
       return items.map(({ id, keyLabel, store }) => ({ id, name: `${keyLabel} at ${store.name}` }));
     },
   },
-});
+};
 
-export const collectionCode = defineCreate({
+export const collectionCode = {
   key: 'collection_code',
   noun: 'Collection Code',
   display: {
@@ -36,7 +36,7 @@ export const collectionCode = defineCreate({
       { key: 'validFrom', label: 'Valid From', type: 'datetime' },
       { key: 'validTo', label: 'Valid Until', type: 'datetime' },
     ],
-    perform: async (z, bundle) => {
+    perform: async (z: Zapier, bundle: Bundle) => {
       const filled = Object.entries(bundle.inputData).filter(([, value]) => value !== '');
       const body = { reusable: false, ...Object.fromEntries(filled) };
       const { id, code, passUrl, shareText } = await callApi<CollectionCode>(
@@ -54,4 +54,4 @@ export const collectionCode = defineCreate({
       shareText: 'Your key code is 482913.',
     },
   },
-});
+};

@@ -1,12 +1,12 @@
 import type { User } from '@latchway/shared/contracts/auth';
-import { defineApp, version as platformVersion } from 'zapier-platform-core';
 import { callApi } from './api.ts';
 import { collectionCode, liveBooking } from './collection-code.ts';
 import { keyEvent } from './key-event.ts';
+import { PLATFORM_VERSION, type Bundle, type Zapier } from './platform.ts';
 
-export default defineApp({
+export default {
   version: '0.1.0',
-  platformVersion,
+  platformVersion: PLATFORM_VERSION,
   authentication: {
     type: 'custom',
     fields: [
@@ -24,9 +24,9 @@ export default defineApp({
         helpText: 'Make one with full access under Account, Integrations.',
       },
     ],
-    test: (z, bundle) => callApi<User>(z, bundle, '/me'),
+    test: (z: Zapier, bundle: Bundle) => callApi<User>(z, bundle, '/me'),
     connectionLabel: '{{bundle.inputData.email}}',
   },
   triggers: { [keyEvent.key]: keyEvent, [liveBooking.key]: liveBooking },
   creates: { [collectionCode.key]: collectionCode },
-});
+};

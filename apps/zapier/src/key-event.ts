@@ -1,8 +1,8 @@
 import type { Page } from '@latchway/shared/contracts/fields';
 import type { KeyEventType } from '@latchway/shared/contracts/vocabulary';
 import type { KeyEventMessage } from '@latchway/shared/contracts/webhooks';
-import { defineTrigger } from 'zapier-platform-core';
 import { callApi } from './api.ts';
+import type { Bundle, Zapier } from './platform.ts';
 
 const CHOICES = {
   drop_off: 'Dropped off at a store',
@@ -16,7 +16,7 @@ const CHOICES = {
 
 const flatten = ({ data, timestamp }: KeyEventMessage) => ({ ...data, at: timestamp });
 
-export const keyEvent = defineTrigger({
+export const keyEvent = {
   key: 'key_event',
   noun: 'Key Event',
   display: {
@@ -28,19 +28,19 @@ export const keyEvent = defineTrigger({
     inputFields: [
       { key: 'eventType', label: 'Event', choices: CHOICES, helpText: 'Leave empty for all.' },
     ],
-    performSubscribe: async (z, bundle) => {
+    performSubscribe: async (z: Zapier, bundle: Bundle) => {
       const { eventType } = bundle.inputData;
       const body = { targetUrl: bundle.targetUrl, eventTypes: eventType ? [eventType] : [] };
       const { id } = await callApi<{ id: string }>(z, bundle, '/hooks', { method: 'POST', body });
       return { id };
     },
-    performUnsubscribe: (z, bundle) =>
+    performUnsubscribe: (z: Zapier, bundle: Bundle) =>
       callApi(z, bundle, `/hooks/${bundle.subscribeData?.id}`, { method: 'DELETE' }),
-    perform: (_z, bundle) => {
+    perform: (_z: Zapier, bundle: Bundle) => {
       const message = bundle.cleanedRequest as KeyEventMessage;
       return message.type.startsWith('key.') ? [flatten(message)] : [];
     },
-    performList: async (z, bundle) => {
+    performList: async (z: Zapier, bundle: Bundle) => {
       const { eventType } = bundle.inputData;
       const params = eventType ? { eventType } : {};
       const samples = await callApi<Page<KeyEventMessage>>(z, bundle, '/hooks/samples', { params });
@@ -63,4 +63,4 @@ export const keyEvent = defineTrigger({
       },
     }),
   },
-});
+};
