@@ -1,7 +1,11 @@
 import { pathFields, sendsBody } from '@latchway/shared/contracts/call';
+import { mapListing } from '@latchway/shared/contracts/channels';
+import { CHANNEL_PROVIDERS } from '@latchway/shared/contracts/stays';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { listRoutes } from '../src/infra/http/routes.ts';
+import { BODIES, connect, SOME_BOOKING } from './channel-events.ts';
 import { startServer } from './harness.ts';
+import { newRental } from './rentals.ts';
 import { sampleInput, schemaOf } from './sample-input.ts';
 import { furnishOffice, openShop, rowsOf } from './world.ts';
 
@@ -157,6 +161,33 @@ test('no route answers bad input with a 500', { timeout: 900_000 }, async () => 
   expect(tries).toBeGreaterThan(5000);
   expect(Object.fromEntries(faults)).toEqual({});
 });
+
+/** Copies of a body, each with one value spoiled. */
+function* spoilBody(body) {
+  for (const [name, value] of Object.entries(body)) {
+    const within = value && typeof value === 'object' ? spoilBody(value) : [];
+    for (const bad of [...BAD_TEXT, ...BAD_NUMBERS, ...BAD_SHAPES, ...within])
+      yield Object.assign(structuredClone(body), { [name]: bad });
+  }
+}
+
+test.each(CHANNEL_PROVIDERS)(
+  'no authentic %s delivery is answered with a 500',
+  { timeout: 600_000 },
+  async (provider) => {
+    const { host, propertyId, storeKey } = await newRental(server);
+    await storeKey();
+    const { id, post } = await connect(host, provider);
+    await host.call(mapListing, { id, listingId: String(SOME_BOOKING.listing), propertyId });
+    const statuses = new Set();
+    for (const body of spoilBody(BODIES[provider](SOME_BOOKING))) {
+      const { status } = await post(body);
+      expect(status, JSON.stringify(body).slice(0, 600)).toBeLessThan(500);
+      statuses.add(status);
+    }
+    expect(statuses).toEqual(new Set([200, 400]));
+  },
+);
 
 test('a malformed address is refused', async () => {
   for (const path of ['/v1/keys/%E0%A4%A', '/p/%ff', '/%00', '/%ff']) {

@@ -15,9 +15,19 @@ export interface ChannelEvent {
   minute: number;
 }
 
+export const SOME_BOOKING: ChannelEvent = {
+  id: 41,
+  listing: 7,
+  status: 'new',
+  arrival: '2040-06-04',
+  departure: '2040-06-08',
+  email: 'ana@example.org',
+  language: 'pt',
+  minute: 1,
+};
+
 export const GUEST_PHONE = '+12025550147';
 export const CARD_NUMBER = '4111111111111111';
-const HOSPITABLE_SECRET = 'the secret that Hospitable chose';
 
 const changedAt = ({ minute }: ChannelEvent) =>
   `2026-05-01 10:${String(minute).padStart(2, '0')}:00`;
@@ -90,22 +100,22 @@ export const BODIES = {
 /** Connects a channel, and plays the channel manager's side. */
 export async function connect(host: Client, provider: ChannelProvider) {
   const { id, setup } = await host.call(connectChannel, { provider });
-  if (provider === 'hospitable')
-    await host.call(setChannelSecret, { id, secret: HOSPITABLE_SECRET });
+  const signingSecret = `Hospitable chose this for ${id}`;
+  if (provider === 'hospitable') await host.call(setChannelSecret, { id, secret: signingSecret });
 
-  async function post(payload: unknown, { authentic = true } = {}) {
+  async function post(payload: unknown, { authentic = true, channelId = id } = {}) {
     // Indented, so that only a check of the raw bytes can pass.
     const body = JSON.stringify(payload, null, 1);
     const flaw = authentic ? '' : 'x';
     const proof: Record<string, Record<string, string>> = {
       hostaway: { authorization: `Basic ${btoa(`${setup.login}:${setup.password}${flaw}`)}` },
       hospitable: {
-        signature: createHmac('sha256', HOSPITABLE_SECRET + flaw)
+        signature: createHmac('sha256', signingSecret + flaw)
           .update(body)
           .digest('hex'),
       },
     };
-    const url = provider === 'smoobu' ? setup.url + flaw : setup.url;
+    const url = setup.url.replace(id, channelId) + (provider === 'smoobu' ? flaw : '');
     const response = await fetch(url, {
       method: 'POST',
       headers: { 'content-type': 'application/json', ...proof[provider] },

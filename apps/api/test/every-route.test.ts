@@ -1,6 +1,8 @@
 import { pathFields } from '@latchway/shared/contracts/call';
+import { CHANNEL_PROVIDERS } from '@latchway/shared/contracts/stays';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { listRoutes } from '../src/infra/http/routes.ts';
+import { BODIES, connect, SOME_BOOKING } from './channel-events.ts';
 import { Client, startServer } from './harness.ts';
 import { idFieldsOf, sampleInput } from './sample-input.ts';
 import { furnishOffice, openShop, post, rowsOf } from './world.ts';
@@ -89,7 +91,14 @@ test('every table has row security', async () => {
 test('no route shows or changes another tenant’s data', { timeout: 600_000 }, async () => {
   const neighbour = await furnishOffice(server, shop);
   const { partner: otherShopkeeper } = await openShop(server);
-  const before = await rowsOf(server, victim.owner);
+  // A channel's owner is meant to hear of a delivery with bad credentials, and to see its time.
+  for (const { id } of (await rowsOf(server, victim.owner)).channels)
+    await server.anonymous.http('POST', `/inbound/${id}`, {});
+  const victimsRows = async () => {
+    const rows = await rowsOf(server, victim.owner);
+    return { ...rows, channels: rows.channels.map((row) => ({ ...row, last_delivery_at: null })) };
+  };
+  const before = await victimsRows();
   const theirIds = Object.values(before).flatMap(([row]) => row?.id ?? []);
   const ownIds = {
     propertyId: neighbour.property.id,
@@ -101,9 +110,7 @@ test('no route shows or changes another tenant’s data', { timeout: 600_000 }, 
   let tries = 0;
 
   for (const call of calls) {
-    // A channel's owner is meant to see that a delivery came with bad credentials.
-    if (/^\/(inbound|live|local|auth\/sign-out)/.test(call.path) || nameOf(call) === 'DELETE /me')
-      continue;
+    if (/^\/(live|local|auth\/sign-out)/.test(call.path) || nameOf(call) === 'DELETE /me') continue;
     const intruder = call.path.startsWith('/partner') ? otherShopkeeper : neighbour.owner;
     if (
       Array.isArray(call.access) &&
@@ -125,7 +132,9 @@ test('no route shows or changes another tenant’s data', { timeout: 600_000 }, 
     for (const { input, field } of attempts) {
       const { status, body } = await intruder.attempt(call, input);
       tries++;
-      const isAboutTheirs = field === pathFields(call)[0] && call.access !== 'public';
+      const isAboutTheirs =
+        field === pathFields(call)[0] &&
+        (call.access !== 'public' || call.path.startsWith('/inbound'));
       if (
         JSON.stringify(body).includes(victim.mark) ||
         status >= 500 ||
@@ -137,5 +146,19 @@ test('no route shows or changes another tenant’s data', { timeout: 600_000 }, 
   }
   expect(tries).toBeGreaterThan(1000);
   expect([...new Set(faults)]).toEqual([]);
-  expect(await rowsOf(server, victim.owner)).toEqual(before);
+  expect(await victimsRows()).toEqual(before);
 });
+
+test.each(CHANNEL_PROVIDERS)(
+  'a %s channel takes no other channel’s credentials',
+  async (provider) => {
+    const theirs = await connect(victim.owner, provider);
+    const own = await connect(await server.signUp(), provider);
+    const body = BODIES[provider](SOME_BOOKING);
+    expect((await own.post(body, { channelId: theirs.id })).status).toBe(401);
+    expect(
+      await server.sql('select from channel_listings where channel_id = $1', [theirs.id]),
+    ).toEqual([]);
+    expect((await theirs.post(body)).outcome).toBe('unmapped');
+  },
+);

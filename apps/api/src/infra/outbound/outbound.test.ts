@@ -2,8 +2,10 @@ import http from 'node:http';
 import https from 'node:https';
 import { Socket, type LookupFunction, type TcpNetConnectOpts } from 'node:net';
 import { gzipSync } from 'node:zlib';
-import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { afterEach, beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
+import { newAuthority } from '../../../test/certificates.ts';
 import { LoopbackClient, startMock, type Mock } from '../../../test/loopback.ts';
+import { DAY } from '../clock.ts';
 import { isRefusedAddress, OutboundAgents } from './outbound-agents.ts';
 import { OutboundClient } from './outbound-client.ts';
 
@@ -90,5 +92,43 @@ describe('the client', () => {
     const client = new LoopbackClient();
     client.timeLimitMs = 300;
     expect(await client.download(mock.url, 1_000)).toEqual({ failure: 'timed_out' });
+  });
+});
+
+describe('over TLS', () => {
+  const { ca, issue } = newAuthority();
+  async function serve(tls?: Parameters<typeof startMock>[0]): Promise<Mock> {
+    const mock = await startMock(tls);
+    onTestFinished(() => mock.close());
+    return mock;
+  }
+
+  it('downloads, also after a redirect from plain HTTP, and posts the exact bytes', async () => {
+    const [plain, secure] = [await serve(), await serve(issue())];
+    plain.respond = (response) => response.writeHead(301, { location: secure.url }).end();
+    secure.respond = (response) => response.end('Réservé');
+    const client = new LoopbackClient(ca);
+    for (const { url } of [secure, plain])
+      expect(await client.download(url, 100)).toEqual({ status: 200, text: 'Réservé' });
+    expect(await client.postJson(secure.url, '{ "a": "é" }', {})).toEqual({ status: 200 });
+    expect(secure.received.at(-1)!.body).toBe('{ "a": "é" }');
+  });
+
+  it.each([
+    ['from an unknown authority', undefined, {}],
+    ['for another address', ca, { ip: '127.0.0.2' }],
+    ['that has expired', ca, { endsInMs: -DAY }],
+  ])('sends nothing to a server with a certificate %s', async (_name, trusted, flaw) => {
+    const mock = await serve(issue(flaw));
+    const answer = await new LoopbackClient(trusted).postJson(mock.url, '{}', {});
+    expect(answer).toEqual({ failure: 'unreachable' });
+    expect(mock).toMatchObject({ connections: 1, received: [] });
+  });
+
+  it('never reaches a loopback server', async () => {
+    const mock = await serve(issue());
+    const answer = await new OutboundClient(new OutboundAgents()).download(mock.url, 100);
+    expect(answer).toEqual({ failure: 'private_address' });
+    expect(mock.connections).toBe(0);
   });
 });
