@@ -83,4 +83,12 @@ it('helps a guest who writes from their pass, as the owner has allowed', async (
   await shop.partner.call(releaseKeys, { storeId: shop.storeId, code });
   await host.goto('/activity');
   await see(host, 'Let Ana Guest in on your behalf: Guest landed early');
+
+  const admin = await openWindow(server, '/admin/support-log', {
+    as: await server.signIn('admin@example.com'),
+    size: 'desk',
+  });
+  await see(admin, 'Let someone in');
+  await see(admin, 'Guest landed early');
+  await screenshot(admin, 'support-log-desk');
 });

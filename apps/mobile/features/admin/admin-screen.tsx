@@ -10,6 +10,7 @@ const SECTIONS = {
   occupancy: '/admin/occupancy',
   prices: '/admin/prices',
   team: '/admin/team',
+  supportLog: '/admin/support-log',
 } as const;
 type SectionName = keyof typeof SECTIONS;
 

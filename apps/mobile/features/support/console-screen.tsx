@@ -10,19 +10,17 @@ const TABS = ['inbox', 'lookUp', 'locks'] as const;
 
 export function ConsoleScreen() {
   const { t } = useTranslation('support');
-  const [{ tab, bookingId }, show] = useState<{ tab: (typeof TABS)[number]; bookingId?: string }>({
-    tab: 'inbox',
-  });
+  const [tab, setTab] = useState<(typeof TABS)[number]>('inbox');
   return (
     <Screen title={t('console.title')} wide>
       <Segmented
         label={t('console.title')}
         options={TABS.map((value) => ({ value, label: t(`console.tabs.${value}`) }))}
         value={tab}
-        onChange={(next) => show({ tab: next })}
+        onChange={setTab}
       />
-      {tab === 'inbox' && <Inbox onLookUp={(id) => show({ tab: 'lookUp', bookingId: id })} />}
-      {tab === 'lookUp' && <LookUp bookingId={bookingId} />}
+      {tab === 'inbox' && <Inbox />}
+      {tab === 'lookUp' && <LookUp />}
       {tab === 'locks' && <StoreSearch />}
     </Screen>
   );

@@ -1,75 +1,25 @@
 import {
-  closeThread,
-  listThreadMessages,
   listThreads,
-  replyToThread,
   THREAD_STATUSES,
   type SupportThread,
   type ThreadStatus,
 } from '@latchway/shared/contracts/support';
 import InboxIcon from 'lucide-react-native/icons/inbox';
 import { useState } from 'react';
-import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { Chips } from '@/components/chips';
-import { TextField } from '@/components/fields/text-field';
-import { Columns, Row, Section, Stack } from '@/components/layout';
+import { Columns, Section, Stack } from '@/components/layout';
 import { ListRow } from '@/components/list-row';
 import { Sheet } from '@/components/sheet';
 import { Empty, QueryState } from '@/components/states';
 import { useIsDesk } from '@/components/theme';
-import { useAction, usePagedCall } from '@/lib/api';
-import { useCallForm } from '@/lib/forms';
+import { usePagedCall } from '@/lib/api';
 import { useTranslation } from '@/lib/text';
 import { formatRelative } from '@/lib/time';
-import { Conversation } from './conversation';
+import { Thread } from './thread';
 
-interface InboxProps {
-  onLookUp: (bookingId: string) => void;
-}
-
-function Thread({
-  thread,
-  onLookUp,
-  onClosed,
-}: InboxProps & { thread: SupportThread; onClosed: () => void }) {
-  const { t } = useTranslation('support');
-  const { id, bookingId } = thread;
-  const messages = usePagedCall(listThreadMessages, { id, limit: 20 }, { secret: true });
-  const form = useCallForm(replyToThread, {
-    defaultValues: { id, body: '' },
-    onSuccess: (): void => form.reset(),
-  });
-  const close = useAction(closeThread, { onSuccess: onClosed });
-  return (
-    <Stack gap="md">
-      <Conversation messages={messages} />
-      <TextField control={form.control} name="body" label={t('inbox.reply')} multiline />
-      <Banner tone="danger" message={form.reason} />
-      <Row gap="sm" wrap>
-        <Button compact label={t('inbox.send')} loading={form.isSending} onPress={form.submit} />
-        {bookingId && (
-          <Button
-            compact
-            variant="secondary"
-            label={t('inbox.lookUp')}
-            onPress={() => onLookUp(bookingId)}
-          />
-        )}
-        <Button
-          compact
-          variant="text"
-          label={t('inbox.close')}
-          loading={close.isPending}
-          onPress={() => close.mutate({ id })}
-        />
-      </Row>
-    </Stack>
-  );
-}
-
-export function Inbox({ onLookUp }: InboxProps) {
+export function Inbox() {
   const { t } = useTranslation('support');
   const isDesk = useIsDesk();
   const [status, setStatus] = useState<ThreadStatus>('waiting');
@@ -111,9 +61,7 @@ export function Inbox({ onLookUp }: InboxProps) {
   if (!open) return list;
 
   const about = [open.email ?? t('inbox.noEmail'), open.language.toUpperCase()].join(' · ');
-  const thread = (
-    <Thread key={open.id} thread={open} onLookUp={onLookUp} onClosed={() => setOpen(undefined)} />
-  );
+  const thread = <Thread key={open.id} thread={open} onClosed={() => setOpen(undefined)} />;
   return isDesk ? (
     <Columns weights={[2, 3]}>
       {list}

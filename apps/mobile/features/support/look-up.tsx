@@ -1,6 +1,6 @@
 import { lookUpBookings, type DeskStore } from '@latchway/shared/contracts/support-desk';
 import Search from 'lucide-react-native/icons/search';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { Chips } from '@/components/chips';
@@ -19,19 +19,15 @@ const KEYBOARDS = { code: 'number', phone: 'phone', email: 'email', bookingId: '
 type Clue = keyof typeof KEYBOARDS;
 
 /** Every look-up is logged, so results load on request and never by themselves. */
-export function LookUp({ bookingId }: { bookingId?: string }) {
+export function LookUp() {
   const { t } = useTranslation('support');
-  const [clue, setClue] = useState<Clue>(bookingId ? 'bookingId' : 'code');
-  const [text, setText] = useState(bookingId ?? '');
+  const [clue, setClue] = useState<Clue>('code');
+  const [text, setText] = useState('');
   const [store, setStore] = useState<DeskStore>();
   const [picking, setPicking] = useState(false);
   const { mutate, reset, data, error, isPending, variables } = useAction(lookUpBookings, {
     inlineError: true,
   });
-
-  useEffect(() => {
-    if (bookingId) mutate({ bookingId });
-  }, [bookingId, mutate]);
 
   const search = () =>
     mutate({ [clue]: text.trim(), storeId: clue === 'code' ? store?.id : undefined });

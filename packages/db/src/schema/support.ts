@@ -1,4 +1,5 @@
 import type { ThreadStatus } from '@latchway/shared/contracts/support';
+import type { SupportLogEntry } from '@latchway/shared/contracts/support-desk';
 import type { Language } from '@latchway/shared/contracts/vocabulary';
 import { sql } from 'drizzle-orm';
 import { bigint, check, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
@@ -78,7 +79,7 @@ export const supportLog = pgTable(
     id: primaryId(),
     agentId: uuid('agent_id').notNull(),
     agentName: text('agent_name').notNull(),
-    act: text('act').$type<'look_up' | 'resend' | 'let_in' | 'unlock' | 'loss'>().notNull(),
+    act: text('act').$type<SupportLogEntry['act']>().notNull(),
     /** What was searched for, masked; or the reason given. */
     detail: text('detail').notNull(),
     storeId: uuid('store_id'),

@@ -2,7 +2,17 @@ import { z } from 'zod';
 import { defineCall } from './call.ts';
 import { CODE_CHANNELS, CODE_KINDS, CODE_STATUSES } from './codes.ts';
 import { REFUSAL_CAUSES } from './counter.ts';
-import { done, email, id, instant, line, optionalLine, pageOf, sixDigits } from './fields.ts';
+import {
+  done,
+  email,
+  id,
+  instant,
+  line,
+  optionalLine,
+  pageOf,
+  paging,
+  sixDigits,
+} from './fields.ts';
 import { BOOKING_STATUSES, PLANS } from './vocabulary.ts';
 
 const access = ['support'] as const;
@@ -62,7 +72,8 @@ export const findDeskStores = defineCall({
 export const lookUpBookings = defineCall({
   method: 'POST',
   path: '/support/lookups',
-  summary: 'Find bookings by one of: code and store, phone, email, booking. Every call is logged',
+  summary:
+    'Find bookings by one of: code and store, phone, email, booking, a thread’s `codeId`. Every call is logged',
   access,
   input: z
     .object({
@@ -71,14 +82,15 @@ export const lookUpBookings = defineCall({
       phone: line(32).optional(),
       email: email.optional(),
       bookingId: id.optional(),
+      codeId: id.optional(),
     })
     .refine(({ code, storeId }) => !code || storeId, {
       path: ['storeId'],
       message: 'validation:required',
     })
     .refine(
-      ({ code, phone, email, bookingId }) =>
-        [code, phone, email, bookingId].filter(Boolean).length === 1,
+      ({ code, phone, email, bookingId, codeId }) =>
+        [code, phone, email, bookingId, codeId].filter(Boolean).length === 1,
       'validation:invalid',
     ),
   output: pageOf(deskBooking),
@@ -118,4 +130,28 @@ export const recordLoss = defineCall({
   access,
   input: z.object({ id, reason }),
   output: done,
+});
+
+export const supportLogEntry = z.object({
+  id,
+  at: instant,
+  agentName: z.string(),
+  act: z.enum(['look_up', 'resend', 'let_in', 'unlock', 'loss']),
+  /** What was searched for, masked; or the reason given. */
+  detail: z.string(),
+  storeName: z.string().nullable(),
+  bookingIds: z.array(id),
+});
+export type SupportLogEntry = z.infer<typeof supportLogEntry>;
+
+export const listSupportLog = defineCall({
+  method: 'GET',
+  path: '/admin/support-log',
+  summary: 'Every look-up and act of the support agents, newest first',
+  access: ['admin'],
+  input: z.object({
+    q: optionalLine(100).default('').describe('Words of the agent, store or detail.'),
+    ...paging,
+  }),
+  output: pageOf(supportLogEntry),
 });

@@ -70,6 +70,7 @@ export const supportThread = z.object({
   email: z.string().nullable(),
   language: z.string(),
   /** Set when a collector wrote from their pass. */
+  codeId: id.nullable(),
   bookingId: id.nullable(),
   status: z.enum(THREAD_STATUSES),
   preview: z.string(),

@@ -4,6 +4,7 @@ import {
   findDeskStores,
   helpCollector,
   liftLock,
+  listSupportLog,
   lookUpBookings,
   recordLoss,
   resendPass,
@@ -13,12 +14,14 @@ import { onePage } from '../../infra/database/paging.ts';
 import { Caller } from '../../infra/http/caller.ts';
 import { Input, Route } from '../../infra/http/route.ts';
 import { ActsService } from './acts.service.ts';
+import { Audit } from './audit.ts';
 import { LookUpsService } from './look-ups.service.ts';
 
 @Controller()
 export class DeskController {
   constructor(
     private readonly acts: ActsService,
+    private readonly audit: Audit,
     private readonly lookUps: LookUpsService,
   ) {}
 
@@ -30,6 +33,11 @@ export class DeskController {
   @Route(lookUpBookings)
   async lookUp(@Caller() agent: Caller, @Input() clue: InputOf<typeof lookUpBookings>) {
     return onePage(await this.lookUps.bookings(agent, clue));
+  }
+
+  @Route(listSupportLog)
+  log(@Input() input: InputOf<typeof listSupportLog>) {
+    return this.audit.list(input);
   }
 
   @Route(resendPass)

@@ -7,6 +7,7 @@ import {
   findDeskStores,
   helpCollector,
   liftLock,
+  listSupportLog,
   lookUpBookings,
   recordLoss,
   resendPass,
@@ -51,6 +52,7 @@ it('finds a booking by each clue, masked, and logs every look-up', async () => {
     { email: 'Finder@example.org' },
     { email: host.user.email },
     { bookingId: booking.id },
+    { codeId: guest.id },
   ];
   for (const clue of clues) {
     const { items } = await agent.call(lookUpBookings, clue);
@@ -133,4 +135,32 @@ it('records a loss, which ends the booking', async () => {
   expect((await host.call(getKey, { id: keyId })).status).toBe('lost');
   expect((await agent.attempt(recordLoss, { id, reason })).status).toBe(409);
   await expectInActivity(keyId);
+});
+
+it('puts the code of the guest who wrote before the booking’s others', async () => {
+  const booking = await storeKeys(host, shop);
+  const { id } = await addCode(host, booking);
+  await addCode(host, booking);
+  const { items } = await agent.call(lookUpBookings, { codeId: id });
+  expect(items[0]!.codes[0]).toMatchObject({ id, matches: true });
+});
+
+it('shows the log to an admin, and to no agent', async () => {
+  const { id } = await storeKeys(host, shop);
+  await agent.call(lookUpBookings, { bookingId: id });
+  await agent.call(recordLoss, { id, reason: 'Drawer flooded' });
+  const admin = await server.signIn('admin@example.com');
+  const loss = {
+    act: 'loss',
+    agentName: agent.user.name,
+    storeName: expect.any(String),
+    bookingIds: [id],
+  };
+
+  const first = await admin.call(listSupportLog, { limit: 1 });
+  expect(first.items).toMatchObject([loss]);
+  const next = await admin.call(listSupportLog, { limit: 1, cursor: first.nextCursor! });
+  expect(next.items).toMatchObject([{ act: 'look_up', detail: id }]);
+  expect((await admin.call(listSupportLog, { q: 'flood' })).items).toMatchObject([loss]);
+  expect((await agent.attempt(listSupportLog)).status).toBe(403);
 });

@@ -50,6 +50,7 @@ function readClue({
   phone,
   email,
   bookingId,
+  codeId,
 }: InputOf<typeof lookUpBookings>): Clue {
   const liveOfOwner = (owner: SQL) =>
     and(
@@ -73,6 +74,7 @@ function readClue({
       bookings: liveOfOwner(eq(users.email, email)),
     };
   if (bookingId) return { masked: bookingId, bookings: eq(bookings.id, bookingId) };
+  if (codeId) return { masked: codeId, codes: eq(storeCodes.id, codeId) };
   const number = toE164(phone ?? '');
   if (!number) throw new FieldRefusal('phone', 'validation:phone');
   return {
