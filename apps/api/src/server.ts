@@ -39,7 +39,7 @@ export async function serve(
     jsonDocumentUrl: 'v1/openapi.json',
     raw: ['json'],
     customSiteTitle: 'Latchway API',
-    swaggerOptions: { validatorUrl: null },
+    swaggerOptions: { validatorUrl: null, filter: true },
   });
   await app.init();
   await jobs.prepare();

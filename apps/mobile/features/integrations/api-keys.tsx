@@ -6,86 +6,66 @@ import {
   type ApiKey,
 } from '@latchway/shared/contracts/api-keys';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { ChoiceField } from '@/components/fields/choice-field';
 import { TextField } from '@/components/fields/text-field';
-import { Section } from '@/components/layout';
 import { ListRow } from '@/components/list-row';
-import { ConfirmSheet, Sheet } from '@/components/sheet';
-import { QueryState, Skeleton } from '@/components/states';
-import { useAction, useCall } from '@/lib/api';
+import { Sheet } from '@/components/sheet';
+import { useCall } from '@/lib/api';
 import { useCallForm } from '@/lib/forms';
 import { useTranslation } from '@/lib/text';
 import { formatRelative } from '@/lib/time';
+import { ConnectionList } from './connection-list';
 import { CopyRow } from './copy-row';
+import { RemoveSheet } from './remove-sheet';
 import { ShownOnceSheet } from './shown-once-sheet';
 
 export function ApiKeys() {
   const { t } = useTranslation('integrations');
-  const keys = useCall(listApiKeys, {});
-  const [adding, setAdding] = useState(false);
   return (
-    <Section
+    <ConnectionList
       title={t('apiKeys.title')}
       hint={t('apiKeys.hint')}
-      gap="none"
-      action={
-        <Button
-          compact
-          variant="text"
-          icon={Plus}
-          label={t('add')}
-          spokenLabel={`${t('add')}: ${t('apiKeys.title')}`}
-          onPress={() => setAdding(true)}
+      query={useCall(listApiKeys, {})}
+      row={(apiKey, open) => <ApiKeyRow apiKey={apiKey} onRevoke={open} />}
+      itemSheet={({ id, name }, close) => (
+        <RemoveSheet
+          call={revokeApiKey}
+          input={{ id }}
+          title={t('apiKeys.revokeNamed', { name })}
+          message={t('apiKeys.revokeHint')}
+          confirmLabel={t('apiKeys.revoke')}
+          onClose={close}
         />
-      }
-    >
-      <QueryState query={keys} skeleton={<Skeleton rows={1} />}>
-        {({ items }) => items.map((apiKey) => <ApiKeyRow key={apiKey.id} apiKey={apiKey} />)}
-      </QueryState>
-      {adding && <NewApiKeySheet onClose={() => setAdding(false)} />}
-    </Section>
+      )}
+      addSheet={(close) => <NewApiKeySheet onClose={close} />}
+    />
   );
 }
 
-function ApiKeyRow({ apiKey: { id, name, scope, hint, lastUsedAt } }: { apiKey: ApiKey }) {
+function ApiKeyRow({ apiKey, onRevoke }: { apiKey: ApiKey; onRevoke: () => void }) {
   const { t } = useTranslation('integrations');
-  const [revoking, setRevoking] = useState(false);
-  const revoke = useAction(revokeApiKey, { inlineError: true });
+  const { name, scope, hint, lastUsedAt } = apiKey;
   const use = lastUsedAt
     ? t('apiKeys.used', { when: formatRelative(lastUsedAt) })
     : t('apiKeys.neverUsed');
   return (
-    <>
-      <ListRow
-        icon={KeyRound}
-        title={name}
-        subtitle={`…${hint} · ${t(`apiKeys.scope.${scope}`)} · ${use}`}
-        action={
-          <Button
-            compact
-            variant="dangerText"
-            label={t('apiKeys.revoke')}
-            spokenLabel={t('apiKeys.revokeNamed', { name })}
-            onPress={() => setRevoking(true)}
-          />
-        }
-      />
-      <ConfirmSheet
-        visible={revoking}
-        destructive
-        title={t('apiKeys.revokeNamed', { name })}
-        message={t('apiKeys.revokeHint')}
-        confirmLabel={t('apiKeys.revoke')}
-        loading={revoke.isPending}
-        error={revoke.error?.reason}
-        onConfirm={() => revoke.mutate({ id })}
-        onClose={() => setRevoking(false)}
-      />
-    </>
+    <ListRow
+      icon={KeyRound}
+      title={name}
+      subtitle={`…${hint} · ${t(`apiKeys.scope.${scope}`)} · ${use}`}
+      action={
+        <Button
+          compact
+          variant="dangerText"
+          label={t('apiKeys.revoke')}
+          spokenLabel={t('apiKeys.revokeNamed', { name })}
+          onPress={onRevoke}
+        />
+      }
+    />
   );
 }
 

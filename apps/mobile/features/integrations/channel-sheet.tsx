@@ -11,19 +11,18 @@ import { TextField } from '@/components/fields/text-field';
 import { Section, Stack } from '@/components/layout';
 import { ListRow } from '@/components/list-row';
 import { Pill } from '@/components/pill';
-import { ConfirmSheet, Sheet } from '@/components/sheet';
-import { useAction } from '@/lib/api';
+import { Sheet } from '@/components/sheet';
 import { useCallForm } from '@/lib/forms';
 import { useTranslation } from '@/lib/text';
 import { CopyRow } from './copy-row';
 import { ListingSheet } from './listing-sheet';
+import { RemoveSheet } from './remove-sheet';
 
 type Step = 'overview' | 'disconnect' | { listing?: ChannelListing };
 
 export function ChannelSheet({ channel, onClose }: { channel: Channel; onClose: () => void }) {
   const { t } = useTranslation('integrations');
   const [step, setStep] = useState<Step>('overview');
-  const disconnect = useAction(disconnectChannel, { inlineError: true, onSuccess: onClose });
   const { id, provider, url, listings, needsSecret, lastOutcome } = channel;
   const back = () => setStep('overview');
 
@@ -31,15 +30,11 @@ export function ChannelSheet({ channel, onClose }: { channel: Channel; onClose: 
     return <ListingSheet channelId={id} listing={step.listing} onClose={back} />;
   if (step === 'disconnect') {
     return (
-      <ConfirmSheet
-        visible
-        destructive
+      <RemoveSheet
+        call={disconnectChannel}
+        input={{ id }}
         title={t('channels.disconnect')}
         message={t('channels.disconnectHint')}
-        confirmLabel={t('channels.disconnect')}
-        loading={disconnect.isPending}
-        error={disconnect.error?.reason}
-        onConfirm={() => disconnect.mutate({ id })}
         onClose={back}
       />
     );

@@ -1,54 +1,30 @@
 import { connectChannel, listChannels, type Channel } from '@latchway/shared/contracts/channels';
 import { CHANNEL_PROVIDERS } from '@latchway/shared/contracts/stays';
 import Plug from 'lucide-react-native/icons/plug';
-import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
 import { Banner } from '@/components/banner';
-import { Button } from '@/components/button';
-import { Section, Stack } from '@/components/layout';
+import { Stack } from '@/components/layout';
 import { ListRow } from '@/components/list-row';
 import { Pill } from '@/components/pill';
 import { Sheet } from '@/components/sheet';
-import { QueryState, Skeleton } from '@/components/states';
 import { useAction, useCall } from '@/lib/api';
 import { useTranslation } from '@/lib/text';
 import { formatRelative } from '@/lib/time';
 import { ChannelSheet } from './channel-sheet';
+import { ConnectionList } from './connection-list';
 import { CopyRow } from './copy-row';
 import { ShownOnceSheet } from './shown-once-sheet';
 
 export function Channels() {
   const { t } = useTranslation('integrations');
-  const channels = useCall(listChannels, {});
-  const [adding, setAdding] = useState(false);
-  const [openId, setOpenId] = useState<string>();
-  const opened = channels.data?.items.find(({ id }) => id === openId);
   return (
-    <Section
+    <ConnectionList
       title={t('channels.title')}
       hint={t('channels.hint')}
-      gap="none"
-      action={
-        <Button
-          compact
-          variant="text"
-          icon={Plus}
-          label={t('add')}
-          spokenLabel={`${t('add')}: ${t('channels.title')}`}
-          onPress={() => setAdding(true)}
-        />
-      }
-    >
-      <QueryState query={channels} skeleton={<Skeleton rows={1} />}>
-        {({ items }) =>
-          items.map((channel) => (
-            <ChannelRow key={channel.id} channel={channel} onPress={() => setOpenId(channel.id)} />
-          ))
-        }
-      </QueryState>
-      {adding && <ConnectSheet onOpen={setOpenId} onClose={() => setAdding(false)} />}
-      {opened && <ChannelSheet channel={opened} onClose={() => setOpenId(undefined)} />}
-    </Section>
+      query={useCall(listChannels, {})}
+      row={(channel, open) => <ChannelRow channel={channel} onPress={open} />}
+      itemSheet={(channel, close) => <ChannelSheet channel={channel} onClose={close} />}
+      addSheet={(close, open) => <ConnectSheet onOpen={open} onClose={close} />}
+    />
   );
 }
 

@@ -1,7 +1,10 @@
+import * as Linking from 'expo-linking';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { Section } from '@/components/layout';
 import { ListRow } from '@/components/list-row';
 import { Screen } from '@/components/screen';
+import { serverUrl } from '@/lib/api';
 import { useTranslation } from '@/lib/text';
 import { ApiKeys } from './api-keys';
 import { Channels } from './channels';
@@ -17,6 +20,11 @@ export function IntegrationsScreen() {
       <Channels />
       <ApiKeys />
       <Webhooks />
+      <ListRow
+        icon={BookOpen}
+        title={t('reference')}
+        onPress={() => Linking.openURL(`${serverUrl}/v1/docs`)}
+      />
     </Screen>
   );
 }

@@ -12,13 +12,14 @@ import { Button } from '@/components/button';
 import { Section } from '@/components/layout';
 import { ListRow } from '@/components/list-row';
 import { Pill } from '@/components/pill';
-import { ConfirmSheet, Sheet } from '@/components/sheet';
+import { Sheet } from '@/components/sheet';
 import { QueryState, Skeleton } from '@/components/states';
 import { Text } from '@/components/text';
 import { useAction, usePagedCall } from '@/lib/api';
 import { useTranslation } from '@/lib/text';
 import { formatDateTime, formatRelative } from '@/lib/time';
 import { CopyRow } from './copy-row';
+import { RemoveSheet } from './remove-sheet';
 
 const STATUS_TONES = { pending: 'pending', delivered: 'success', failed: 'danger' } as const;
 // The server waits up to 15 s for the receiver.
@@ -36,19 +37,14 @@ export function WebhookSheet({
   const deliveries = usePagedCall(listWebhookDeliveries, { id, limit: 5 });
   const ping = useAction(pingWebhook, { timeoutMs: PING_TIMEOUT_MS });
   const resume = useAction(resumeWebhook);
-  const remove = useAction(deleteWebhook, { inlineError: true, onSuccess: onClose });
 
   if (removing) {
     return (
-      <ConfirmSheet
-        visible
-        destructive
+      <RemoveSheet
+        call={deleteWebhook}
+        input={{ id }}
         title={t('webhooks.remove')}
         message={t('webhooks.removeHint')}
-        confirmLabel={t('webhooks.remove')}
-        loading={remove.isPending}
-        error={remove.error?.reason}
-        onConfirm={() => remove.mutate({ id })}
         onClose={() => setRemoving(false)}
       />
     );

@@ -6,64 +6,56 @@ import {
   type Calendar,
 } from '@latchway/shared/contracts/stays';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
 import { Banner } from '@/components/banner';
 import { Button, IconButton } from '@/components/button';
 import { TextField } from '@/components/fields/text-field';
-import { Row, Section } from '@/components/layout';
+import { Row } from '@/components/layout';
 import { ListRow } from '@/components/list-row';
-import { ConfirmSheet, Sheet } from '@/components/sheet';
-import { QueryState, Skeleton } from '@/components/states';
+import { Sheet } from '@/components/sheet';
+import { ConnectionList } from '@/features/integrations/connection-list';
+import { RemoveSheet } from '@/features/integrations/remove-sheet';
 import { useAction, useCall } from '@/lib/api';
 import { useCallForm } from '@/lib/forms';
-import { useTranslation } from '@/lib/text';
+import { t, useTranslation } from '@/lib/text';
 import { formatRelative } from '@/lib/time';
 
 // The server waits up to 15 s for a feed.
 const FEED_TIMEOUT_MS = 30_000;
 
+const nameOf = ({ platform, host }: Calendar): string =>
+  platform === 'calendar' ? host : t(`stays:source.${platform}`);
+
 export function Calendars({ propertyId }: { propertyId: string }) {
   const { t } = useTranslation('stays');
-  const calendars = useCall(listCalendars, { propertyId });
-  const [adding, setAdding] = useState(false);
   return (
-    <Section
+    <ConnectionList
       title={t('calendars.title')}
       hint={t('calendars.hint')}
-      gap="none"
-      action={
-        <Button
-          compact
-          variant="text"
-          icon={Plus}
-          label={t('calendars.add')}
-          onPress={() => setAdding(true)}
+      addLabel={t('calendars.add')}
+      query={useCall(listCalendars, { propertyId })}
+      row={(calendar, open) => <CalendarRow calendar={calendar} onRemove={open} />}
+      itemSheet={(calendar, close) => (
+        <RemoveSheet
+          call={removeCalendar}
+          input={{ id: calendar.id }}
+          title={t('calendars.removeNamed', { name: nameOf(calendar) })}
+          message={t('calendars.removeHint')}
+          confirmLabel={t('calendars.remove')}
+          onClose={close}
         />
-      }
-    >
-      <QueryState query={calendars} skeleton={<Skeleton rows={1} />}>
-        {({ items }) =>
-          items.map((calendar) => <CalendarRow key={calendar.id} calendar={calendar} />)
-        }
-      </QueryState>
-      {adding && <AddCalendarSheet propertyId={propertyId} onClose={() => setAdding(false)} />}
-    </Section>
+      )}
+      addSheet={(close) => <AddCalendarSheet propertyId={propertyId} onClose={close} />}
+    />
   );
 }
 
-function CalendarRow({
-  calendar: { id, platform, host, lastSyncedAt, error },
-}: {
-  calendar: Calendar;
-}) {
+function CalendarRow({ calendar, onRemove }: { calendar: Calendar; onRemove: () => void }) {
   const { t } = useTranslation('stays');
-  const [removing, setRemoving] = useState(false);
   const sync = useAction(syncCalendar, { timeoutMs: FEED_TIMEOUT_MS });
-  const remove = useAction(removeCalendar, { inlineError: true });
-  const name = platform === 'calendar' ? host : t(`source.${platform}`);
+  const { id, lastSyncedAt, error } = calendar;
+  const name = nameOf(calendar);
   return (
     <>
       <ListRow
@@ -79,33 +71,18 @@ function CalendarRow({
               disabled={sync.isPending}
               onPress={() => sync.mutate({ id })}
             />
-            <IconButton
-              icon={X}
-              label={t('calendars.removeNamed', { name })}
-              onPress={() => setRemoving(true)}
-            />
+            <IconButton icon={X} label={t('calendars.removeNamed', { name })} onPress={onRemove} />
           </Row>
         }
       />
       <Banner tone="danger" message={error && t(`calendarError.${error}`)} />
-      <ConfirmSheet
-        visible={removing}
-        destructive
-        title={t('calendars.removeNamed', { name })}
-        message={t('calendars.removeHint')}
-        confirmLabel={t('calendars.remove')}
-        loading={remove.isPending}
-        error={remove.error?.reason}
-        onConfirm={() => remove.mutate({ id })}
-        onClose={() => setRemoving(false)}
-      />
     </>
   );
 }
 
 function AddCalendarSheet({ propertyId, onClose }: { propertyId: string; onClose: () => void }) {
   const { t } = useTranslation('stays');
-  const { control, submit, isSending, reason, error } = useCallForm(addCalendar, {
+  const { control, submit, isSending, reason } = useCallForm(addCalendar, {
     defaultValues: { propertyId, url: '' },
     timeoutMs: FEED_TIMEOUT_MS,
     onSuccess: onClose,
@@ -125,7 +102,7 @@ function AddCalendarSheet({ propertyId, onClose }: { propertyId: string; onClose
         label={t('calendars.url')}
         onSubmitEditing={submit}
       />
-      {!error?.fields?.url && <Banner tone="danger" message={reason} />}
+      <Banner tone="danger" message={reason} />
     </Sheet>
   );
 }

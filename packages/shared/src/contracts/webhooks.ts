@@ -70,7 +70,11 @@ export const listWebhooks = defineCall({
   summary: 'Your webhook endpoints and REST hooks',
   access,
   input: nothing,
-  output: pageOf(webhook),
+  output: pageOf(
+    webhook.extend({
+      failing: z.boolean().describe('Its latest delivery was tried and has not arrived.'),
+    }),
+  ),
 });
 
 export const createWebhook = defineCall({

@@ -22,6 +22,18 @@ function whoMayCall({ access, apiKeys }: Call): string {
   return apiKeys ? `${who} Takes an API key.` : who;
 }
 
+const subjectOf = ({ path }: Call): string => path.split('/')[1]!;
+
+const INTRODUCTION = `Make an API key in the app under Account, Integrations, and send it as a bearer token. Subjects with calls that take an API key come first; the rest serve the app.
+
+A list is \`{items, nextCursor}\`: repeat the call with \`cursor\` until \`nextCursor\` is null. A refusal is \`{code, reason, requestId}\`: branch on \`code\`, and show \`reason\`.`;
+
+function tagsOf(calls: Call[]): object[] {
+  const subjects = (some: Call[]) => some.map(subjectOf).sort();
+  const forKeys = subjects(calls.filter(({ apiKeys }) => apiKeys));
+  return [...new Set([...forKeys, ...subjects(calls)])].map((name) => ({ name }));
+}
+
 function operation(call: Call): object {
   const { properties = {}, required = [], ...input } = schemaOf(call.input, 'input');
   const inPath = pathFields(call);
@@ -34,7 +46,7 @@ function operation(call: Call): object {
   return {
     summary: call.summary,
     description: whoMayCall(call),
-    tags: [call.path.split('/')[1]],
+    tags: [subjectOf(call)],
     security: call.access === 'public' ? [] : [{ bearer: [] }],
     parameters: [
       ...inPath.map((name) => ({ name, in: 'path', required: true, schema: properties[name] })),
@@ -58,14 +70,14 @@ function operation(call: Call): object {
 
 export function openApiDocument(routes: RouteDeclaration[]): object {
   const paths: Record<string, Record<string, object>> = {};
-  for (const { call, url } of routes
-    .filter(({ isPage }) => !isPage)
-    .toSorted((a, b) => a.url.localeCompare(b.url))) {
+  const apiRoutes = routes.filter(({ isPage }) => !isPage);
+  for (const { call, url } of apiRoutes.toSorted((a, b) => a.url.localeCompare(b.url))) {
     (paths[url.replace(/:(\w+)/g, '{$1}')] ??= {})[call.method.toLowerCase()] = operation(call);
   }
   return {
     openapi: '3.1.0',
-    info: { title: 'Latchway API', version: '1' },
+    info: { title: 'Latchway API', version: '1', description: INTRODUCTION },
+    tags: tagsOf(apiRoutes.map(({ call }) => call)),
     paths,
     components: {
       securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } },

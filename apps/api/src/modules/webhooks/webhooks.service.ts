@@ -9,7 +9,7 @@ import type {
   WebhookDelivery,
 } from '@latchway/shared/contracts/webhooks';
 import { Injectable } from '@nestjs/common';
-import { and, desc, eq, inArray, lt } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, lt, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { Clock, MINUTE } from '../../infra/clock.ts';
 import { Database } from '../../infra/database/database.ts';
@@ -50,10 +50,28 @@ export class WebhooksService {
     private readonly sender: WebhookSender,
   ) {}
 
-  async list(): Promise<Webhook[]> {
-    return (
-      await this.db.orm.select().from(webhookEndpoints).orderBy(webhookEndpoints.createdAt)
-    ).map(toWebhook);
+  async list() {
+    const latestTried = this.db.orm
+      .select({ status: webhookDeliveries.status })
+      .from(webhookDeliveries)
+      .where(
+        and(
+          eq(webhookDeliveries.endpointId, webhookEndpoints.id),
+          gt(webhookDeliveries.attempts, 0),
+        ),
+      )
+      .orderBy(desc(webhookDeliveries.sequence))
+      .limit(1)
+      .as('latest');
+    const rows = await this.db.orm
+      .select({ endpoint: webhookEndpoints, status: latestTried.status })
+      .from(webhookEndpoints)
+      .leftJoinLateral(latestTried, sql`true`)
+      .orderBy(webhookEndpoints.createdAt);
+    return rows.map(({ endpoint, status }) => ({
+      ...toWebhook(endpoint),
+      failing: status !== null && status !== 'delivered',
+    }));
   }
 
   async create(

@@ -214,3 +214,15 @@ it('lets an API key subscribe, sample and unsubscribe a REST hook, which ends wi
   await tap();
   expect(receivedTypes()).toEqual(['key.out']);
 });
+
+it('marks an endpoint as failing until a delivery arrives', async () => {
+  const { owner, id, tap } = await subscribed();
+  const isFailing = async () => (await owner.call(listWebhooks)).items[0]!.failing;
+  expect(await isFailing()).toBe(false);
+  answer(500);
+  await tap();
+  expect(await isFailing()).toBe(true);
+  answer(200);
+  await owner.call(pingWebhook, { id });
+  expect(await isFailing()).toBe(false);
+});
