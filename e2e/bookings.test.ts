@@ -159,6 +159,7 @@ it('warns on Home while the keys are out, and follows them back to the owner', a
   await see(page, (await host.call(getBooking, { id: booking.id })).returnCode!);
   await screenshot(page, 'booking-out-phone');
   await tap(page, 'I have the keys');
+  await see(page, 'Still holding a code: Ben Next.');
   await tap(page, 'Yes, end booking');
   await see(page, 'The keys are back with you');
   await seeNo(page, 'Ben Next is due');

@@ -3,6 +3,7 @@ import {
   confirmKeysBack,
   issueRetrievalCode,
   restartBooking,
+  revokeRetrievalCode,
   type Booking,
 } from '@latchway/shared/contracts/bookings';
 import { useState } from 'react';
@@ -13,6 +14,7 @@ import { Skeleton } from '@/components/states';
 import { useAction } from '@/lib/api';
 import { useTranslation } from '@/lib/text';
 import { BookingTicket } from './booking-ticket';
+import { WaitingCollectors } from './waiting-collectors';
 
 const cancelCase = ({ status, plan }: Booking): string =>
   status === 'reserved' ? `reserved_${plan}` : status;
@@ -26,8 +28,10 @@ export function BookingActions({ booking }: { booking: Booking }) {
   const haveKeys = useAction(confirmKeysBack, { inlineError: true, onSuccess: close });
   const restart = useAction(restartBooking);
   const retrieve = useAction(issueRetrievalCode, { onError: close });
+  const revoke = useAction(revokeRetrievalCode, { onSuccess: close });
   const { id, actions } = booking;
   if (actions.length === 0) return null;
+  const waiting = <WaitingCollectors bookingId={id} />;
 
   return (
     <Stack gap="sm">
@@ -68,7 +72,18 @@ export function BookingActions({ booking }: { booking: Booking }) {
         visible={sheet === 'retrieve' && actions.includes('retrieve')}
         title={t('actions.retrieve')}
         onClose={close}
+        footer={
+          booking.retrievalCode && (
+            <Button
+              label={t('codes:revoke.confirm')}
+              variant="dangerText"
+              loading={revoke.isPending}
+              onPress={() => revoke.mutate({ id })}
+            />
+          )
+        }
       >
+        {waiting}
         {booking.retrievalCode ? (
           <BookingTicket booking={booking} kind="retrieval" />
         ) : (
@@ -84,7 +99,9 @@ export function BookingActions({ booking }: { booking: Booking }) {
         error={haveKeys.error?.reason}
         onConfirm={() => haveKeys.mutate({ id })}
         onClose={close}
-      />
+      >
+        {waiting}
+      </ConfirmSheet>
       <ConfirmSheet
         visible={sheet === 'cancel' && actions.includes('cancel')}
         title={t('cancel.title')}
@@ -95,7 +112,9 @@ export function BookingActions({ booking }: { booking: Booking }) {
         error={cancel.error?.reason}
         onConfirm={() => cancel.mutate({ id })}
         onClose={close}
-      />
+      >
+        {waiting}
+      </ConfirmSheet>
     </Stack>
   );
 }

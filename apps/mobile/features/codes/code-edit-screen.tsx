@@ -44,7 +44,7 @@ function CodeForm({ booking, code }: { booking: Booking; code?: CollectionCode }
       unsaved={form.formState.isDirty}
       footer={
         <>
-          <WindowWarnings control={form.control} booking={booking} />
+          <WindowWarnings control={form.control} booking={booking} place="footer" />
           <Banner tone="danger" message={form.reason} />
           <Button
             label={code ? t('kit:save') : createLabel}

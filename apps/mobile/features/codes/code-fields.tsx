@@ -46,7 +46,12 @@ interface CodeFieldsProps {
   booking: Booking;
 }
 
-export function WindowWarnings({ control, booking }: CodeFieldsProps) {
+/** In the footer, a warning about the last field would cover it. The rest can arise unseen. */
+export function WindowWarnings({
+  control,
+  booking,
+  place,
+}: CodeFieldsProps & { place: 'field' | 'footer' }) {
   const { t } = useTranslation('codes');
   const [validFrom, validTo, dailyEarliest] = useWatch({
     control,
@@ -62,7 +67,10 @@ export function WindowWarnings({ control, booking }: CodeFieldsProps) {
     },
     { keepPrevious: true, secret: true },
   );
-  return data?.warnings.map(({ kind, at }) => (
+  const here = data?.warnings.filter(
+    ({ kind }) => (kind === 'refuses_night_arrival') === (place === 'field'),
+  );
+  return here?.map(({ kind, at }) => (
     <Banner
       key={kind}
       tone="warning"
@@ -160,6 +168,7 @@ export function CodeFields({ control, booking }: CodeFieldsProps) {
           label={t('form.earliest')}
           hint={t('form.earliestHint')}
         />
+        <WindowWarnings control={control} booking={booking} place="field" />
       </Section>
     </>
   );

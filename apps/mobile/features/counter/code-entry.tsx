@@ -4,6 +4,7 @@ import type { TextInput } from 'react-native';
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { CodeInput } from '@/components/code-input';
+import { Details } from '@/components/details';
 import { Columns, Stack } from '@/components/layout';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
@@ -12,6 +13,7 @@ import { useTranslation } from '@/lib/text';
 import { formatStoreTime } from '@/lib/time';
 import { CodeScanner } from './code-scanner';
 import { Keypad } from './keypad';
+import { useSupportLine } from './support-line';
 import type { Visit } from './use-visit';
 import { VisitSheet, type Reader } from './visit-sheet';
 
@@ -28,6 +30,7 @@ interface CodeEntryProps {
 export function CodeEntry({ store, visit, reader, actions, aside }: CodeEntryProps) {
   const { t } = useTranslation('counter');
   const isDesk = useIsDesk();
+  const supportLine = useSupportLine();
   const [scanning, setScanning] = useState(false);
   const { digits, step, busy, type } = visit;
   const waiting = step.name === 'entry';
@@ -88,6 +91,7 @@ export function CodeEntry({ store, visit, reader, actions, aside }: CodeEntryPro
           )}
         </Stack>
       )}
+      {store.lockedUntil && !scanning && <Details rows={[supportLine]} />}
       {isDesk && keypad}
     </Stack>
   );

@@ -55,7 +55,7 @@ test('a scanned drop-off code stores the keys', async () => {
   expect((await host.call(getBooking, { id: booking.id })).status).toBe('stored');
 });
 
-test('a release whose answer is lost succeeds on the second press, and the code is then used', async () => {
+test('a release whose answer is lost survives typing the code again, and the spent code leads to a return', async () => {
   const { host, partner, booking, storeId } = await openCounterWithReservation();
   await partner.call(acceptKeys, { storeId, code: booking.dropCode });
   const { code } = await host.call(createCollectionCode, {
@@ -68,12 +68,20 @@ test('a release whose answer is lost succeeds on the second press, and the code 
   network.losesNextAnswer = true;
   await press('Confirm');
   await screen.findByText('No connection – try again');
+  await press('Cancel');
+  await keyIn(code);
+  await screen.findByText('Release keys');
   await press('Confirm');
   await screen.findByText('Keys released');
 
   await press('Next customer');
   await keyIn(code);
   await screen.findByText('This code has already been used');
+  await press('They’re bringing the keys back');
+  await screen.findByText(/keys in your hand and 1 on their tag/);
+  await press('Confirm');
+  await screen.findByText('Return accepted');
+  expect((await host.call(getBooking, { id: booking.id })).status).toBe('stored');
 });
 
 test('with the camera refused, the keypad is one tap away', async () => {

@@ -82,7 +82,7 @@ export function Drawer({ storeId }: { storeId: string }) {
         <ConfirmSheet
           visible
           title={t('shop.ask.return')}
-          message={t('drawer.checkTag', { slot: returning.slot })}
+          message={t('shop.before.return', { slot: returning.slot })}
           rows={[
             { label: t('takenBy'), value: returning.collectorName },
             { label: t('keys'), value: returning.keyDescription },

@@ -37,11 +37,15 @@ function RefusedGuestBanner({ guest, linked }: { guest: RefusedGuest; linked: bo
     store: guest.storeName,
     time: formatStoreTime(guest.at, 'time'),
   });
+  const advice =
+    guest.advice === 'letIn' && guest.cause === 'code_used' ? 'checkWho' : guest.advice;
+  const why = [t(`refused.causes.${guest.cause}`)];
+  if (advice !== 'letIn' && advice !== 'other') why.push(t(`refused.advice.${advice}`));
   return (
     <Banner
-      tone="danger"
+      tone={advice === 'holdsKeys' ? 'warning' : 'danger'}
       title={t('refused.title', { name })}
-      message={`${t(`refused.causes.${guest.cause}`)}\n${where}`}
+      message={`${why.join(' ')}\n${where}`}
       action={
         <>
           {guest.canLetIn && (

@@ -1,9 +1,12 @@
 import {
   acceptKeys,
+  acceptReturnBySlot,
   enteredCode,
   lookUpCode,
+  refusalFacts,
   releaseKeys,
   type Handover,
+  type RefusalFacts,
 } from '@latchway/shared/contracts/counter';
 import * as Haptics from 'expo-haptics';
 import { useCallback, useRef, useState } from 'react';
@@ -13,12 +16,23 @@ import { t } from '@/lib/text';
 const CODE_LENGTH = 6;
 /** These are no verdict on the visitor's code, so the keypad stays up for another go. */
 const RETYPE = ['code_unknown', 'entry_locked', 'invalid_input'];
+/** Within the time for which `send` takes the same request as a retry. */
+const IN_DOUBT_MS = 10 * 60_000;
+
+interface Question {
+  name: 'confirm';
+  code: string;
+  handover: Handover;
+  bySlot?: boolean;
+  /** Why the last Confirm had no answer. */
+  problem?: string;
+}
 
 export type Step =
   /** `unsent` is a code that never reached the server, kept for another try. */
   | { name: 'entry'; problem?: string; unsent?: string }
-  | { name: 'confirm'; code: string; handover: Handover; problem?: string }
-  | { name: 'refused'; code: string; error: ApiError }
+  | Question
+  | { name: 'refused'; code: string; reason: string; facts?: RefusalFacts }
   | { name: 'done'; handover: Handover };
 
 export const keysComeIn = ({ action }: Handover): boolean =>
@@ -41,6 +55,9 @@ export function useVisit(storeId: string, token?: string) {
   const [busy, setBusy] = useState(false);
   // An answer that arrives after a reset belongs to someone who has left, and is dropped.
   const visitNumber = useRef(0);
+  // A Confirm with no answer may have spent its code. Looking the code up afresh would then turn
+  // its owner away with the keys still here, so entering it again takes up the same question.
+  const inDoubt = useRef(new Map<string, { question: Question; until: number }>());
 
   const reset = useCallback(() => {
     visitNumber.current++;
@@ -49,56 +66,88 @@ export function useVisit(storeId: string, token?: string) {
     setStep({ name: 'entry' });
   }, []);
 
-  async function ask(call: typeof lookUpCode, code: string, next: (handover: Handover) => Step) {
+  /** Gives the answer, unless the visit has moved on or the screen now shows what went wrong. */
+  async function ask(
+    code: string,
+    request: Promise<Handover>,
+    unanswered: (problem: string) => Step,
+  ) {
     const mine = visitNumber.current;
     setBusy(true);
-    const answer = await send(call, { storeId, code }, { token }).catch((error: ApiError) => error);
+    const answer = await request.catch((error: ApiError) => error);
     const failed = answer instanceof ApiError;
-    if (failed || call !== lookUpCode) void refreshQueries();
+    if (failed) void refreshQueries();
     if (mine !== visitNumber.current) return;
     setBusy(false);
-    // A reusable code must not stay on show for whoever is next in the queue.
-    if (!failed || !answer.isUnsettled) setDigits('');
-    if (!failed) return setStep(next(answer));
+    if (failed) buzz('Error');
+    if (failed && answer.isUnsettled) return setStep(unanswered(answer.reason));
 
-    buzz('Error');
-    if (answer.isUnsettled) {
-      const problem = answer.reason;
-      return setStep(
-        step.name === 'confirm' ? { ...step, problem } : { name: 'entry', problem, unsent: code },
-      );
-    }
-    const retype = RETYPE.includes(answer.code);
+    inDoubt.current.delete(code);
+    // A reusable code must not stay on show for whoever is next in the queue.
+    setDigits('');
+    if (!failed) return answer;
+    const facts = refusalFacts.safeParse(answer.details).data;
     setStep(
-      retype
+      RETYPE.includes(answer.code)
         ? { name: 'entry', problem: describeMiss(answer) }
-        : { name: 'refused', code, error: answer },
+        : { name: 'refused', code, reason: answer.reason, facts },
     );
   }
 
-  function lookUp(text: string) {
+  async function lookUp(text: string) {
     if (busy) return;
     const code = enteredCode.safeParse(text).data;
     if (!code) return setStep({ name: 'entry', problem: t('counter:entry.notOurs') });
-    void ask(lookUpCode, code, (handover) => ({ name: 'confirm', code, handover }));
+    const earlier = inDoubt.current.get(code);
+    if (earlier && Date.now() < earlier.until) {
+      setDigits('');
+      return setStep(earlier.question);
+    }
+    const handover = await ask(code, send(lookUpCode, { storeId, code }, { token }), (problem) => ({
+      name: 'entry',
+      problem,
+      unsent: code,
+    }));
+    if (handover) setStep({ name: 'confirm', code, handover });
   }
 
   function type(value: string) {
     if (busy || value.length > CODE_LENGTH) return;
     setDigits(value);
     setStep({ name: 'entry' });
-    if (value.length === CODE_LENGTH) lookUp(value);
+    if (value.length === CODE_LENGTH) void lookUp(value);
   }
 
-  function confirm() {
-    if (busy || step.name !== 'confirm') return;
-    void ask(keysComeIn(step.handover) ? acceptKeys : releaseKeys, step.code, (handover) => {
-      buzz('Success');
-      return { name: 'done', handover };
+  /** The refused visitor came to bring the keys back. */
+  function bringBack() {
+    const way = step.name === 'refused' && step.facts?.bringBack;
+    if (busy || !way) return;
+    setStep({
+      name: 'confirm',
+      code: step.code,
+      handover: way.handover,
+      bySlot: way.by === 'slot',
     });
   }
 
-  return { digits, step, busy, type, lookUp, confirm, reset };
+  async function confirm() {
+    if (busy || step.name !== 'confirm') return;
+    const { code, handover: asked, bySlot } = step;
+    const request = bySlot
+      ? send(acceptReturnBySlot, { storeId, slot: asked.slot }, { token })
+      : send(keysComeIn(asked) ? acceptKeys : releaseKeys, { storeId, code }, { token });
+    const handover = await ask(code, request, (problem) => {
+      const question = { ...step, problem };
+      inDoubt.current.set(code, { question, until: Date.now() + IN_DOUBT_MS });
+      return question;
+    });
+    if (!handover) return;
+    buzz('Success');
+    setStep({ name: 'done', handover });
+    void refreshQueries();
+  }
+
+  return { digits, step, busy, type, lookUp, bringBack, confirm, reset };
 }
 
 export type Visit = ReturnType<typeof useVisit>;

@@ -1,5 +1,4 @@
-import type { Handover } from '@latchway/shared/contracts/counter';
-import { getSupportLine } from '@latchway/shared/contracts/support';
+import type { Handover, RefusalFacts } from '@latchway/shared/contracts/counter';
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
@@ -8,8 +7,9 @@ import { Stack } from '@/components/layout';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import type { Tone } from '@/components/theme';
-import { useCall, type ApiError } from '@/lib/api';
 import { useTranslation } from '@/lib/text';
+import { formatStoreTime } from '@/lib/time';
+import { useSupportLine } from './support-line';
 import { keysComeIn, type Visit } from './use-visit';
 
 /** Who is reading: a shopkeeper, or the visitor at an unattended locker. */
@@ -26,32 +26,44 @@ function SlotCard({
 }) {
   const { t } = useTranslation('counter');
   const tone: Tone = done ? 'success' : keysComeIn(handover) ? 'info' : 'accent';
-  const { action, slot } = handover;
+  const { action, slot, slotFreed } = handover;
+  const after = slotFreed ? 'last' : action;
   return (
     <Card tone={tone} gap="xs">
       <Text variant={reader === 'locker' ? 'title' : 'figure'} center>
         {t(`${reader}.slot`, { slot })}
       </Text>
       <Text variant="strong" center aria-live="polite">
-        {t(`${reader}.${done ? 'after' : 'before'}.${action}`, { slot })}
+        {t(done ? `${reader}.after.${after}` : `${reader}.before.${action}`, { slot })}
       </Text>
     </Card>
   );
 }
 
-function Refused({ reader, error }: { reader: Reader; error: ApiError }) {
+interface RefusedProps {
+  reader: Reader;
+  reason: string;
+  facts?: RefusalFacts;
+}
+
+function Refused({ reader, reason, facts }: RefusedProps) {
   const { t } = useTranslation('counter');
-  const phone = useCall(getSupportLine, {}, { live: false }).data?.phone;
-  const advice = ['holdsKeys', 'hostTold'].find((fact) => error.details[fact]) ?? 'askHost';
+  const supportLine = useSupportLine();
+  const advice = facts?.holdsKeys ? 'holdsKeys' : facts?.hostTold ? 'hostTold' : 'askHost';
   return (
     <Stack gap="md">
       <Card tone="danger">
         <Text variant="heading" center role="alert">
-          {error.reason}
+          {reason}
         </Text>
       </Card>
       <Text>{t(`${reader}.${advice}`)}</Text>
-      <Details rows={[{ label: t('supportLine'), value: phone }]} />
+      <Details
+        rows={[
+          { label: t('usedAt'), value: facts?.usedAt && formatStoreTime(facts.usedAt) },
+          supportLine,
+        ]}
+      />
     </Stack>
   );
 }
@@ -65,8 +77,15 @@ export function VisitSheet({ visit, reader }: { visit: Visit; reader: Reader }) 
   if (step.name === 'refused') {
     return (
       <Sheet visible title={t(`${reader}.refused`)} onClose={reset}>
-        <Refused reader={reader} error={step.error} />
+        <Refused reader={reader} reason={step.reason} facts={step.facts} />
         <Stack gap="xs">
+          {step.facts?.bringBack && (
+            <Button
+              label={t(`${reader}.bringBack`)}
+              variant="secondary"
+              onPress={visit.bringBack}
+            />
+          )}
           <Button label={t('checkAgain')} loading={busy} onPress={() => visit.lookUp(step.code)} />
           <Button label={t(`${reader}.next`)} variant="text" onPress={reset} />
         </Stack>
@@ -88,17 +107,19 @@ export function VisitSheet({ visit, reader }: { visit: Visit; reader: Reader }) 
       <Details
         rows={[
           {
-            label: t(keysComeIn(handover) ? 'takenBy' : 'collector'),
+            label: t(keysComeIn(handover) ? 'broughtBy' : 'collector'),
             value: handover.collectorName,
           },
           { label: t('keys'), value: handover.keyDescription },
         ]}
       />
+      {!done && step.problem && (
+        <Banner tone="danger" title={step.problem} message={t(`${reader}.inDoubt`)} />
+      )}
       {done ? (
         <Button label={t(`${reader}.next`)} variant="text" onPress={reset} />
       ) : (
         <Stack gap="xs">
-          <Banner tone="danger" message={step.problem} />
           <Button label={t('confirm')} loading={busy} onPress={visit.confirm} />
           <Button label={t('kit:cancel')} variant="text" onPress={close} />
         </Stack>

@@ -120,6 +120,10 @@ export const issueRetrievalCode = bookingAction(
   'retrieval-code',
   'Get the free code with which the owner takes the keys out of the store',
 );
+export const revokeRetrievalCode = bookingAction(
+  'retrieval-code/revoke',
+  'Stop the retrieval code, which otherwise works for whoever has seen it',
+);
 
 export const takeOverBooking = defineCall({
   method: 'POST',

@@ -19,9 +19,14 @@ export const CODE_CHANNELS = ['sms', 'email'] as const;
 export type CodeChannel = (typeof CODE_CHANNELS)[number];
 
 /** With no offset, a time is the store's wall clock. */
-export const storeTime = z.iso
-  .datetime({ local: true, offset: true, error: 'validation:date' })
-  .or(z.iso.datetime({ offset: true, precision: -1, error: 'validation:date' }))
+export const storeTime = z
+  .union(
+    [
+      z.iso.datetime({ local: true, offset: true }),
+      z.iso.datetime({ offset: true, precision: -1 }),
+    ],
+    'validation:dateTime',
+  )
   .refine((text) => text >= '1970' && text < '3000', 'validation:date');
 
 /** Times carry the store's offset. */

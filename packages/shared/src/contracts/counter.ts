@@ -23,8 +23,22 @@ export const handover = z.object({
   /** What the bunch looks like. A locker is told neither this nor the name. */
   keyDescription: z.string().nullable(),
   collectorName: z.string().nullable(),
+  /** True once keys have left for good. Their tag must come off, since its number is used again. */
+  slotFreed: z.boolean(),
 });
 export type Handover = z.infer<typeof handover>;
+
+/** The `details` of a refusal of a real code. */
+export const refusalFacts = z.object({
+  hostTold: z.boolean(),
+  /** This code took the keys, and they are expected back. */
+  holdsKeys: z.boolean(),
+  /** When a code refused as used was used, in store time. */
+  usedAt: instant.nullable(),
+  /** The return to confirm, by this code or by slot, if the visitor is bringing the keys back. */
+  bringBack: z.object({ by: z.enum(['code', 'slot']), handover }).nullable(),
+});
+export type RefusalFacts = z.infer<typeof refusalFacts>;
 
 const entryCall = (name: string, summary: string) =>
   defineCall({
@@ -97,6 +111,9 @@ export const REFUSAL_CAUSES = [
 ] as const;
 export type RefusalCause = (typeof REFUSAL_CAUSES)[number];
 
+export const REFUSAL_ADVICE = ['letIn', 'holdsKeys', 'keysNotBack', 'other'] as const;
+export type RefusalAdvice = (typeof REFUSAL_ADVICE)[number];
+
 /** Times carry the store's offset. */
 export const refusedGuest = z.object({
   id,
@@ -110,6 +127,7 @@ export const refusedGuest = z.object({
   at: instant,
   /** Whether waiving the code's limits would get them the keys. */
   canLetIn: z.boolean(),
+  advice: z.enum(REFUSAL_ADVICE),
   letInUntil: instant.nullable(),
 });
 export type RefusedGuest = z.infer<typeof refusedGuest>;

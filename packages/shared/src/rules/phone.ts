@@ -1,8 +1,11 @@
 import {
   getCountries,
+  getExampleNumber,
   isSupportedCountry,
   parsePhoneNumberFromString,
+  type PhoneNumber,
 } from 'libphonenumber-js/max';
+import mobileExamples from 'libphonenumber-js/mobile/examples';
 
 // The numbering plans are large: import this on the server only.
 
@@ -16,8 +19,16 @@ export function toE164(text: string, country?: string | null): string | null {
     extract: false,
   });
   // A text message can't reach an extension.
-  return phone?.isValid() && !phone.ext ? phone.number : null;
+  if (!phone || phone.ext) return null;
+  return phone.isValid() || hasMobileLength(phone) ? phone.number : null;
 }
+
+/** The plans lag behind new ranges and leave out those kept for trials. A lost digit still fails. */
+const hasMobileLength = (phone: PhoneNumber): boolean =>
+  phone
+    .getPossibleCountries()
+    .map((country) => getExampleNumber(country, mobileExamples))
+    .some((example) => example?.nationalNumber.length === phone.nationalNumber.length);
 
 /** Address books wrap numbers in invisible direction marks, and people write `00` or `(+44)`. */
 const withPlainPrefix = (text: string): string =>

@@ -4,6 +4,7 @@ import { codeStatus, nextValidMoment, type CodeState } from './codes.ts';
 import { isOpenAt, type Schedule } from './hours.ts';
 
 export const TURNOVER_HORIZON_MS = 24 * 3_600_000;
+const LAST_CALL_MS = 2 * 3_600_000;
 
 type ArrivingCode = CodeState & { id: string; lastUsedAt: Date | null };
 
@@ -20,11 +21,12 @@ export interface TurnoverRisk<Code> {
   code: Code | null;
 }
 
+const isStanding = (code: ArrivingCode): boolean => code.usesLeft === null && code.validTo === null;
+
 /** Someone is still expected. An open-ended reusable code stops counting a day after it starts. */
 function isAwaited(code: ArrivingCode, now: Date): boolean {
   if (codeStatus(code, now) !== 'active' || code.lastUsedAt !== null) return false;
-  const standing = code.usesLeft === null && code.validTo === null;
-  return !standing || now.getTime() - code.validFrom.getTime() < TURNOVER_HORIZON_MS;
+  return !isStanding(code) || now.getTime() - code.validFrom.getTime() < TURNOVER_HORIZON_MS;
 }
 
 /** What could leave a collector of this booking without keys in the next day. */
@@ -53,4 +55,20 @@ export function turnoverRisks<Code extends ArrivingCode>(
     risks.push({ kind: 'reservation_expiring', at: booking.expiresAt, code: null });
   }
   return risks;
+}
+
+/**
+ * The moment that names the notice owed for a risk, each of which is sent once; null a day after
+ * the arrival. Keys are usually out on the day before a guest, so that is told again in the last
+ * two hours, and whenever the keys leave after that.
+ */
+export function noticeFor(
+  { kind, at, code }: TurnoverRisk<ArrivingCode>,
+  keysLeftAt: Date | null,
+  now: Date,
+): Date | null {
+  if (now.getTime() - at.getTime() > TURNOVER_HORIZON_MS) return null;
+  const lastCall = new Date(at.getTime() - LAST_CALL_MS);
+  if (kind !== 'keys_not_in_store' || !code || isStanding(code) || now < lastCall) return at;
+  return keysLeftAt && keysLeftAt > lastCall ? keysLeftAt : lastCall;
 }

@@ -7,6 +7,7 @@ import {
   issueRetrievalCode,
   listBookings,
   restartBooking,
+  revokeRetrievalCode,
   takeOverBooking,
 } from '@latchway/shared/contracts/bookings';
 import type { InputOf } from '@latchway/shared/contracts/call';
@@ -76,5 +77,10 @@ export class BookingsController {
   @Route(issueRetrievalCode)
   issueRetrievalCode(@Input() { id }: ById) {
     return this.bookings.issueRetrievalCode(id);
+  }
+
+  @Route(revokeRetrievalCode)
+  revokeRetrievalCode(@Input() { id }: ById) {
+    return this.bookings.revokeRetrievalCode(id);
   }
 }

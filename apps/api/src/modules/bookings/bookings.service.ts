@@ -120,6 +120,12 @@ export class BookingsService {
     return { ...booking, retrievalCode: code, retrievalToken: token };
   }
 
+  async revokeRetrievalCode(id: string): Promise<Booking> {
+    const record = await this.records.lock(id);
+    await this.codes.revokeRetrievalCode(id);
+    return this.describe(record);
+  }
+
   /** Ends the bookings that would need the store to take keys in. Stored keys stay collectable. */
   closeStore(storeId: string): Promise<void> {
     return this.db.asSystem(async () => {

@@ -93,6 +93,14 @@ export class StoreCodesService {
     await this.db.query(SPEND, [code.id, this.clock.now()]);
   }
 
+  async revokeRetrievalCode(id: string): Promise<void> {
+    const { bookingId, kind, status } = storeCodes;
+    await this.db.orm
+      .update(storeCodes)
+      .set({ status: 'revoked', retiredAt: this.clock.now() })
+      .where(and(eq(bookingId, id), eq(kind, 'retrieval'), eq(status, 'active')));
+  }
+
   /** However the keys came back, their return code has done its job. */
   async spendReturnCode(bookingId: string): Promise<void> {
     await this.db.query(SPEND_RETURN_CODE, [bookingId, this.clock.now()]);

@@ -20,7 +20,7 @@ import { readCursor, toPage } from '../../infra/database/paging.ts';
 import { Outbox } from '../../infra/messages/outbox.ts';
 import { BookingRecordsService, type CodeRecord } from '../bookings/booking-records.service.ts';
 import { readWindow } from './code-fields.ts';
-import { CodeMessages } from './code-messages.ts';
+import { addressOf, CodeMessages } from './code-messages.ts';
 
 export const isCollectionCode = eq(storeCodes.kind, 'collection');
 
@@ -92,7 +92,6 @@ export class CodeViews {
         booking,
         store: { timezone },
       } = record;
-      const addresses = { sms: code.recipientPhone, email: code.recipientEmail };
       const status = codeStatus(code, now);
       return {
         ...code,
@@ -105,7 +104,7 @@ export class CodeViews {
         deliveries: CODE_CHANNELS.flatMap(
           (channel) =>
             deliveries.find(
-              ({ aboutId, to }) => aboutId === code.id && to === addresses[channel],
+              ({ aboutId, to }) => aboutId === code.id && to === addressOf(code, channel),
             ) ?? [],
         ),
       };

@@ -1,10 +1,5 @@
 import { bookings, storeCodes } from '@latchway/db/schema/bookings';
-import {
-  CODE_CHANNELS,
-  type CodeChannel,
-  type CodeFields,
-  type CollectionCode,
-} from '@latchway/shared/contracts/codes';
+import type { CodeChannel, CodeFields, CollectionCode } from '@latchway/shared/contracts/codes';
 import type { KeyEventType, Language } from '@latchway/shared/contracts/vocabulary';
 import { bookingAt, isLive, takesCodes } from '@latchway/shared/rules/booking';
 import { codeStatus, LET_IN_MINUTES } from '@latchway/shared/rules/codes';
@@ -23,7 +18,7 @@ import {
 import { StoreCodesService } from '../bookings/store-codes.service.ts';
 import { EventsService } from '../events/events.service.ts';
 import { fieldsOf, readFields } from './code-fields.ts';
-import { CodeMessages } from './code-messages.ts';
+import { addressOf, CodeMessages } from './code-messages.ts';
 import { CodeViews, isCollectionCode } from './code-views.ts';
 
 // Two years of daily stays. Every active code makes a guess at its store likelier to hit.
@@ -31,9 +26,6 @@ const MAX_ACTIVE_CODES = 750;
 
 const codeClosed = () => new Refusal(409, 'code_closed', 'codes:closed');
 const takesNoCodes = () => new Refusal(409, 'not_allowed_now', 'codes:takesNoCodes');
-
-const addressOf = (code: CodeRow, channel: CodeChannel): string | null =>
-  channel === 'sms' ? code.recipientPhone : code.recipientEmail;
 
 /** Collection codes. Every call works in the caller's scope and transaction. */
 @Injectable()
@@ -72,10 +64,7 @@ export class CodesService {
       code: await this.digits.issue(booked.booking, { kind: 'collection', ...columns }),
     };
     await this.log(record, 'code_created', actor);
-    for (const channel of send ? CODE_CHANNELS : []) {
-      const to = addressOf(record.code, channel);
-      if (to) await this.messages.send(record, channel, to);
-    }
+    if (send) await this.messages.sendToAll(record);
     return this.describe(record, language);
   }
 
@@ -125,11 +114,17 @@ export class CodesService {
     const record = await this.lock(id);
     if (record.code.status === 'revoked' || record.code.status === 'expired') throw codeClosed();
     if (!takesCodes(record.booking, this.clock.now())) throw takesNoCodes();
-    const { code } = await this.save(record, {
+    const waived = await this.save(record, {
       letInUntil: this.clock.after(LET_IN_MINUTES * MINUTE),
     });
     await this.log(record, 'let_in', actor);
-    return code;
+    // They may have left the store by now.
+    if (record.booking.status === 'stored') await this.messages.sendToAll(waived, 'letIn');
+    return waived.code;
+  }
+
+  tellKeysAreBack(record: CodeRecord): Promise<void> {
+    return this.messages.sendToAll(record, 'keysBack');
   }
 
   private async lock(id: string): Promise<CodeRecord> {

@@ -1,8 +1,4 @@
-import {
-  isTypedCode,
-  type Handover,
-  type HandoverAction,
-} from '@latchway/shared/contracts/counter';
+import { isTypedCode, type Handover } from '@latchway/shared/contracts/counter';
 import type { Language } from '@latchway/shared/contracts/vocabulary';
 import { decideEntry, type EntryDecision, type EntrySide } from '@latchway/shared/rules/entry';
 import { lockEnd, triesLeft } from '@latchway/shared/rules/lockout';
@@ -12,6 +8,7 @@ import { Database } from '../../infra/database/database.ts';
 import type { Actor, Caller } from '../../infra/http/caller.ts';
 import { Refusal } from '../../infra/http/refusal.ts';
 import { HandoverService, type Found } from '../bookings/handover.service.ts';
+import { describeHandover, describeRefusal } from './describe.ts';
 import { entryLocked, explainRefusal, unknownCode } from './explain.ts';
 import { LockoutsService } from './lockouts.service.ts';
 import { atOwnStore } from './own-store.ts';
@@ -25,21 +22,6 @@ interface Entered {
 type Outcome = { found: Found } & EntryDecision;
 
 const operatorOf = ({ userId, name }: Caller): Actor => ({ type: 'store', id: userId, name });
-
-/** Anyone can stand at a locker, so it is told the compartment and nothing more. */
-function describe(
-  { credential }: Caller,
-  { booking, code, key }: Found,
-  action: HandoverAction,
-): Handover {
-  const attended = credential.kind !== 'device';
-  return {
-    action,
-    slot: booking.slot,
-    keyDescription: (attended && key.description) || null,
-    collectorName: (attended && code.recipientName) || null,
-  };
-}
 
 /** Codes presented at a shop's counter or a locker's screen. */
 @Injectable()
@@ -62,17 +44,16 @@ export class CounterService {
     return atOwnStore(this.db, caller, entered.storeId, async () => {
       const outcome = await this.guarded(entered, () => this.decide(caller, entered, side));
       const { found } = outcome;
-      if ('action' in outcome) return describe(caller, found, outcome.action);
+      if ('action' in outcome) {
+        if (side === 'drop') await this.refusals.keysCameIn(found);
+        return describeHandover(caller, found, outcome.action);
+      }
 
-      const refusal = explainRefusal(
-        outcome.refusal,
-        found.store.timezone,
-        language,
-        this.clock.now(),
-      );
+      const now = this.clock.now();
+      const refusal = explainRefusal(outcome.refusal, found.store.timezone, language, now);
       const hostTold = side !== 'drop' && (await this.refusals.report(found, outcome.refusal));
-      const holdsKeys = found.booking.heldByCodeId === found.code.id && !found.booking.endedAt;
-      throw refusal.withDetails({ ...refusal.details, hostTold, holdsKeys }).keepWrites();
+      const facts = describeRefusal(caller, found, outcome.refusal, now);
+      throw refusal.withDetails({ ...refusal.details, ...facts, hostTold }).keepWrites();
     });
   }
 
@@ -86,13 +67,11 @@ export class CounterService {
       const outcome = await this.handovers.returnBySlot(storeId, slot, operatorOf(caller));
       if (!outcome)
         throw new Refusal(409, 'slot_not_out', 'counter:reasons.slot_not_out', { slot });
-      if ('action' in outcome) return describe(caller, outcome.found, outcome.action);
-      throw explainRefusal(
-        outcome.refusal,
-        outcome.found.store.timezone,
-        language,
-        this.clock.now(),
-      );
+      const { found } = outcome;
+      if ('refusal' in outcome)
+        throw explainRefusal(outcome.refusal, found.store.timezone, language, this.clock.now());
+      await this.refusals.keysCameIn(found);
+      return describeHandover(caller, found, outcome.action);
     });
   }
 

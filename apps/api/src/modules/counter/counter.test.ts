@@ -1,4 +1,8 @@
-import { getBooking, issueRetrievalCode } from '@latchway/shared/contracts/bookings';
+import {
+  getBooking,
+  issueRetrievalCode,
+  revokeRetrievalCode,
+} from '@latchway/shared/contracts/bookings';
 import { revokeCollectionCode } from '@latchway/shared/contracts/codes';
 import {
   acceptKeys,
@@ -86,6 +90,7 @@ describe('a collection', () => {
       expect((await enter(releaseKeys, code)).body).toMatchObject({
         action: 'release',
         collectorName: 'Ana Guest',
+        slotFreed: plan === 'single',
       });
       expect(await enter(releaseKeys, code)).toMatchObject({
         status: 409,
@@ -162,8 +167,12 @@ describe('a collection', () => {
     ]);
   });
 
-  it('hands the keys to their owner for the retrieval code', async () => {
+  it('hands the keys to their owner for the retrieval code, but not for a revoked one', async () => {
     const { id } = await storeKeys(host, shop);
+    const leaked = await host.call(issueRetrievalCode, { id });
+    expect((await host.call(revokeRetrievalCode, { id })).retrievalCode).toBeNull();
+    expect((await enter(releaseKeys, leaked.retrievalCode!)).body.code).toBe('code_revoked');
+
     const { retrievalCode } = await host.call(issueRetrievalCode, { id });
     expect((await enter(releaseKeys, retrievalCode!)).body.action).toBe('retrieve');
     expect(await statusOf(id)).toBe('returned');
@@ -189,10 +198,22 @@ describe('a return', () => {
     expect((await bySlot()).body.code).toBe('slot_not_out');
   });
 
-  it('points a guest who shows their spent code to the return code', async () => {
-    const { code } = await addCode(host, await storeKeys(host, shop));
-    await enter(releaseKeys, code);
-    expect((await enter(lookUpCode, code)).body.details.holdsKeys).toBe(true);
+  it('is offered for the guest’s spent code or a cleaner’s own, and for nobody else’s', async () => {
+    await travelTo('2027-06-01T10:00Z');
+    const booking = await storeKeys(host, shop);
+    const [guest, next] = [await addCode(host, booking), await addCode(host, booking)];
+    const cleaner = await addCode(host, booking, { reusable: true });
+    await enter(releaseKeys, guest.code);
+    const factsOf = async ({ code }: { code: string }) =>
+      (await enter(lookUpCode, code)).body.details;
+
+    expect(await factsOf(guest)).toMatchObject({
+      holdsKeys: true,
+      usedAt: expect.stringContaining('2027-06-01T11:00'),
+      bringBack: { by: 'slot', handover: { action: 'return', slot: booking.slot } },
+    });
+    expect(await factsOf(cleaner)).toMatchObject({ holdsKeys: false, bringBack: { by: 'code' } });
+    expect((await factsOf(next)).bringBack).toBeNull();
   });
 });
 
@@ -206,7 +227,11 @@ describe('what a store can see and do', () => {
     await host.call(updateKey, { id: out.keyId, description: 'Two brass keys' });
     const { code } = await addCode(host, out);
     const told = { slot: 1, keyDescription: 'Two brass keys', collectorName: 'Ana Guest' };
-    expect((await enter(releaseKeys, code)).body).toEqual({ action: 'release', ...told });
+    expect((await enter(releaseKeys, code)).body).toEqual({
+      action: 'release',
+      slotFreed: false,
+      ...told,
+    });
 
     const first = await shop.partner.call(listDrawer, { storeId: shop.storeId, limit: 2 });
     const rest = await shop.partner.call(listDrawer, {

@@ -2,7 +2,12 @@ import { storeCodes } from '@latchway/db/schema/bookings';
 import { refusals } from '@latchway/db/schema/counter';
 import type { RefusedGuest } from '@latchway/shared/contracts/counter';
 import type { Refusal as EntryRefusal } from '@latchway/shared/rules/entry';
-import { canLetIn, collectionRefusal, isRefusalCause } from '@latchway/shared/rules/refusal';
+import {
+  adviceFor,
+  canLetIn,
+  collectionRefusal,
+  isRefusalCause,
+} from '@latchway/shared/rules/refusal';
 import { toZonedIso } from '@latchway/shared/rules/zone';
 import { Injectable } from '@nestjs/common';
 import { and, desc, eq, gt, inArray, isNull, lte, ne, or } from 'drizzle-orm';
@@ -23,6 +28,9 @@ const MOST_SHOWN = 50;
 
 type RefusalRow = typeof refusals.$inferSelect;
 
+const hasCollectedSince = ({ at }: RefusalRow, { code }: CodeRecord): boolean =>
+  code.lastUsedAt !== null && code.lastUsedAt > at;
+
 function toRefusedGuest(
   { id, cause, at }: RefusalRow,
   record: CodeRecord,
@@ -42,6 +50,7 @@ function toRefusedGuest(
     cause,
     at: toZonedIso(at, store.timezone),
     canLetIn: canLetIn(record, now),
+    advice: adviceFor(record, now),
     letInUntil: isLetIn ? toZonedIso(code.letInUntil!, store.timezone) : null,
   };
 }
@@ -86,11 +95,7 @@ export class RefusalsService {
         note: cause,
       },
     ]);
-    const advice = canLetIn(record, at)
-      ? 'letIn'
-      : cause === 'keys_not_back'
-        ? 'keysNotBack'
-        : 'other';
+    const advice = adviceFor(record, at);
     await this.notifier.send([
       {
         to: ownersOf(record),
@@ -104,6 +109,29 @@ export class RefusalsService {
       },
     ]);
     return true;
+  }
+
+  /**
+   * Whoever brought the keys was not turned away after all, and those who came for them in vain
+   * hear that they can come again. Call it as the system.
+   */
+  async keysCameIn({ code }: CodeRecord): Promise<void> {
+    const bringer = code.issuedForCodeId ?? code.id;
+    const settled = await this.db.orm
+      .delete(refusals)
+      .where(
+        and(
+          eq(refusals.bookingId, code.bookingId),
+          or(eq(refusals.codeId, bringer), eq(refusals.cause, 'keys_not_back')),
+        ),
+      )
+      .returning();
+    for (const row of settled) {
+      if (row.codeId === bringer || row.at < this.clock.after(-SHOWN_FOR)) continue;
+      const record = await this.recordOf(row);
+      if (!hasCollectedSince(row, record) && !collectionRefusal(record, this.clock.now()))
+        await this.codes.tellKeysAreBack(record);
+    }
   }
 
   async list({ tenantIds }: Caller, bookingId?: string): Promise<RefusedGuest[]> {
@@ -130,7 +158,7 @@ export class RefusalsService {
     const now = this.clock.now();
     return rows.flatMap((row) => {
       const record = records.find(({ code }) => code.id === row.codeId);
-      if (!record || (record.code.lastUsedAt && record.code.lastUsedAt > row.at)) return [];
+      if (!record || hasCollectedSince(row, record)) return [];
       const guest = toRefusedGuest(row, record, now);
       return guest.letInUntil || collectionRefusal(record, now) ? [guest] : [];
     });
@@ -144,8 +172,7 @@ export class RefusalsService {
     const refusal = collectionRefusal(record, now);
     if (!refusal) return toRefusedGuest(row, record, now);
     // A late tap on an old alert must not give a second collection to someone who has had theirs.
-    const collectedSince = record.code.lastUsedAt && record.code.lastUsedAt > row.at;
-    if (collectedSince || !canLetIn(record, now))
+    if (hasCollectedSince(row, record) || !canLetIn(record, now))
       throw new Refusal(409, 'cannot_let_in', 'counter:cannotLetIn');
     return toRefusedGuest(row, { ...record, code: await this.codes.letIn(row.codeId, actor) }, now);
   }

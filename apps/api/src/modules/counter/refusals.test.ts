@@ -55,9 +55,54 @@ it('tells the host once why a guest was refused, and one tap lets them in once',
   const { items } = await host.call(listEvents, { keyId: booking.keyId });
   expect(items.slice(0, 3).map(({ type }) => type)).toEqual(['collect', 'let_in', 'refused']);
 
-  await shop.partner.call(acceptReturnBySlot, { storeId: shop.storeId, slot: booking.slot });
+  await enter((await addCode(host, booking, { reusable: true })).code, acceptKeys);
   expect((await host.attempt(letGuestIn, { id: guest!.id })).body.code).toBe('cannot_let_in');
   expect((await enter(code)).code).toBe('code_used');
+});
+
+it('tells a guest who was let in, in case they have left the store', async () => {
+  server.clock.set('2027-06-01T00:10Z');
+  [host, shop] = await Promise.all([server.signUp(), openShop(server)]);
+  const recipientPhone = '+12025550161';
+  const { code } = await addCode(host, await storeKeys(host, shop), {
+    ...tomorrow(),
+    recipientPhone,
+  });
+  await enter(code);
+  await host.call(letGuestIn, { id: (await refused())[0]!.id });
+  const [sms] = await server.outbox(recipientPhone);
+  expect(sms!.body).toMatch(/^You can collect the keys now, until 01:40\./);
+  expect(sms!.body).toContain(code);
+  expect(sms!.body).not.toContain('Valid from');
+});
+
+it('never offers to let in a guest who only came to bring the keys back', async () => {
+  const booking = await storeKeys(host, shop);
+  const { code } = await addCode(host, booking);
+  await enter(code);
+  await enter(code, lookUpCode);
+  expect(await refused()).toMatchObject([{ cause: 'code_used', advice: 'holdsKeys' }]);
+  expect((await alerts())[0]!.body).toContain('may just be bringing them back');
+
+  await shop.partner.call(acceptReturnBySlot, { storeId: shop.storeId, slot: booking.slot });
+  expect(await refused()).toEqual([]);
+  await enter(code, lookUpCode);
+  expect(await refused()).toMatchObject([{ cause: 'code_used', advice: 'letIn' }]);
+});
+
+it('tells a waiting guest, and not the cleaner who brought them, that the keys are back', async () => {
+  const booking = await storeKeys(host, shop);
+  const [waiting, cleaning] = ['+12025550162', '+12025550163'];
+  const guest = await addCode(host, booking, { recipientPhone: waiting });
+  const cleaner = await addCode(host, booking, { recipientPhone: cleaning, reusable: true });
+  await enter((await addCode(host, booking)).code);
+  for (const { code } of [guest, cleaner]) await enter(code, lookUpCode);
+  const news = async (phone: string) =>
+    (await server.outbox(phone)).filter(({ body }) => body.includes('now at the store'));
+
+  for (const call of [acceptKeys, releaseKeys, acceptKeys]) await enter(cleaner.code, call);
+  expect(await news(waiting)).toHaveLength(1);
+  expect(await news(cleaning)).toEqual([]);
 });
 
 it('lets a let-in lapse after half an hour', async () => {

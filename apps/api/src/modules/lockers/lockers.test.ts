@@ -41,6 +41,7 @@ it('takes and releases keys, naming only the compartment', async () => {
     slot: 1,
     keyDescription: null,
     collectorName: null,
+    slotFreed: false,
   });
 });
 

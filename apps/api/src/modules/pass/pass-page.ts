@@ -1,5 +1,6 @@
 import { LANGUAGES, type Language } from '@latchway/shared/contracts/vocabulary';
 import { nextValidMoment } from '@latchway/shared/rules/codes';
+import { isOpenAt } from '@latchway/shared/rules/hours';
 import { html } from 'hono/html';
 import { detailRows, type Markup, type PageContent } from '../../infra/pages/page.ts';
 import { textIn } from '../../infra/text/text.ts';
@@ -18,19 +19,27 @@ const LANGUAGE_NAMES: Record<Language, string> = {
   pt: 'Português',
 };
 
-const SPENT: Standing[] = ['collected', 'expired', 'stopped'];
+const SPENT: Standing[] = ['collected', 'returned', 'ended', 'expired', 'stopped'];
 
 function standingNote(view: PassView, standing: Standing): Markup {
-  const { code, store, booking, now, t, clock, link } = view;
-  const from = clock.briefly(nextValidMoment(code, store.timezone, now), now);
-  const advice =
-    standing === 'collected' && booking.plan === 'single'
-      ? t('noReturn')
-      : t(`standing.${standing}.advice`, { opening: openingLine(view) });
+  const { code, store, now, t, clock, link } = view;
+  const start = nextValidMoment(code, store.timezone, now);
+  const isClosedAtStart = standing === 'too_early' && !isOpenAt(store, start);
   return html`<p class="note ${STANDING_TONES[standing]}">
-    <strong>${t(`standing.${standing}.title`, { from })}</strong>
-    <span class="small">${advice} <a href="${link()}">${t('checkAgain')}</a></span>
-  </p>`;
+      <strong>${t(`standing.${standing}.title`, { from: clock.briefly(start, now) })}</strong>
+      <span class="small">
+        ${t(`standing.${standing}.advice`, { opening: openingLine(view) })}
+        <a href="${link()}">${t('checkAgain')}</a>
+      </span>
+    </p>
+    ${standing === 'collected' && html`<p class="note small">${t('noReturn')}</p>`}
+    ${
+      isClosedAtStart &&
+      html`<p class="note warning">
+        <strong>${t('closedAtStart')}</strong>
+        <span class="small">${openingLine(view, start)}</span>
+      </p>`
+    }`;
 }
 
 function ticketOf(
@@ -74,7 +83,7 @@ function termsSection(
       [t('terms.daily'), code.dailyEarliest],
       [t('terms.uses'), t(code.reusable ? 'terms.reusable' : 'terms.once')],
     ])}
-    ${booking.plan === 'single' && standing !== 'collected' && html`<p class="note small">${t('noReturn')}</p>`}
+    ${booking.plan === 'single' && !SPENT.includes(standing) && html`<p class="note small">${t('noReturn')}</p>`}
     <p class="small muted">
       ${t('terms.storeTime', { zone: store.timezone.replaceAll('_', ' '), now: clock.dayAndTime(now) })}
     </p>

@@ -2,7 +2,7 @@ import { bookings, storeCodes } from '@latchway/db/schema/bookings';
 import { stores } from '@latchway/db/schema/stores';
 import { supportThreads } from '@latchway/db/schema/support';
 import { Injectable } from '@nestjs/common';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, ne, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { Database } from '../../infra/database/database.ts';
 
@@ -26,6 +26,7 @@ const preparePass = ({ orm }: Database) =>
         open24h: stores.open24h,
         accessNotes: stores.accessNotes,
       },
+      // There while this code's keys have not come back, even after the booking has ended.
       returnCode: { code: returnCodes.code, token: returnCodes.token },
       threadStatus: supportThreads.status,
     })
@@ -37,7 +38,7 @@ const preparePass = ({ orm }: Database) =>
       and(
         eq(returnCodes.bookingId, bookings.id),
         eq(returnCodes.kind, 'return'),
-        eq(returnCodes.status, 'active'),
+        ne(returnCodes.status, 'used'),
         eq(returnCodes.issuedForCodeId, storeCodes.id),
       ),
     )

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { gzipSync } from 'node:zlib';
-import { cancelBooking, getBooking } from '@latchway/shared/contracts/bookings';
+import { cancelBooking, confirmKeysBack, getBooking } from '@latchway/shared/contracts/bookings';
 import { revokeCollectionCode } from '@latchway/shared/contracts/codes';
 import { acceptKeys, releaseKeys } from '@latchway/shared/contracts/counter';
 import { everyDay } from '@latchway/shared/contracts/hours';
@@ -88,7 +88,36 @@ it('follows the keys from reservation to return', async () => {
   expect(await read(passUrl)).toContain(`>${returnCode}<`);
   expect(await read((await addCode(host, booking)).passUrl)).not.toContain(`>${returnCode}<`);
   await enter(acceptKeys, returnCode);
-  expect(await read(passUrl)).toContain('You collected the keys');
+  expect(await read(passUrl)).toContain('The keys have been returned');
+});
+
+it('tells the holder of the keys, and those after them, when the booking has ended', async () => {
+  const booking = await storeKeys(host, shop);
+  const [holder, next] = [
+    await addCode(host, booking, { reusable: true }),
+    await addCode(host, booking),
+  ];
+  await enter(releaseKeys, holder.code);
+  await host.call(confirmKeysBack, { id: booking.id });
+  expect(await read(holder.passUrl)).toContain('don’t go back to the store');
+  expect(await read(next.passUrl)).toContain('The booking has ended');
+});
+
+it('warns a guest who is due at 01:00 that the store is closed then, in the SMS too', async () => {
+  shop = await openShop(server, {
+    open24h: false,
+    hours: everyDay({ open: '07:00', close: '23:00' }),
+  });
+  const booking = await storeKeys(host, shop);
+  const night = await addCode(host, booking, { validFrom: '2027-06-03T01:00' });
+  expect(await read(night.passUrl)).toMatch(
+    /closed at that time.*Closed until Thu,? 3 Jun, 07:00/s,
+  );
+  expect(night.shareText).toMatch(/The store is closed until Thu,? 3 Jun, 07:00/);
+
+  const afternoon = await addCode(host, booking, { validFrom: '2027-06-03T15:00' });
+  expect(await read(afternoon.passUrl)).not.toContain('closed at that time');
+  expect(afternoon.shareText).toMatch(/The store closes Thu,? 3 Jun, 23:00/);
 });
 
 it('says when the store is closed, and that one-time keys do not come back', async () => {

@@ -11,6 +11,8 @@ export const STANDING_TONES = {
   keys_not_there: 'warning',
   to_return: 'info',
   collected: 'success',
+  returned: 'success',
+  ended: 'danger',
   expired: 'danger',
   revoked: 'danger',
   stopped: 'danger',
@@ -19,13 +21,9 @@ export type Standing = keyof typeof STANDING_TONES;
 
 /** The one thing that a collector most needs to know. It follows the counter's own rule. */
 export function standingOf(pass: Pass, now: Date): Standing {
-  if (pass.returnCode && canMove(pass.booking, 'return', now)) return 'to_return';
-  if (
-    pass.code.status !== 'revoked' &&
-    pass.code.lastUsedAt &&
-    !isLive(bookingAt(pass.booking, now))
-  )
-    return 'collected';
+  const { booking, code, returnCode } = pass;
+  if (returnCode || booking.heldByCodeId === code.id)
+    return canMove(booking, 'return', now) ? 'to_return' : 'collected';
   switch (collectionRefusal(pass, now)?.code) {
     case undefined:
       return isOpenAt(pass.store, now) ? 'ready' : 'ready_when_open';
@@ -34,9 +32,9 @@ export function standingOf(pass: Pass, now: Date): Standing {
     case 'keys_not_back':
       return 'keys_not_there';
     case 'code_used':
-      return 'collected';
+      return 'returned';
     case 'code_expired':
-      return 'expired';
+      return isLive(bookingAt(booking, now)) ? 'expired' : 'ended';
     case 'code_revoked':
       return 'revoked';
     default:

@@ -8,8 +8,8 @@ import type { PassView } from './view.ts';
 
 const CLOSURES_SHOWN = 3;
 
-export function openingLine({ store, now, t, clock }: PassView): string {
-  const { open, closesAt, opensAt } = openingStateAt(store, now);
+export function openingLine({ store, now, t, clock }: PassView, at = now): string {
+  const { open, closesAt, opensAt } = openingStateAt(store, at);
   const change = closesAt ?? opensAt;
   if (!change) return t(open ? 'store.always' : 'store.closed');
   return t(open ? 'store.openUntil' : 'store.opensAt', {

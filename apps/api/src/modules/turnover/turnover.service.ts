@@ -1,6 +1,7 @@
 import { bookings, sentTurnoverWarnings, storeCodes } from '@latchway/db/schema/bookings';
 import type { TurnoverWarning } from '@latchway/shared/contracts/turnover';
 import {
+  noticeFor,
   TURNOVER_HORIZON_MS,
   turnoverRisks,
   type TurnoverRisk,
@@ -8,7 +9,7 @@ import {
 import { toZonedIso } from '@latchway/shared/rules/zone';
 import { Injectable } from '@nestjs/common';
 import { and, eq, gte, inArray, isNull, lte, or, type SQL } from 'drizzle-orm';
-import { Clock, HOUR } from '../../infra/clock.ts';
+import { Clock } from '../../infra/clock.ts';
 import { Database } from '../../infra/database/database.ts';
 import type { Caller } from '../../infra/http/caller.ts';
 import { eachApart } from '../../infra/jobs/each-apart.ts';
@@ -52,14 +53,15 @@ export class TurnoverService {
   }
 
   private async warnOwners(): Promise<void> {
-    // Older arrivals have been told of; an hour covers a code that starts the moment it is made.
-    const recent = this.clock.after(-HOUR);
-    const risks = (await this.risks()).filter(({ at }) => at > recent);
-    await eachApart(this.db, risks, async ({ kind, at, code, record }) => {
+    const now = this.clock.now();
+    const recent = (await this.risks()).filter((risk) => noticeFor(risk, null, now));
+    await eachApart(this.db, recent, async (risk) => {
+      const { kind, at, code, record } = risk;
       const bookingId = record.booking.id;
+      const notice = noticeFor(risk, await this.keysLeftAt(record), now)!;
       const claimed = await this.db.orm
         .insert(sentTurnoverWarnings)
-        .values({ bookingId, aboutId: code?.id ?? bookingId, kind, at })
+        .values({ bookingId, aboutId: code?.id ?? bookingId, kind, at: notice })
         .onConflictDoNothing()
         .returning();
       if (claimed.length === 0) return;
@@ -70,6 +72,17 @@ export class TurnoverService {
         at,
       });
     });
+  }
+
+  /** Each collection makes a return code. */
+  private async keysLeftAt({ booking }: BookingRecord): Promise<Date | null> {
+    if (booking.status !== 'collected') return null;
+    const { bookingId, kind, status, createdAt } = storeCodes;
+    const [returnCode] = await this.db.orm
+      .select({ createdAt })
+      .from(storeCodes)
+      .where(and(eq(bookingId, booking.id), eq(kind, 'return'), eq(status, 'active')));
+    return returnCode?.createdAt ?? null;
   }
 
   /** The query finds the codes that could matter; the rule decides. */
