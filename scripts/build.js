@@ -85,20 +85,28 @@ async function compress(folder) {
 }
 
 /** Gathers the built server, its dependencies and the web app in `release`, for the npm package. */
-export async function assembleRelease() {
-  await remove('release');
-  const flags = [
-    '--prod',
-    '--ignore-scripts',
-    // Keeps to the lockfile's versions, which the legacy way of deploying doesn't.
-    '--config.inject-workspace-packages=true',
-    // npm leaves symbolic links out of a package, and never finishes packing hard links.
-    '--config.node-linker=hoisted',
-    '--config.package-import-method=copy',
-  ];
-  await run(['pnpm', '--filter=@latchway/api', 'deploy', ...flags, 'release/api'], {
-    ...SET_UP,
-    env: { npm_config_global: 'false' },
-  });
-  await cp(join(ROOT, WEB), join(ROOT, 'release/mobile/dist'), { recursive: true });
-}
+export const assembleRelease = () =>
+  whenStale(
+    {
+      name: 'release',
+      inputs: ['pnpm-lock.yaml', 'packages', 'apps/api', WEB],
+      outputs: ['release/mobile'],
+    },
+    async () => {
+      await remove('release');
+      const flags = [
+        '--prod',
+        '--ignore-scripts',
+        // Keeps to the lockfile's versions, which the legacy way of deploying doesn't.
+        '--config.inject-workspace-packages=true',
+        // npm leaves symbolic links out of a package, and never finishes packing hard links.
+        '--config.node-linker=hoisted',
+        '--config.package-import-method=copy',
+      ];
+      await run(['pnpm', '--filter=@latchway/api', 'deploy', ...flags, 'release/api'], {
+        ...SET_UP,
+        env: { npm_config_global: 'false' },
+      });
+      await cp(join(ROOT, WEB), join(ROOT, 'release/mobile/dist'), { recursive: true });
+    },
+  );

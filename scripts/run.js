@@ -30,15 +30,18 @@ async function testOnPostgres() {
 
 const SERVER = IS_PACKAGED ? [] : [install, buildServer];
 const EVERYTHING = IS_PACKAGED ? [] : [...SERVER, buildWeb];
+const RELEASE = IS_PACKAGED ? [] : [...EVERYTHING, assembleRelease];
 
-// npm also runs `prepare` on a plain install in the checkout, which has no use for a package.
-const isPacking = process.env.npm_command === 'pack' || !process.env.INIT_CWD?.startsWith(ROOT);
+// To install from a git URL, npm clones into its cache and runs `prepare` but not `prepack`.
+// It also runs `prepare` on a plain install in a checkout, which has no use for a release.
+const isClonedByNpm = ROOT.includes('_cacache');
 
 const COMMANDS = {
   start: [...EVERYTHING, () => enter('main.js')],
   ops: [...SERVER, () => enter('ops/main.js')],
   build: EVERYTHING,
-  prepare: isPacking && !IS_PACKAGED ? [...EVERYTHING, assembleRelease] : [],
+  prepack: RELEASE,
+  prepare: isClonedByNpm ? RELEASE : [],
   pnpm: [install, () => run(['pnpm', ...args])],
   lint: [install, () => run(['eslint', '.']), () => run(['prettier', '--check', '.'])],
   typecheck: [install, () => run(['turbo', 'run', 'typecheck', '--continue'])],

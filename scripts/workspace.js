@@ -4,6 +4,12 @@ import { once } from 'node:events';
 import { existsSync, readFileSync } from 'node:fs';
 import { delimiter, join, resolve } from 'node:path';
 
+// Older releases would fail further on, with errors that don't name the cause.
+if (!process.features.require_module) {
+  console.error(`Latchway needs Node 20.19, 22.12 or later. This is ${process.version}.`);
+  process.exit(1);
+}
+
 export const ROOT = resolve(import.meta.dirname, '..');
 
 /** The npm package holds a finished build in `release`, and no sources. */

@@ -1,6 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
@@ -25,7 +25,7 @@ const SOURCES = {
   package: () =>
     join(
       folder,
-      npm(ROOT, 'pack', '--silent', '--pack-destination', folder).trim().split('\n').pop(),
+      npm(ROOT, 'pack', '--loglevel=error', '--pack-destination', folder).trim().split('\n').pop(),
     ),
   'git URL': () => `git+${pathToFileURL(ROOT)}`,
 };
@@ -35,6 +35,8 @@ test.each(Object.keys(SOURCES))('an install from the %s runs the main flow', asy
   mkdirSync(cwd);
   writeFileSync(join(cwd, 'package.json'), '{}');
   npm(cwd, 'install', SOURCES[source]());
+  const files = readdirSync(join(cwd, 'node_modules/latchway'), { recursive: true });
+  expect(files.filter((file) => /^apps|\.(ts|map)$|^\.(env|data)/.test(file))).toEqual([]);
   const { url, end } = await startInstance({}, { command: ['node_modules/.bin/latchway'], cwd });
   onTestFinished(() => end('SIGKILL'));
 
@@ -61,6 +63,7 @@ test.each(Object.keys(SOURCES))('an install from the %s runs the main flow', asy
 
   const [, script] = (await (await fetch(`${url}/home`)).text()).match(/<script src="([^"]+)"/);
   expect((await fetch(url + script)).headers.get('cache-control')).toContain('immutable');
+  expect((await fetch(`${url}/v1/docs/swagger-ui-bundle.js`)).status).toBe(200);
   expect(await end()).toBe(0);
   expect(npm(cwd, 'exec', 'latchway', 'ops', 'backup', 'all.gz')).toMatch(/Wrote \d+ rows/);
 });

@@ -1,5 +1,6 @@
 import { PlaceFile } from '@latchway/places/place-files';
 import { Command } from 'commander';
+import { explainFailure } from '../../infra/explain-failure.ts';
 import { withApp } from '../with-app.ts';
 
 const PROGRESS_STEP = 10;
@@ -17,12 +18,18 @@ export const command = new Command('load-places')
     await withApp(async (app) => {
       for (const { path, file } of files) {
         let reported = 0;
-        const { postcodes, addresses, skipped } = await app.get(PlaceLoader).load(file, () => {
+        const report = () => {
           const percent = Math.floor(file.progress * 100);
           if (percent < reported + PROGRESS_STEP) return;
           reported = percent;
           console.error(`${path}: ${percent}%`);
-        });
+        };
+        const { postcodes, addresses, skipped } = await app
+          .get(PlaceLoader)
+          .load(file, report)
+          .catch((error: Error) => {
+            throw new Error(`${path}: ${explainFailure(error)}`);
+          });
         console.log(
           `${path}: loaded ${postcodes} postcode rows and ${addresses} addresses, skipped ${skipped} unusable rows`,
         );
