@@ -1,9 +1,10 @@
 import { openCabinet } from '@latchway/api/test/cabinet';
 import { startServer, type TestServer } from '@latchway/api/test/harness';
-import { toggleKey } from '@latchway/shared/contracts/fobs';
+import { getTagSheet, toggleKey } from '@latchway/shared/contracts/fobs';
 import { keyTagText } from '@latchway/shared/rules/key-tag';
 import type { Page } from 'playwright-core';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { cameraFacing } from './support/counter.ts';
 import {
   expectAccessible,
   fill,
@@ -92,11 +93,44 @@ test('an offline tap is queued, survives a reload, and syncs when back online', 
   await page.context().setOffline(true);
   await page.unrouteAll();
   await page.context().setOffline(false);
-  await see(page, /^Attic: your tap of .* didn’t move the key/);
+  await see(page, /^Attic · Mill House: your tap of .* didn’t move the key/);
   await seeNo(page, /waiting to sync/);
   await screenshot(page, 'scan-late-phone');
   expect(await office.log(key)).toMatchObject([{ type: 'out', actorName: 'Ana' }]);
   expect((await office.read(contested)).holderName).toBe('Maya');
+});
+
+test('in a basement the app starts, and a printed tag sends a key out to a contact', async () => {
+  const office = await openCabinet(server);
+  const [key] = await Promise.all([office.addKey('Boiler room'), office.addContact('Dev Patel')]);
+  const paper = await openWindow(server, '/welcome');
+  await paper.setContent((await office.manager.call(getTagSheet, { keyIds: key.id })).html);
+  const browserArgs = await cameraFacing(paper);
+  const page = await openWindow(server, '/home', {
+    as: office.manager,
+    browserArgs,
+    serviceWorkers: 'allow',
+  });
+  await page.evaluate('navigator.serviceWorker.ready.then(() => true)');
+  const saved = () => page.evaluate<string>('JSON.stringify(localStorage)');
+  await eventually(saved).toContain('Dev Patel');
+  await eventually(saved).toContain('latchway.fobs.terms');
+
+  await page.context().setOffline(true);
+  await page.reload();
+  await tap(page, 'Tap fob');
+  await page.getByRole('radio', { name: 'Contact' }).click();
+  await tap(page, /^Contact:/);
+  await fill(page, 'Search contacts', 'patel');
+  await tap(page, /Dev Patel/);
+  await tap(page, 'Scan a QR tag');
+  await see(page, 'Out with Dev Patel');
+  await tap(page, 'Close the camera');
+  await see(page, /waiting to sync/);
+  expect(await office.log(key)).toEqual([]);
+
+  await page.context().setOffline(false);
+  await eventually(() => office.read(key)).toMatchObject({ holderName: 'Dev Patel' });
 });
 
 test('an overdue contractor is chased, replies without an account, and the manager confirms', async () => {
@@ -205,6 +239,8 @@ test('a stock-take shows what is missing or unexpected', async () => {
   await see(page, 'Counted: 1 of 2');
   await screenshot(page, 'stock-count-phone');
 
+  await tap(page, 'Finish and compare');
+  await see(page, 'Finish with 1 key not counted?');
   await tap(page, 'Finish and compare');
   await Promise.all([see(page, 'Recorded as: Out'), see(page, 'Meter box'), see(page, '0A1B2C3D')]);
   await screenshot(page, 'stock-report-phone');

@@ -140,7 +140,7 @@ test('unknown columns are mapped by hand, a row is fixed in place, and a second 
   expect((await keysOf(manager)).map(({ label }) => label)).toEqual(['Cellar', 'Front', 'Loft']);
 });
 
-test('5,000 rows are previewed in a virtualised list, imported, and exported from the board', async () => {
+test('5,000 rows are previewed in a virtualised list, imported across a lost answer, and exported', async () => {
   const manager = await server.signUp('office');
   const page = await openWindow(server, '/import', { as: manager, size: 'desk' });
   const lines = Array.from({ length: 5000 }, (_, index) => `Bunch ${index},Flat ${index % 100}`);
@@ -148,7 +148,20 @@ test('5,000 rows are previewed in a virtualised list, imported, and exported fro
   await tap(page, 'Preview');
   await see(page, '5,000 keys will be created');
   expect(await textOf(page, /^Bunch \d+$/).count()).toBeLessThan(200);
+
+  // The third part reaches the server, but its answer is lost.
+  let parts = 0;
+  await page.route('**/v1/import', async (route) => {
+    if (++parts !== 3) return route.continue();
+    await route.fetch();
+    await route.abort();
+  });
   await tap(page, 'Confirm');
+  await see(page, 'The rows imported so far are saved');
+  await see(page, 'Rows imported: 1,000 of 5,000');
+  await screenshot(page, 'import-stopped-desk');
+  await tap(page, 'Try again');
+  await see(page, '5,000 keys created');
   await tap(page, 'See the keys');
 
   await tap(page, 'Export');

@@ -1,9 +1,7 @@
-import { startServer, type TestServer } from '@latchway/api/test/harness';
+import { openCabinet } from '@latchway/api/test/cabinet';
+import { startServer, type Client, type TestServer } from '@latchway/api/test/harness';
 import { listContacts } from '@latchway/shared/contracts/contacts';
 import { toggleKey } from '@latchway/shared/contracts/fobs';
-import { importKeys } from '@latchway/shared/contracts/imports';
-import { acceptInvitation, createInvitation } from '@latchway/shared/contracts/invitations';
-import { getKey, listKeys } from '@latchway/shared/contracts/keys';
 import { getOffice, updateOffice } from '@latchway/shared/contracts/office';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import {
@@ -49,28 +47,27 @@ test.each(['phone', 'desk'] as const)(
   },
 );
 
-test('a leaver is removed and their key is booked in', async () => {
-  const manager = await server.signUp('office');
-  const invitation = await manager.call(createInvitation, {
-    email: 'leaver@example.org',
-    role: 'staff',
-  });
-  const leaver = await server.signIn('leaver@example.org');
-  await leaver.call(acceptInvitation, { id: invitation.id });
-  await leaver.call(importKeys, { rows: [{ label: 'Front' }] });
-  const { id } = (await leaver.call(listKeys)).items[0]!;
-  await leaver.call(toggleKey, { id });
+test('leavers’ keys are handed to a colleague, or booked in', async () => {
+  const office = await openCabinet(server);
+  const [ana, ben] = await Promise.all([office.addStaff('Ana'), office.addStaff('Ben')]);
+  const keys = await Promise.all([office.addKey('Front'), office.addKey('Back')]);
+  for (const { id } of keys) await ana.call(toggleKey, { id });
+  const page = await openWindow(server, '/office', { as: office.manager });
 
-  const page = await openWindow(server, '/office', { as: manager });
-  await tap(page, /leaver@example.org · 1 key out/);
-  await tap(page, 'Remove from office');
-  await tap(page, 'Back in the office');
-  await screenshot(page, 'office-remove-phone');
-  await tap(page, 'Remove from office');
-  await seeNo(page, 'leaver@example.org');
-  await expect
-    .poll(async () => (await manager.call(getKey, { id })).status, { timeout: 30_000 })
-    .toBe('in_office');
+  async function remove(leaver: Client, receiver: string) {
+    await tap(page, new RegExp(`${leaver.user.email} · 2 keys out`));
+    await tap(page, 'Remove from office');
+    await tap(page, receiver);
+    await screenshot(page, 'office-remove-phone');
+    await tap(page, 'Remove from office');
+    await see(page, `${leaver.user.name} was removed`);
+    await seeNo(page, leaver.user.email);
+    return Promise.all(keys.map(office.read));
+  }
+  expect(await remove(ana, 'Ben')).toMatchObject(keys.map(() => ({ holderName: 'Ben' })));
+  expect(await remove(ben, 'Back in the office')).toMatchObject(
+    keys.map(() => ({ status: 'in_office' })),
+  );
 });
 
 test.each(['phone', 'desk'] as const)(

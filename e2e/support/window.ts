@@ -40,6 +40,8 @@ export async function openWindow(
     locale: 'en-GB',
     timezoneId: 'Europe/London',
     reducedMotion: 'reduce',
+    // Or every window would download the whole app.
+    serviceWorkers: 'block',
     permissions: [
       'clipboard-read',
       'clipboard-write',

@@ -5,6 +5,7 @@ import { Pill } from '@/components/pill';
 import { Screen } from '@/components/screen';
 import { Empty, NoMatches } from '@/components/states';
 import { Table, type Column } from '@/components/table';
+import { TwoLines } from '@/features/board/two-lines';
 import { ExportButton } from '@/features/exports/export-button';
 import { usePagedCall } from '@/lib/api';
 import { useTranslation } from '@/lib/text';
@@ -19,7 +20,12 @@ export function ActivityScreen() {
   const query = usePagedCall(listEvents, view.filters, { keepPrevious: true });
 
   const columns: Column<KeyEvent>[] = [
-    { key: 'key', title: t('filters.key'), flex: 4, cell: (event) => event.keyLabel },
+    {
+      key: 'key',
+      title: t('filters.key'),
+      flex: 5,
+      cell: (event) => <TwoLines first={event.keyLabel} second={event.propertyName} />,
+    },
     {
       key: 'what',
       title: t('columns.what'),

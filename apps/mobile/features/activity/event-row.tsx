@@ -1,5 +1,6 @@
 import type { KeyEvent } from '@latchway/shared/contracts/events';
 import type { KeyEventType } from '@latchway/shared/contracts/vocabulary';
+import { keyName } from '@latchway/shared/rules/keys';
 import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Bell from 'lucide-react-native/icons/bell';
@@ -77,7 +78,7 @@ export function EventRow({ event, ofOneKey }: { event: KeyEvent; ofOneKey?: bool
         subtitle: [formatDateTime(event.at), peopleOf(event)].filter(Boolean).join(' · '),
       }
     : {
-        title: event.keyLabel,
+        title: keyName(event.keyLabel, event.propertyName),
         subtitle: [what, peopleOf(event)].filter(Boolean).join(' · '),
         value: shortTime(event.at),
         href: `/keys/${event.keyId}`,

@@ -5,11 +5,9 @@ import { useState } from 'react';
 import { AddButton, IconButton } from '@/components/button';
 import { Card } from '@/components/card';
 import { Checkbox } from '@/components/checkbox';
-import { Stack } from '@/components/layout';
 import { Screen } from '@/components/screen';
 import { NoMatches } from '@/components/states';
 import { Table, type Column } from '@/components/table';
-import { Text } from '@/components/text';
 import { useIsDesk } from '@/components/theme';
 import { ExportButton } from '@/features/exports/export-button';
 import { KeyPill, KeyRow } from '@/features/keys/key-row';
@@ -20,20 +18,8 @@ import { formatRelative } from '@/lib/time';
 import { BoardChips, BoardSearch } from './board-filters';
 import { BulkBar } from './bulk-bar';
 import { MovementChart } from './movement-chart';
+import { TwoLines } from './two-lines';
 import { useBoardFilters } from './use-board-filters';
-
-function TwoLines({ first, second }: { first: string; second: string }) {
-  return (
-    <Stack gap="none">
-      <Text variant="strong" numberOfLines={1}>
-        {first}
-      </Text>
-      <Text variant="small" tone="muted" numberOfLines={1}>
-        {second}
-      </Text>
-    </Stack>
-  );
-}
 
 function useColumns(): Column<Key>[] {
   const { t } = useTranslation('board');
@@ -53,7 +39,7 @@ function useColumns(): Column<Key>[] {
       flex: 3,
       cell: (key) => <KeyPill keyRecord={key} />,
     },
-    { key: 'holder', title: t('columns.holder'), flex: 4, cell: (key) => key.holderName },
+    { key: 'holder', title: t('columns.holder'), flex: 5, cell: (key) => key.holderName },
     {
       key: 'due',
       title: t('columns.due'),

@@ -11,11 +11,22 @@ import { Sheet } from '@/components/sheet';
 import { QueryState } from '@/components/states';
 import { Text } from '@/components/text';
 import { useCall } from '@/lib/api';
+import { useIsOnline } from '@/lib/connection';
+import { fold, searchLocally } from '@/lib/search';
 import { useTranslation } from '@/lib/text';
 import { ContactForm } from './contact-form';
 import { describeContact } from './describe-contact';
+import { useSavedContacts } from './saved-contacts';
 
 const MATCHES_SHOWN = 20;
+
+function firstMatches(saved: Contact[], q: string) {
+  const found = searchLocally(saved, q, ({ name, phone, email }) =>
+    fold([name, phone, email].join(' ')),
+  );
+  const items = found.slice(0, MATCHES_SHOWN);
+  return { items, nextCursor: found[MATCHES_SHOWN]?.id ?? null };
+}
 
 interface ContactPickerProps {
   value: Contact | null | undefined;
@@ -35,6 +46,9 @@ export function ContactPicker({ value, onChange, label, error }: ContactPickerPr
     { q, limit: MATCHES_SHOWN },
     { enabled: view === 'search', keepPrevious: true },
   );
+  const saved = useSavedContacts();
+  const isOnline = useIsOnline();
+  const shown = isOnline || !saved ? matches : { ...matches, data: firstMatches(saved, q) };
   const title = label ?? t('contact');
 
   function close() {
@@ -79,7 +93,7 @@ export function ContactPicker({ value, onChange, label, error }: ContactPickerPr
                 title={t('new')}
                 onPress={() => setView('add')}
               />
-              <QueryState query={matches}>
+              <QueryState query={shown}>
                 {({ items, nextCursor }) => (
                   <>
                     {items.map((contact) => (

@@ -1,3 +1,4 @@
+import { keyName } from '@latchway/shared/rules/keys';
 import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import { Button } from '@/components/button';
@@ -60,7 +61,7 @@ export function LatestTaps({ taps }: { taps: QueuedTap[] }) {
           key={tap.tapId}
           icon={ICONS[tap.intent]}
           tone={TONES[tap.intent]}
-          title={tap.label}
+          title={keyName(tap.label, tap.propertyName)}
           subtitle={describeTap(tap)}
           value={
             tap.state === 'waiting' ? (

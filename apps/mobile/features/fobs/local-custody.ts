@@ -1,6 +1,7 @@
 import type { FobKey } from '@latchway/shared/contracts/fobs';
 import { applyTap, type Custody, type Holder, type Tap } from '@latchway/shared/rules/custody';
 import { useMemo } from 'react';
+import { fold, searchLocally } from '@/lib/search';
 import { useSession } from '@/lib/session';
 import { serverNow, useFobMap } from './fob-map';
 import { isUnsynced, useTaps, type Loan, type QueuedTap } from './tap-queue';
@@ -68,12 +69,6 @@ export function useLocalKeys(): FobKey[] {
   }, [sorted, taps]);
 }
 
-const fold = (text: string) =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-
 const searchTexts = new WeakMap<FobKey, string>();
 
 function searchText(key: FobKey): string {
@@ -85,8 +80,5 @@ function searchText(key: FobKey): string {
   return text;
 }
 
-/** Keys that match every word, whatever its case and accents. */
-export function searchKeys(keys: FobKey[], query: string): FobKey[] {
-  const words = fold(query).split(/\s+/).filter(Boolean);
-  return keys.filter((key) => words.every((word) => searchText(key).includes(word)));
-}
+export const searchKeys = (keys: FobKey[], query: string): FobKey[] =>
+  searchLocally(keys, query, searchText);

@@ -1,6 +1,7 @@
 import type { Contact } from '@latchway/shared/contracts/contacts';
 import { id, instant } from '@latchway/shared/contracts/fields';
 import { moveKeys } from '@latchway/shared/contracts/fobs';
+import { keyName } from '@latchway/shared/rules/keys';
 import { useState } from 'react';
 import { Controller } from 'react-hook-form';
 import { goBack } from '@/components/back-button';
@@ -50,7 +51,11 @@ export function LogOutScreen() {
   return (
     <Screen
       title={t('logOut.title')}
-      subtitle={onlyKey?.label ?? t('logOut.keys', { count: keyIds.length })}
+      subtitle={
+        onlyKey
+          ? keyName(onlyKey.label, onlyKey.propertyName)
+          : t('logOut.keys', { count: keyIds.length })
+      }
       back={origin}
       unsaved={form.formState.isDirty}
       footer={

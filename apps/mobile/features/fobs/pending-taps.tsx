@@ -1,12 +1,15 @@
+import { keyName } from '@latchway/shared/rules/keys';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { Stack } from '@/components/layout';
 import { useTranslation } from '@/lib/text';
 import { formatDateTime } from '@/lib/time';
-import { dismissTap, needsNotice, syncTaps, useTaps } from './tap-queue';
+import { dismissTap, needsNotice, syncTaps, useTaps, type QueuedTap } from './tap-queue';
 
-const LABELS_SHOWN = 5;
+const LABELS_SHOWN = 3;
+
+const nameOf = (tap: QueuedTap) => keyName(tap.label, tap.propertyName);
 
 /** Taps that have not reached the server, and those that it refused or found to be late. */
 export function PendingTaps({ keyId }: { keyId?: string }) {
@@ -16,7 +19,7 @@ export function PendingTaps({ keyId }: { keyId?: string }) {
   const noticed = taps.filter(needsNotice);
   if (waiting.length + noticed.length === 0) return null;
 
-  const labels = [...new Set(waiting.map((tap) => tap.label))];
+  const labels = [...new Set(waiting.map(nameOf))];
   return (
     <Stack gap="sm">
       {waiting.length > 0 && (
@@ -25,7 +28,7 @@ export function PendingTaps({ keyId }: { keyId?: string }) {
           icon={CloudOff}
           title={t('queue.waiting', { count: waiting.length })}
           message={
-            labels.slice(0, LABELS_SHOWN).join(', ') + (labels.length > LABELS_SHOWN ? '…' : '')
+            labels.slice(0, LABELS_SHOWN).join('\n') + (labels.length > LABELS_SHOWN ? '…' : '')
           }
           action={
             <Button compact variant="secondary" label={t('queue.syncNow')} onPress={syncTaps} />
@@ -36,7 +39,7 @@ export function PendingTaps({ keyId }: { keyId?: string }) {
         <Banner
           key={tap.tapId}
           tone={tap.state === 'refused' ? 'danger' : 'warning'}
-          title={t('queue.notMoved', { label: tap.label, time: formatDateTime(tap.at) })}
+          title={t('queue.notMoved', { label: nameOf(tap), time: formatDateTime(tap.at) })}
           message={tap.reason ?? t('queue.late')}
           action={
             <>

@@ -105,7 +105,7 @@ test('offline taps are queued and sync on reconnect; a refused one blocks nothin
   await setConnected(true);
   await becomes(key, { status: 'out' });
   expect(await log(key)).toEqual(['out']);
-  await screen.findByText(/^Attic: your tap of .* didn’t move the key/);
+  await screen.findByText(/^Attic · .*: your tap of .* didn’t move the key/);
 });
 
 test('the queue outlives a lost answer and a sign-out, and belongs to one person', async () => {

@@ -6,10 +6,11 @@ import { useSession } from '@/lib/session';
 import { t } from '@/lib/text';
 import { signal } from './feedback';
 import { serverNow, useFobMap } from './fob-map';
+import { placeOf } from './key-lines';
 import { holderFor, predictTap, withUnsentTaps, type Held } from './local-custody';
 import { enqueueTap, useTaps, type Loan, type QueuedTap } from './tap-queue';
 
-export type TappableKey = Held & Pick<FobKey, 'label'>;
+export type TappableKey = Held & Pick<FobKey, 'label' | 'propertyName' | 'hook'>;
 
 export interface TapChoice {
   /** Left out, the tap toggles. */
@@ -39,6 +40,7 @@ export function tapKey(cached: TappableKey, { intent, loan }: TapChoice = {}): s
     userId,
     keyId: key.id,
     label,
+    propertyName: key.propertyName,
     at: new Date(at).toISOString(),
     intent: result.intent,
     loan,
@@ -50,7 +52,7 @@ export function tapKey(cached: TappableKey, { intent, loan }: TapChoice = {}): s
 
   const message = t('fobs:tap.summary', { label, result: describeTap(tap) });
   return signal('success', message, {
-    detail: tap.state === 'waiting' ? t('fobs:queue.savedHere') : undefined,
+    detail: tap.state === 'waiting' ? t('fobs:queue.savedHere') : placeOf(key),
   });
 }
 

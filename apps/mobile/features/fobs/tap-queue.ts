@@ -19,6 +19,7 @@ export interface QueuedTap {
   userId: string;
   keyId: string;
   label: string;
+  propertyName?: string;
   at: string;
   intent: TapIntent;
   /** Set when the key goes out to a contact instead of the tapper. */

@@ -1,7 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
+import { useSavedContacts } from '@/features/contacts/saved-contacts';
 import { onReconnect } from '@/lib/connection';
+import { keepAppOffline } from '@/lib/offline-app';
 import { useHasRole, useSession } from '@/lib/session';
 import { t } from '@/lib/text';
 import { signal } from './feedback';
@@ -30,14 +32,16 @@ function announceAnswers(taps: QueuedTap[], before: QueuedTap[]): void {
 
 /**
  * Mounted once while someone is signed in. It sends queued taps from whichever screen is open, and
- * keeps the fob map fresh enough for a walk into a basement.
+ * keeps the app, the fob map and the contacts ready for a walk into a basement.
  */
 export function TapSync(): null {
   const userId = useSession((session) => session.user?.id);
   const keepsKeys = useHasRole('host', 'manager', 'staff');
+  useSavedContacts();
 
   useEffect(() => {
     if (!userId || !keepsKeys) return;
+    keepAppOffline();
     const catchUp = () => void syncTaps().then(refreshFobMap);
     void restoreTaps(userId).finally(catchUp);
 

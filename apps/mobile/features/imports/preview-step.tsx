@@ -1,4 +1,3 @@
-import { importKeys } from '@latchway/shared/contracts/imports';
 import { fieldsOf, type ColumnMap } from '@latchway/shared/sheets/columns';
 import { KEY_COLUMNS, type KeyColumn } from '@latchway/shared/sheets/key-columns';
 import type { KeyRecord } from '@latchway/shared/sheets/key-sheet';
@@ -10,14 +9,16 @@ import { Toggle } from '@/components/fields/switch-field';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 import { useIsDesk } from '@/components/theme';
-import { reasonOf, useAction } from '@/lib/api';
+import { reasonOf } from '@/lib/api';
 import { useSession } from '@/lib/session';
 import { useTranslation } from '@/lib/text';
 import { MAIN_FIELDS } from './downloads';
+import { ProgressStep } from './progress-step';
 import { ResultStep } from './result-step';
 import { RowEditor } from './row-editor';
 import { RowsTable } from './rows-table';
-import { IMPORT_TIMEOUT_MS, rejectedRows, useImportDraft, type DraftRow } from './use-import-draft';
+import { rejectedRows, useImportDraft, type DraftRow } from './use-import-draft';
+import { useImportRun } from './use-import-run';
 
 interface PreviewStepProps {
   fileName: string;
@@ -39,22 +40,18 @@ export function PreviewStep({ fileName, records, columns, onBack, onFinished }: 
   const [filter, setFilter] = useState<DraftRow['state'] | 'all'>('all');
   const [editing, setEditing] = useState<DraftRow | null>(null);
   const draft = useImportDraft(records, personal);
-  const confirm = useAction(importKeys, { inlineError: true, timeoutMs: IMPORT_TIMEOUT_MS });
+  const run = useImportRun();
   const fields = fieldsOf(KEY_COLUMNS).filter(
     (field) => MAIN_FIELDS.includes(field) || field in columns,
   );
 
-  if (confirm.data) {
-    const rejected = rejectedRows(draft.rows, confirm.data.errors);
+  if (run.result) {
+    const rejected = rejectedRows(draft.rows, run.result.errors);
     return (
-      <ResultStep
-        result={confirm.data}
-        rejected={rejected}
-        fields={fields}
-        onFinished={onFinished}
-      />
+      <ResultStep result={run.result} rejected={rejected} fields={fields} onFinished={onFinished} />
     );
   }
+  if (run.hasStarted) return <ProgressStep fileName={fileName} run={run} onLeave={onFinished} />;
 
   const rowsIn = (state: typeof filter) =>
     draft.rows.filter((row) => state === 'all' || row.state === state);
@@ -62,13 +59,9 @@ export function PreviewStep({ fileName, records, columns, onBack, onFinished }: 
     .map((value) => ({ value, count: rowsIn(value).length }))
     .filter(({ value, count }) => count > 0 || value === filter)
     .map(({ value, count }) => ({ value, label: t(`preview.filter.${value}`, { count }) }));
-  const failure = confirm.error ?? draft.checkError;
+  const failure = draft.checkError;
   const count = draft.ready.length;
-  const stage = confirm.isPending
-    ? 'importing'
-    : draft.isChecked || failure
-      ? 'willCreate'
-      : 'checking';
+  const stage = draft.isChecked || failure ? 'willCreate' : 'checking';
   const confirmation = (
     <>
       <Text variant="small" tone="muted" center role="status">
@@ -78,8 +71,7 @@ export function PreviewStep({ fileName, records, columns, onBack, onFinished }: 
         compact={isDesk}
         label={t('preview.confirm')}
         disabled={!draft.isChecked || count === 0}
-        loading={confirm.isPending}
-        onPress={() => confirm.mutate({ rows: draft.ready, personal, fileName })}
+        onPress={() => run.start({ rows: draft.ready, personal, fileName })}
       />
     </>
   );
@@ -98,9 +90,7 @@ export function PreviewStep({ fileName, records, columns, onBack, onFinished }: 
       <Banner
         tone="danger"
         message={failure && reasonOf(failure)}
-        action={
-          draft.checkError && <Button compact label={t('kit:retry')} onPress={draft.recheck} />
-        }
+        action={<Button compact label={t('kit:retry')} onPress={draft.recheck} />}
       />
       {draft.existingCount > 0 && (
         <Banner
@@ -111,6 +101,7 @@ export function PreviewStep({ fileName, records, columns, onBack, onFinished }: 
           action={
             <Button
               compact
+              variant="secondary"
               label={t(draft.skipsExisting ? 'preview.repeat' : 'preview.skip')}
               onPress={() => draft.setSkipsExisting(!draft.skipsExisting)}
             />
@@ -127,7 +118,7 @@ export function PreviewStep({ fileName, records, columns, onBack, onFinished }: 
         value={filter}
         onChange={setFilter}
       />
-      <RowsTable rows={rowsIn(filter)} onRowPress={confirm.isPending ? undefined : setEditing} />
+      <RowsTable rows={rowsIn(filter)} onRowPress={setEditing} />
       {editing && (
         <RowEditor
           row={editing}

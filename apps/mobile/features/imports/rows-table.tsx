@@ -1,3 +1,4 @@
+import { fullAddress } from '@latchway/shared/sheets/key-sheet';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { Row } from '@/components/layout';
 import { ListRow } from '@/components/list-row';
@@ -5,8 +6,8 @@ import { Pill } from '@/components/pill';
 import { Empty } from '@/components/states';
 import { Table, type Column } from '@/components/table';
 import { Text } from '@/components/text';
+import { TwoLines } from '@/features/board/two-lines';
 import { useTranslation } from '@/lib/text';
-import { MAIN_FIELDS } from './downloads';
 import type { DraftRow } from './use-import-draft';
 
 const TONES = { ready: 'success', rejected: 'danger', existing: 'neutral' } as const;
@@ -16,7 +17,7 @@ export function RowsTable({
   onRowPress,
 }: {
   rows: DraftRow[];
-  onRowPress?: (row: DraftRow) => void;
+  onRowPress: (row: DraftRow) => void;
 }) {
   const { t } = useTranslation('imports');
   const pillOf = ({ state }: DraftRow) => (
@@ -31,16 +32,25 @@ export function RowsTable({
 
   const columns: Column<DraftRow>[] = [
     { key: 'row', title: t('preview.row'), flex: 0.45, cell: ({ row }) => String(row) },
-    ...MAIN_FIELDS.map((field) => ({
-      key: field,
-      title: t(`sheets:field.${field}`),
-      flex: field === 'address' ? 1.6 : field === 'fobUid' ? 1.3 : 1,
-      cell: ({ values }: DraftRow) => values[field],
-    })),
+    { key: 'label', title: t('sheets:field.label'), flex: 1.4, cell: ({ values }) => values.label },
+    {
+      key: 'property',
+      title: t('sheets:field.property'),
+      flex: 2.2,
+      cell: ({ values }) => (
+        <TwoLines first={values.property || t('sheets:unassigned')} second={fullAddress(values)} />
+      ),
+    },
+    {
+      key: 'fobUid',
+      title: t('sheets:field.fobUid'),
+      flex: 1.6,
+      cell: ({ values }) => values.fobUid,
+    },
     {
       key: 'state',
       title: t('preview.status'),
-      flex: 1.5,
+      flex: 1.9,
       cell: (row) => problemOf(row) ?? <Row>{pillOf(row)}</Row>,
     },
   ];
@@ -63,7 +73,7 @@ export function RowsTable({
             .filter(Boolean)
             .join(' · ')}
           value={pillOf(row)}
-          onPress={onRowPress && (() => onRowPress(row))}
+          onPress={() => onRowPress(row)}
         >
           {problemOf(row)}
         </ListRow>

@@ -25,12 +25,13 @@ export function useImportDraft(fromFile: KeyRecord[], personal: boolean) {
   const check = useAction(checkImport, { inlineError: true, timeoutMs: IMPORT_TIMEOUT_MS });
   const { mutate } = check;
   const recheck = useCallback(() => {
-    const rows = local.keys.map(({ row, label, property, address, fobUid }) => ({
+    const rows = local.keys.map(({ row, label, property, address, fobUid, hook }) => ({
       row,
       label,
       property,
       address,
       fobUid,
+      hook,
     }));
     mutate({ rows, personal }, { onSuccess: setAnswer });
   }, [local, personal, mutate]);

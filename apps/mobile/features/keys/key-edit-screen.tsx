@@ -1,5 +1,6 @@
 import { createKey, getKey, updateKey, type Key } from '@latchway/shared/contracts/keys';
 import { listProperties } from '@latchway/shared/contracts/properties';
+import { mayDelete } from '@latchway/shared/rules/keys';
 import { router, useLocalSearchParams, type Href } from 'expo-router';
 import Nfc from 'lucide-react-native/icons/nfc';
 import Store from 'lucide-react-native/icons/store';
@@ -18,7 +19,7 @@ import { toast } from '@/components/toast';
 import { PropertyField } from '@/features/properties/property-field';
 import { useCall } from '@/lib/api';
 import { useCallForm } from '@/lib/forms';
-import { useHasRole } from '@/lib/session';
+import { useHasRole, useSession } from '@/lib/session';
 import { useTranslation } from '@/lib/text';
 import { inputOf, valuesOf, type KeyValues } from './key-values';
 import { NoKeys } from './no-keys';
@@ -54,16 +55,17 @@ function KeyForm({ saved, propertyId }: { saved?: Key; propertyId?: string }) {
   const { t } = useTranslation('keys');
   const isPro = useHasRole('manager', 'staff');
   const nextStep = useRef<(id: string) => Href>(undefined);
+  const defaultValues = valuesOf(saved, propertyId);
 
   const form = useCallForm<typeof createKey | typeof updateKey, KeyValues>(
     saved ? updateKey : createKey,
     {
-      defaultValues: valuesOf(saved, propertyId),
-      // Unless it is switched on, a key is personal or not as its property is.
+      defaultValues,
+      // Unless the switch is changed, a key is personal or not as its property is.
       toInput: (values) => ({
         ...inputOf(values, isPro),
         id: saved?.id,
-        personal: values.personal || undefined,
+        personal: values.personal === defaultValues.personal ? undefined : values.personal,
       }),
       onSuccess: ({ id }) => {
         toast.success(t('saved'));
@@ -138,6 +140,7 @@ function KeyForm({ saved, propertyId }: { saved?: Key; propertyId?: string }) {
 
 function OfficeFields({ control, saved }: { control: Control<KeyValues>; saved?: Key }) {
   const { t } = useTranslation('keys');
+  const roles = useSession(({ user }) => user?.roles) ?? [];
   const hasNote = saved?.proFields.hasAlarmNote;
   const removingNote = useWatch({ control, name: 'removeAlarmNote' });
   return (
@@ -168,7 +171,7 @@ function OfficeFields({ control, saved }: { control: Control<KeyValues>; saved?:
       {hasNote && (
         <SwitchField control={control} name="removeAlarmNote" label={t('fields.removeAlarmNote')} />
       )}
-      {!saved && (
+      {(!saved || mayDelete(roles, saved)) && (
         <SwitchField
           control={control}
           name="personal"

@@ -7,7 +7,7 @@ export const valuesOf = (key: Key | undefined, propertyId = '') => ({
   hook: key?.hook ?? '',
   tags: key?.tags ?? [],
   tagDraft: '',
-  personal: false,
+  personal: key?.orgId === null,
   removeAlarmNote: false,
   proFields: {
     ownerReference: key?.proFields.ownerReference ?? '',

@@ -25,7 +25,7 @@ import { addToCount, endCount, type Count } from './count';
 export function Counting({ count }: { count: Count }) {
   const { t } = useTranslation('stock-take');
   const keys = useLocalKeys();
-  const [isDiscarding, setIsDiscarding] = useState(false);
+  const [asking, setAsking] = useState<'discard' | 'finish' | null>(null);
   const finish = useAction(finishStockTake, {
     inlineError: true,
     onSuccess: ({ id }) => {
@@ -33,6 +33,8 @@ export function Counting({ count }: { count: Count }) {
       endCount();
     },
   });
+  // Queued taps go first, or the keys that they moved would be reported as differences.
+  const compare = () => syncTaps().then(() => finish.mutate(count));
 
   const { expected, unseen } = useMemo(() => {
     const seen = new Set(count.keyIds);
@@ -68,13 +70,12 @@ export function Counting({ count }: { count: Count }) {
       footer={
         <>
           <Banner tone="danger" message={finish.error?.message} />
-          {/* Queued taps go first, or the keys that they moved would be reported as differences. */}
           <Button
             label={t('finish')}
             loading={finish.isPending}
-            onPress={() => syncTaps().then(() => finish.mutate(count))}
+            onPress={unseen.length > 0 ? () => setAsking('finish') : compare}
           />
-          <Button label={t('discard')} variant="text" onPress={() => setIsDiscarding(true)} />
+          <Button label={t('discard')} variant="text" onPress={() => setAsking('discard')} />
         </>
       }
     >
@@ -112,13 +113,24 @@ export function Counting({ count }: { count: Count }) {
         </Columns>
       </WithKeys>
       <ConfirmSheet
-        visible={isDiscarding}
+        visible={asking === 'finish'}
+        title={t('finishTitle', { count: unseen.length })}
+        message={t('finishMessage')}
+        confirmLabel={t('finish')}
+        onConfirm={() => {
+          setAsking(null);
+          void compare();
+        }}
+        onClose={() => setAsking(null)}
+      />
+      <ConfirmSheet
+        visible={asking === 'discard'}
         destructive
         title={t('discardTitle')}
         message={t('discardMessage')}
         confirmLabel={t('discard')}
         onConfirm={endCount}
-        onClose={() => setIsDiscarding(false)}
+        onClose={() => setAsking(null)}
       />
     </Screen>
   );

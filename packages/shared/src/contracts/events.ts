@@ -9,6 +9,8 @@ export const keyEvent = z.object({
   id,
   keyId: id,
   keyLabel: z.string(),
+  /** Unlike the other names, as it is now. Null once the key is deleted. */
+  propertyName: z.string().nullable(),
   bookingId: id.nullable(),
   type: z.enum(KEY_EVENT_TYPES),
   actorType: z.enum(ACTOR_TYPES),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { withoutHiddenCodes } from '../rules/plain-text.ts';
 
 // A custom message is a text key in the `validation` namespace; each side translates it.
 
@@ -23,7 +24,11 @@ export const optionalLine = (max: number) =>
   z
     .string()
     .refine(isStorable, 'validation:characters')
-    .overwrite((text) => text.replace(/[\p{Cc}\u2028\u2029]+/gu, ' ').trim())
+    .overwrite((text) =>
+      withoutHiddenCodes(text)
+        .replace(/[\p{Cc}\u2028\u2029]+/gu, ' ')
+        .trim(),
+    )
     .max(max);
 
 export const line = (max: number) => optionalLine(max).min(1, 'validation:required');

@@ -52,7 +52,7 @@ export const checkImport = defineCall({
   input: rowsToImport,
   output: z.object({
     errors: z.array(rowError),
-    /** Rows whose label, property and address are those of a key you have. */
+    /** Rows that match a key you have by label, property and address, and name no other fob. */
     existingRows: z.array(z.number()),
   }),
 });
@@ -60,12 +60,18 @@ export const checkImport = defineCall({
 export const importKeys = defineCall({
   method: 'POST',
   path: '/import',
-  summary: 'Create a key for each valid row, and the properties they name',
+  summary: 'Create a key for each valid row that isn’t one already, and the properties they name',
   access,
   apiKeys: true,
-  input: rowsToImport.extend({ fileName: optionalLine(255).optional() }),
+  input: rowsToImport.extend({
+    fileName: optionalLine(255).optional(),
+    /** Also creates the rows that are keys already. Otherwise each is a row error. */
+    allowRepeats: z.boolean().optional(),
+    /** Adds to an earlier import of yours, so that a file sent in parts is undone as one. */
+    importId: id.nullish(),
+  }),
   output: z.object({
-    /** Null when no key was created. */
+    /** Null until the import has created a key. */
     importId: id.nullable(),
     created: z.number(),
     propertiesCreated: z.number(),

@@ -121,7 +121,11 @@ export const updateKey = defineCall({
   summary: 'Change a key',
   access,
   apiKeys: true,
-  input: editable.partial().extend({ id }),
+  input: editable.partial().extend({
+    id,
+    /** Moves a key that is at rest between you and the office. Taking the office's needs a manager. */
+    personal: z.boolean().optional(),
+  }),
   output: key,
 });
 

@@ -6,3 +6,7 @@ export const mayDelete = (roles: readonly Role[], { orgId }: { orgId: string | n
 
 export const isOverdue = ({ dueAt }: { dueAt: string | null }, now: Date): boolean =>
   dueAt !== null && Date.parse(dueAt) < now.getTime();
+
+/** "Front door · Mill House". A label alone seldom tells an agency which key is meant. */
+export const keyName = (label: string, propertyName?: string | null): string =>
+  propertyName ? `${label} · ${propertyName}` : label;

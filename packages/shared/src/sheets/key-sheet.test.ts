@@ -50,6 +50,22 @@ test.each(LANGUAGES)('the headers that we write in %s are recognised', (language
 });
 
 describe('text files', () => {
+  test('terminal colours and invisible marks are removed', async () => {
+    const { keys } = await preview(
+      'Label;Hook\n\u001b[1;31mFront\u001b[0m;1\n\u001b[32mBack\u001b[m;2\n\u202eShed\u0007;3\n',
+    );
+    expect(keys.map(({ label, hook }) => `${label} ${hook}`)).toEqual([
+      'Front 1',
+      'Back 2',
+      'Shed 3',
+    ]);
+  });
+
+  test('a row of totals is no key, whichever column has the word', async () => {
+    expect(await faults('Hook,Label\n1,Front\nTotal,"2,000"\n')).toEqual(['3 total']);
+    expect(await faults('Property,Label\nMill,Front\nTotal,Pump room\n')).toEqual([]);
+  });
+
   test.each([
     ['a title with a comma over semicolons', 'Keys, May\nLabel;Address\nFront;1, Mill Lane\n'],
     ['Excel’s separator hint', 'sep=|\r\nLabel|Address\r\nFront|1, Mill Lane'],

@@ -32,17 +32,31 @@ export function checkKeyRecords(records: KeyRecord[], t: Translate): CheckedKeys
 function faultOf({ values, overflows }: KeyRecord, isFooter: boolean) {
   if (overflows) return { field: 'address', kind: 'overflows' };
   if (LOST_LEADING_ZERO.test(values.fobUid)) return { field: 'fobUid', kind: 'lostZero' };
-  if (isFooter && TOTAL.test(values.label) && !values.address && !values.fobUid)
-    return { field: 'label', kind: 'total' };
+  if (isFooter && isTotal(values)) return { field: 'label', kind: 'total' };
   return null;
 }
 
+/** The word may be in any column, with the figure under Label. */
+const isTotal = (values: KeyRecord['values']): boolean =>
+  !values.address &&
+  !values.fobUid &&
+  (TOTAL.test(values.label) ||
+    (/^[\d\s.,]*$/.test(values.label) && Object.values(values).some((cell) => TOTAL.test(cell))));
+
 function toImportRow({ row, values }: KeyRecord): ImportRow {
-  const { address, addressLine2, town, postcode, ...rest } = values;
+  return { ...values, row, address: fullAddress(values) };
+}
+
+export function fullAddress({
+  address,
+  addressLine2,
+  town,
+  postcode,
+}: KeyRecord['values']): string {
   const lines = [address, addressLine2].filter(Boolean);
   // Some offices fill in both a full address and its parts.
   const parts = [town, postcode].filter((part) => part && !followsStreet(lines, part));
-  return { ...rest, row, address: [...lines, ...parts].join(', ').replace(/,? *\n+ */g, ', ') };
+  return [...lines, ...parts].join(', ').replace(/,? *\n+ */g, ', ');
 }
 
 /** Whether the part is already there after the street. "Bath Road" doesn't say that the town is Bath. */

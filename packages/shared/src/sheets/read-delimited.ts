@@ -1,6 +1,7 @@
 import { legacyHookDecode, normalizeEncoding } from '@exodus/bytes/encoding-browser.js';
 import { analyse } from 'chardet';
 import Papa from 'papaparse';
+import { withoutHiddenCodes } from '../rules/plain-text.ts';
 import { unguardFormula } from './formulas.ts';
 import { isFilled, MAX_COLUMNS, SheetError, tidyCell, type Sheet } from './sheet.ts';
 
@@ -19,7 +20,10 @@ const SAMPLE_ROWS = 60;
 
 export function readDelimited(bytes: Uint8Array, encoding?: string): Sheet {
   const detected = analyse(bytes).find(({ name }) => !LOOKALIKE_ENCODINGS.test(name))?.name;
-  const decoded = legacyHookDecode(bytes, encoding ?? normalizeEncoding(detected ?? '') ?? 'utf-8');
+  // Before splitting, since a colour code may hold a semicolon.
+  const decoded = withoutHiddenCodes(
+    legacyHookDecode(bytes, encoding ?? normalizeEncoding(detected ?? '') ?? 'utf-8'),
+  );
   if (!looksLikeTable(decoded.slice(0, 2000))) throw new SheetError('not_spreadsheet');
 
   const whole = decoded.replace(/\r+\n|\r/g, '\n');

@@ -1,3 +1,5 @@
+import { withoutHiddenCodes } from '../rules/plain-text.ts';
+
 export const MAX_FILE_MEGABYTES = 10;
 export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;
 export const MAX_COLUMNS = 200;
@@ -45,8 +47,8 @@ export function refuseOversized(byteLength: number): void {
 
 /** Pasted text brings invisible marks with it, and macOS splits accents from their letters. */
 export const tidyCell = (text: string): string =>
-  text
-    .replace(/[^\P{Cc}\s]|[\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/gu, '')
+  withoutHiddenCodes(text)
+    .replace(/[^\P{Cc}\s]/gu, '')
     .replace(/[\u00a0\u202f]/g, ' ')
     .trim()
     .normalize('NFC');

@@ -35,7 +35,9 @@ export const hasWords = (foldedText: SQLWrapper, search: string): SQL[] =>
     .map((word) => {
       // Folding can make a wildcard out of a full-width sign, so it comes before escaping.
       const literal = word.normalize('NFKD').replace(/[\\%_]/g, '\\$&');
-      const pattern = /^[a-z\d]{1,2}$/i.test(word) ? `% ${literal}%` : `%${literal}%`;
+      // Phones type a curly apostrophe and spreadsheets hold a straight one, or the reverse.
+      const loose = literal.replace(/['’]/g, '_');
+      const pattern = /^[a-z\d]{1,2}$/i.test(word) ? `% ${loose}%` : `%${loose}%`;
       return sql`${foldedText} like search_fold(${pattern})`;
     });
 

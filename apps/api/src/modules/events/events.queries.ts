@@ -1,17 +1,34 @@
 import { keyEvents } from '@latchway/db/schema/events';
 import type { EventFilters, KeyEvent } from '@latchway/shared/contracts/events';
 import { instant } from '@latchway/shared/contracts/fields';
-import { and, desc, eq, gte, lt, sql, type Placeholder, type SQL } from 'drizzle-orm';
+import {
+  and,
+  desc,
+  eq,
+  getTableColumns,
+  gte,
+  lt,
+  sql,
+  type Placeholder,
+  type SQL,
+} from 'drizzle-orm';
 import { z } from 'zod';
 import type { Database } from '../../infra/database/database.ts';
 import { firstOfEach } from '../../infra/database/listing.ts';
 
 export type EventRow = typeof keyEvents.$inferSelect;
 
-export const toEvent = (row: EventRow): KeyEvent => ({ ...row, at: row.at.toISOString() });
+export const toEvent = (row: EventRow & Pick<KeyEvent, 'propertyName'>): KeyEvent => ({
+  ...row,
+  at: row.at.toISOString(),
+});
 
 export const eventCursor = z.tuple([instant, z.int()]);
 export const cursorOf = ({ at, sequence }: EventRow) => [at, sequence];
+
+/** An agency has hundreds of keys called "Front door". */
+const PROPERTY_NAME = sql<string | null>`(select p.name from properties p
+  where p.id = (select k.property_id from keys k where k.id = key_events.key_id))`;
 
 const NEWEST_FIRST = [desc(keyEvents.at), desc(keyEvents.sequence)];
 
@@ -38,7 +55,7 @@ export function selectEvents(
     sides.map((side) => and(eq(keyEvents.tenantId, tenantId), side, ...filters)),
   );
   return orm
-    .select()
+    .select({ ...getTableColumns(keyEvents), propertyName: PROPERTY_NAME })
     .from(keyEvents)
     .where(sql`${keyEvents.id} = any (${firstOfEach(keyEvents, branches, NEWEST_FIRST, limit)})`)
     .orderBy(...NEWEST_FIRST)

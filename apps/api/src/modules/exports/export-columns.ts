@@ -29,6 +29,7 @@ export const keyColumns = (t: Translate, timezone: string): Columns<Key> => ({
 export const eventColumns = (timezone: string): Columns<KeyEvent> => ({
   'exports:column.time': (event) => timeIn(timezone, event.at),
   'exports:column.key': (event) => event.keyLabel,
+  'sheets:field.property': (event) => event.propertyName,
   'exports:column.event': (event) => event.type,
   'exports:column.actor': (event) => event.actorName,
   'exports:column.party': (event) => event.partyName,

@@ -90,10 +90,11 @@ test('the log is written in the time zone asked for', async () => {
     timezone: 'Asia/Kolkata',
   });
   expect(await tableOf(file)).toEqual([
-    ['Time', 'Key', 'Event', 'By', 'With', 'Note', 'Key ID'],
+    ['Time', 'Key', 'Property', 'Event', 'By', 'With', 'Note', 'Key ID'],
     [
       expect.stringMatching(/\+05:30$/),
       'Front',
+      'Unassigned',
       'alarm_note_revealed',
       manager.user.name,
       '',

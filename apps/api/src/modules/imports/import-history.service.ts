@@ -19,6 +19,8 @@ import {
 
 const IMPORTS_LISTED = 10;
 
+type Made = Omit<typeof imports.$inferInsert, 'keysDigest'>;
+
 @Injectable()
 export class ImportHistoryService {
   constructor(
@@ -26,7 +28,10 @@ export class ImportHistoryService {
     private readonly clock: Clock,
   ) {}
 
-  async record(made: Omit<typeof imports.$inferInsert, 'keysDigest'>): Promise<string> {
+  /** Gives the import's id, or null while it has created nothing. */
+  async record(made: Made, earlierId?: string | null): Promise<string | null> {
+    if (earlierId) return this.addTo(earlierId, made);
+    if (made.keyIds.length === 0) return null;
     const row = { ...made, keysDigest: await this.digest(made.keyIds) };
     const { rows } = await this.db.query<{ id: string }>(
       ...insertRows(imports, [row], 'returning id'),
@@ -71,6 +76,32 @@ export class ImportHistoryService {
     await this.db.query(DELETE_UNUSED_PROPERTIES, [propertyIds]);
     await this.db.orm.update(imports).set({ undoneAt: this.clock.now() }).where(eq(imports.id, id));
     return { removed: keyIds.length };
+  }
+
+  private async addTo(id: string, made: Made): Promise<string> {
+    const earlier = found(
+      await this.db.orm
+        .select()
+        .from(imports)
+        .where(
+          and(
+            eq(imports.id, id),
+            eq(imports.tenantId, made.tenantId),
+            eq(imports.makerId, made.makerId),
+          ),
+        ),
+    );
+    if (earlier.undoneAt) throw new Refusal(409, 'import_undone', 'imports:errors.undone');
+    const keyIds = [...earlier.keyIds, ...made.keyIds];
+    const propertyIds = [...earlier.propertyIds, ...made.propertyIds];
+    // An edit between two parts must still stand in the way of an undo.
+    const isUntouched = (await this.digest(earlier.keyIds)) === earlier.keysDigest;
+    const keysDigest = isUntouched ? await this.digest(keyIds) : earlier.keysDigest;
+    await this.db.orm
+      .update(imports)
+      .set({ keyIds, propertyIds, keysDigest })
+      .where(eq(imports.id, id));
+    return id;
   }
 
   private async digest(keyIds: string[]): Promise<string> {

@@ -11,6 +11,7 @@ import { Caller } from '../../infra/http/caller.ts';
 import { RequestLanguage } from '../../infra/http/language.ts';
 import { Input, Route } from '../../infra/http/route.ts';
 import { textIn } from '../../infra/text/text.ts';
+import { ImportChecksService } from './import-checks.service.ts';
 import { ImportHistoryService } from './import-history.service.ts';
 import { ImportsService } from './imports.service.ts';
 
@@ -18,6 +19,7 @@ import { ImportsService } from './imports.service.ts';
 export class ImportsController {
   constructor(
     private readonly imports: ImportsService,
+    private readonly checks: ImportChecksService,
     private readonly history: ImportHistoryService,
   ) {}
 
@@ -27,7 +29,7 @@ export class ImportsController {
     @Input() input: InputOf<typeof checkImport>,
     @RequestLanguage() language: Language,
   ) {
-    return this.imports.check(caller, input, textIn(language));
+    return this.checks.check(caller, input, textIn(language));
   }
 
   @Route(importKeys, { largeBody: true })

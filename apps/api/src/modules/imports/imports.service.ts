@@ -3,7 +3,7 @@ import { keys } from '@latchway/db/schema/keys';
 import { orgs } from '@latchway/db/schema/orgs';
 import { properties } from '@latchway/db/schema/properties';
 import type { InputOf, OutputOf } from '@latchway/shared/contracts/call';
-import type { checkImport, importKeys, RowError } from '@latchway/shared/contracts/imports';
+import type { importKeys } from '@latchway/shared/contracts/imports';
 import type { Translate } from '@latchway/shared/contracts/validation';
 import { checkImportRows, identityOf, type KeyRow } from '@latchway/shared/rules/import-rows';
 import { Injectable } from '@nestjs/common';
@@ -13,23 +13,18 @@ import { insertRows } from '../../infra/database/insert-rows.ts';
 import type { Caller } from '../../infra/http/caller.ts';
 import { Secrets } from '../../infra/security/secrets.ts';
 import { PlacesService } from '../places/places.service.ts';
-import { ImportHistoryService } from './import-history.service.ts';
 import {
-  DELETE_UNUSED_PROPERTIES,
-  FORGET_PLANS,
-  KEYS_BY_FOB,
-  LOCK_TENANT,
-  TENANT_KEYS,
-  TENANT_PROPERTIES,
-} from './imports.queries.ts';
+  ImportChecksService,
+  inRowOrder,
+  placeOf,
+  tenantOf,
+  type Place,
+} from './import-checks.service.ts';
+import { ImportHistoryService } from './import-history.service.ts';
+import { DELETE_UNUSED_PROPERTIES, FORGET_PLANS, LOCK_TENANT } from './imports.queries.ts';
 
-const MANY_PROPERTIES = 200;
+const MANY_PROPERTIES = 50;
 
-interface Property {
-  id: string;
-  name: string;
-  address: string;
-}
 type PlacedRow = KeyRow & { id: string; propertyId: string };
 
 /** Whatever the number of rows, an import is the same few statements. */
@@ -37,33 +32,11 @@ type PlacedRow = KeyRow & { id: string; propertyId: string };
 export class ImportsService {
   constructor(
     private readonly db: Database,
+    private readonly checks: ImportChecksService,
     private readonly history: ImportHistoryService,
     private readonly places: PlacesService,
     private readonly secrets: Secrets,
   ) {}
-
-  async check(
-    caller: Caller,
-    input: InputOf<typeof checkImport>,
-    t: Translate,
-  ): Promise<OutputOf<typeof checkImport>> {
-    const { keys: rows, errors } = checkImportRows(input.rows, t);
-    const existing = await this.db.query<{ label: string; property: string; address: string }>(
-      TENANT_KEYS,
-      [tenantOf(caller, input)],
-    );
-    const known = new Set(
-      existing.rows.map(({ label, property, address }) => identityOf(label, property, address)),
-    );
-    const owners = await this.ownersOfFobs(caller, rows);
-    const taken = rows.filter(({ fobUid }) => owners.has(fobUid));
-    return {
-      errors: inRowOrder(errors, fobErrors(taken, owners, t)),
-      existingRows: rows
-        .filter((row) => known.has(identityOf(row.label, ...placeOf(row, t))))
-        .map(({ row }) => row),
-    };
-  }
 
   async run(
     caller: Caller,
@@ -74,7 +47,15 @@ export class ImportsService {
     const { keys: rows, errors } = checkImportRows(input.rows, t);
     await this.db.query(LOCK_TENANT, [tenantId]);
 
-    const { placed, newProperties } = await this.matchProperties(tenantId, rows, t);
+    const places = await this.checks.placesOf(tenantId);
+    const repeats = input.allowRepeats
+      ? new Set<KeyRow>()
+      : await this.checks.existing(places, rows, t);
+    const { placed, newProperties } = this.matchProperties(
+      places,
+      rows.filter((row) => !repeats.has(row)),
+      t,
+    );
     const unlocated = await this.insertProperties(caller, tenantId, newProperties);
     const keyIds = await this.insertKeys(caller, tenantId, placed);
     const refused = placed.filter(({ id }) => !keyIds.has(id));
@@ -91,20 +72,21 @@ export class ImportsService {
       propertyIds,
     };
     return {
-      importId: keyIds.size > 0 ? await this.history.record(record) : null,
+      importId: await this.history.record(record, input.importId),
       created: keyIds.size,
       propertiesCreated: propertyIds.length,
       unlocated: propertyIds.filter((id) => unlocated.has(id)).length,
-      errors: inRowOrder(errors, fobErrors(refused, await this.ownersOfFobs(caller, refused), t)),
+      errors: inRowOrder(
+        errors,
+        [...repeats].map(({ row }) => ({ row, field: 'label', reason: t('sheets:row.existing') })),
+        await this.checks.fobErrors(caller, refused, t),
+      ),
     };
   }
 
-  private async matchProperties(tenantId: string, rows: KeyRow[], t: Translate) {
-    const existing = await this.db.query<Property>(TENANT_PROPERTIES, [tenantId]);
-    const ids = new Map(
-      existing.rows.map(({ id, name, address }) => [identityOf(name, address), id]),
-    );
-    const newProperties: Property[] = [];
+  private matchProperties(places: Place[], rows: KeyRow[], t: Translate) {
+    const ids = new Map(places.map(({ id, name, address }) => [identityOf(name, address), id]));
+    const newProperties: Place[] = [];
     const placed = rows.map((row): PlacedRow => {
       const [name, address] = placeOf(row, t);
       const identity = identityOf(name, address);
@@ -122,7 +104,7 @@ export class ImportsService {
   private async insertProperties(
     caller: Caller,
     tenantId: string,
-    wanted: Property[],
+    wanted: Place[],
   ): Promise<Set<string>> {
     if (wanted.length === 0) return new Set();
     const [office] = await this.db.orm
@@ -173,50 +155,14 @@ export class ImportsService {
   }
 
   /** Takes back the new properties whose every row lost its fob, and gives the ids of the rest. */
-  private async keepUsed(newProperties: Property[], created: PlacedRow[]): Promise<string[]> {
+  private async keepUsed(newProperties: Place[], created: PlacedRow[]): Promise<string[]> {
     const used = new Set(created.map(({ propertyId }) => propertyId));
     const ids = newProperties.map(({ id }) => id);
     const unused = ids.filter((id) => !used.has(id));
     if (unused.length > 0) await this.db.query(DELETE_UNUSED_PROPERTIES, [unused]);
     return ids.filter((id) => used.has(id));
   }
-
-  /** For each UID in use, the key's label, or null where it is another tenant's. */
-  private async ownersOfFobs(caller: Caller, rows: KeyRow[]): Promise<FobOwners> {
-    const uids = rows.flatMap(({ fobUid }) => fobUid ?? []);
-    if (uids.length === 0) return new Map();
-    const owners = await this.db.asSystem(() =>
-      this.db.query<{ fobUid: string; label: string | null }>(KEYS_BY_FOB, [
-        uids,
-        caller.tenantIds,
-      ]),
-    );
-    return new Map(owners.rows.map(({ fobUid, label }) => [fobUid, label]));
-  }
 }
-
-type FobOwners = Map<string | null, string | null>;
-
-const tenantOf = ({ orgId, userId }: Caller, { personal }: { personal?: boolean }): string =>
-  (!personal && orgId) || userId;
-
-const placeOf = ({ property, address }: KeyRow, t: Translate): [name: string, address: string] => [
-  property || t('sheets:unassigned'),
-  address ?? '',
-];
 
 const byFobUid = ({ fobUid: a }: KeyRow, { fobUid: b }: KeyRow): number =>
   Number((a ?? '') > (b ?? '')) - Number((a ?? '') < (b ?? ''));
-
-const fobErrors = (rows: KeyRow[], owners: FobOwners, t: Translate): RowError[] =>
-  rows.map(({ row, fobUid }) => {
-    const label = owners.get(fobUid);
-    return {
-      row,
-      field: 'fobUid',
-      reason: t(label ? 'sheets:row.uidOnKey' : 'sheets:row.uidInUse', { label }),
-    };
-  });
-
-const inRowOrder = (...lists: RowError[][]): RowError[] =>
-  lists.flat().sort((a, b) => a.row - b.row);

@@ -176,6 +176,22 @@ test('confirming twice creates nothing twice, and the check knows rows it has se
   expect((await both.call(checkImport, { rows, personal: true })).existingRows).toEqual([]);
 });
 
+test('rows sent again are refused as keys already, unless repeats are asked for', async () => {
+  const manager = await server.signUp('office');
+  const garage = { label: 'Garage', property: 'Mill House' };
+  await manager.call(importKeys, { rows: [garage, { label: 'Shed' }] });
+
+  const rows = [garage, { label: '\u001b[31mShed\u001b[0m' }, garage];
+  expect(await manager.call(importKeys, { rows })).toMatchObject({
+    created: 1,
+    errors: [1, 2].map((row) => ({ row, reason: 'You already have this key' })),
+  });
+  expect(await manager.call(importKeys, { rows })).toMatchObject({ created: 0, importId: null });
+  expect(await manager.call(importKeys, { rows, allowRepeats: true })).toMatchObject({
+    created: 3,
+  });
+});
+
 describe('undo', () => {
   async function imported() {
     const manager = await server.signUp('office');
@@ -201,17 +217,29 @@ describe('undo', () => {
     expect((await manager.attempt(undoImport, { id })).body.code).toBe('import_undone');
   });
 
+  test('takes back every part of an import, and only its maker can add one', async () => {
+    const { manager, id } = await imported();
+    const part = { rows: [{ label: 'C', property: 'Three' }], importId: id };
+    expect((await (await server.signUp('office')).attempt(importKeys, part)).status).toBe(404);
+    expect(await manager.call(importKeys, part)).toMatchObject({ importId: id, created: 1 });
+
+    expect(await manager.call(undoImport, { id })).toEqual({ removed: 3 });
+    expect(await propertiesOf(manager)).toEqual([]);
+    expect((await manager.attempt(importKeys, part)).body.code).toBe('import_undone');
+  });
+
   test.each([
     ['edited', (manager: Client, id: string) => manager.call(updateKey, { id, hook: '9' })],
     ['“A” has been used', (manager: Client, id: string) => manager.call(revealAlarmNote, { id })],
   ])('is refused once a key is touched: %s', async (reason, touch) => {
     const { manager, id, keys } = await imported();
     await touch(manager, keys[0]!.id);
+    await manager.call(importKeys, { rows: [{ label: 'C' }], importId: id });
     expect(await manager.attempt(undoImport, { id })).toMatchObject({
       status: 409,
       body: { reason: expect.stringContaining(reason) },
     });
-    expect(await keysOf(manager)).toHaveLength(2);
+    expect(await keysOf(manager)).toHaveLength(3);
   });
 });
 

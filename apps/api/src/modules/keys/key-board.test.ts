@@ -20,7 +20,7 @@ beforeAll(async () => {
   });
   const own = await manager.call(createProperty, {
     name: 'Home',
-    address: '112 Elm Road',
+    address: '112 King’s Road',
     personal: true,
   });
   cafeId = cafe.id;
@@ -57,6 +57,8 @@ test.each([
   ['plumb', ['Flat 10']],
   ['h7', ['cellar']],
   ['04:a1:b2:c3:d4:e5:80', ['cellar']],
+  ['04:a1:b2:c3', ['cellar']],
+  ["king's flat", ['Flat 2']],
   ['d4e580', ['cellar']],
   ['東京', ['Ключ 東京']],
   ['%', ['100% spare']],

@@ -61,14 +61,28 @@ export class KeyEditsService {
 
   async update(caller: Caller, { id, ...changes }: Changes): Promise<Key> {
     const current = await this.lock(id);
-    const { label = current.label, propertyId = current.propertyId } = changes;
-    if (propertyId !== current.propertyId) {
-      const { tenantId } = await this.properties.holdForKey(caller, propertyId);
-      if (tenantId !== current.tenantId) throw new FieldRefusal('propertyId', 'keys:otherOwner');
+    const { label = current.label, personal } = changes;
+    const home = await this.properties.holdForKey(
+      caller,
+      changes.propertyId ?? current.propertyId,
+      personal,
+    );
+    if (home.tenantId !== current.tenantId) {
+      if (personal === undefined) throw new FieldRefusal('propertyId', 'keys:otherOwner');
+      if (!mayDelete(caller.roles, current))
+        throw new Refusal(403, 'forbidden', 'keys:managersTake');
+      if (current.status !== 'in_office') throw new Refusal(409, 'key_not_in', 'keys:notIn');
+      await this.refuseLiveBooking(id);
     }
     await this.db.orm
       .update(keys)
-      .set({ ...this.columnsOf(caller, changes), label, propertyId })
+      .set({
+        ...this.columnsOf(caller, changes),
+        label,
+        propertyId: home.id,
+        tenantId: home.tenantId,
+        orgId: home.orgId,
+      })
       .where(eq(keys.id, id));
     return this.keys.get(id);
   }
@@ -76,11 +90,7 @@ export class KeyEditsService {
   async remove(caller: Caller, id: string): Promise<void> {
     const key = await this.lock(id);
     if (!mayDelete(caller.roles, key)) throw new Refusal(403, 'forbidden', 'keys:managersDelete');
-    const live = await this.db.orm.$count(
-      bookings,
-      and(eq(bookings.keyId, id), isNull(bookings.endedAt)),
-    );
-    if (live > 0) throw new Refusal(409, 'key_has_booking', 'keys:hasBooking');
+    await this.refuseLiveBooking(id);
     await this.db.orm.delete(keys).where(eq(keys.id, id));
   }
 
@@ -101,6 +111,14 @@ export class KeyEditsService {
       .where(and(inArray(keys.id, keyIds), remove ? isTagged : and(not(isTagged), hasRoom)))
       .returning({ id: keys.id });
     return changed.length;
+  }
+
+  private async refuseLiveBooking(keyId: string): Promise<void> {
+    const live = await this.db.orm.$count(
+      bookings,
+      and(eq(bookings.keyId, keyId), isNull(bookings.endedAt)),
+    );
+    if (live > 0) throw new Refusal(409, 'key_has_booking', 'keys:hasBooking');
   }
 
   private async lock(id: string) {

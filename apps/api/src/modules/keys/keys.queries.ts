@@ -77,7 +77,10 @@ const SORTS: Record<KeySort, { order: SQL[]; after: (cursor: KeyCursor) => SQL }
 
 function matches(search: string): SQL | undefined {
   const uid = normaliseFobUid(search);
-  return or(and(...hasWords(searchText, search)), uid ? eq(keys.fobUid, uid) : undefined);
+  return or(
+    and(...hasWords(searchText, search)),
+    uid ? and(...hasWords(searchText, uid)) : undefined,
+  );
 }
 
 function conditionsOf(

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { createBooking, cancelBooking } from '@latchway/shared/contracts/bookings';
 import { listEvents } from '@latchway/shared/contracts/events';
+import { toggleKey } from '@latchway/shared/contracts/fobs';
+import { getKeyCounts } from '@latchway/shared/contracts/home';
 import {
   createKey,
   deleteKey,
@@ -39,7 +41,7 @@ async function officeOfTwo() {
 test('a label has 1 to 60 characters', async () => {
   const host = await server.signUp();
   const { propertyId } = await addKey(host, { label: 'x'.repeat(60) });
-  for (const label of [' ', 'x'.repeat(61)]) {
+  for (const label of [' ', '\u200b', 'x'.repeat(61)]) {
     const { status, body } = await host.attempt(createKey, { label, propertyId });
     expect([status, Object.keys(body.details.fields)]).toEqual([400, ['label']]);
   }
@@ -101,6 +103,30 @@ test('a member’s key is the office’s unless it is marked personal', async ()
   await staff.call(deleteKey, { id: personal.id });
   await manager.call(deleteKey, { id: shared.id });
   expect((await staff.call(listKeys, {})).items.map((key) => key.id)).toEqual([second.id]);
+});
+
+test('a key at rest can be given to the office, and only a manager can take it', async () => {
+  const { manager, staff } = await officeOfTwo();
+  const { id } = await addKey(staff, { personal: true });
+  const { orgId } = manager.user;
+  expect(await staff.call(updateKey, { id, personal: false })).toMatchObject({
+    orgId,
+    propertyName: 'Garden flat',
+  });
+  expect(await manager.call(getKeyCounts)).toMatchObject({ in_office: 1 });
+  expect((await staff.attempt(updateKey, { id, personal: true })).status).toBe(403);
+
+  await staff.call(toggleKey, { id });
+  expect((await manager.attempt(updateKey, { id, personal: true })).body.code).toBe('key_not_in');
+  await staff.call(toggleKey, { id });
+  expect(await manager.call(updateKey, { id, personal: true })).toMatchObject({ orgId: null });
+  expect((await staff.attempt(getKey, { id })).status).toBe(404);
+  expect(await staff.call(getKeyCounts)).toMatchObject({ in_office: 0 });
+  // The office keeps what happened while the key was its own.
+  expect((await staff.call(listEvents, { keyId: id })).items).toMatchObject([
+    { type: 'in', propertyName: null },
+    { type: 'out' },
+  ]);
 });
 
 test('the alarm note is encrypted, kept through edits, and logged when read', async () => {

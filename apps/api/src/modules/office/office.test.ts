@@ -119,10 +119,11 @@ describe('staff', () => {
         ? { status: 'in_office', holderId: null }
         : { status: 'out', holderId: manager.user.id },
     );
-    expect((await manager.call(listEvents, { keyId: id })).items.at(-1)).toMatchObject({
-      type: 'out',
-      actorName: leaver.user.name,
-    });
+    expect((await manager.call(listEvents, { keyId: id })).items.reverse()).toMatchObject([
+      { type: 'out', actorName: leaver.user.name },
+      { type: 'in', actorId: manager.user.id, partyName: leaver.user.name },
+      ...(receiver === 'office' ? [] : [{ type: 'out', partyId: manager.user.id }]),
+    ]);
     expect((await manager.call(listStaff)).items).toHaveLength(1);
     expect((await leaver.attempt(getKey, { id })).status).toBe(401);
   });

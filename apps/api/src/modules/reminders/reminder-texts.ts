@@ -3,6 +3,7 @@ import {
   fillChaseTemplate,
   withPlainPunctuation,
 } from '@latchway/shared/rules/chase-template';
+import { keyName } from '@latchway/shared/rules/keys';
 import type { NewNotice } from '../../infra/messages/notifier.ts';
 import { storeClock } from '../../infra/text/store-clock.ts';
 import { textIn } from '../../infra/text/text.ts';
@@ -48,7 +49,7 @@ export const noticeAbout = (name: NoticeName, key: OverdueKey): NewNotice => ({
     const values = { label: key.label, name: key.holderName };
     return {
       title: t(`reminders:${name}.title`, values),
-      body: t(`reminders:${name}.body`, values),
+      body: t(`reminders:${name}.body`, { ...values, label: keyName(key.label, key.propertyName) }),
     };
   },
 });

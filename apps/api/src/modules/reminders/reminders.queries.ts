@@ -2,6 +2,7 @@ export interface OverdueKey {
   id: string;
   tenantId: string;
   label: string;
+  propertyName: string;
   holderType: 'user' | 'contact';
   holderId: string;
   holderName: string;
@@ -26,7 +27,8 @@ export const LOCK_BATCH = {
   text: `select id, tenant_id as "tenantId", label, holder_type as "holderType", holder_id as "holderId",
       holder_name as "holderName", due_at as "dueAt", moved_at as "movedAt",
       reminders_sent as "remindersSent", reminded_at as "remindedAt", flagged_at as "flaggedAt",
-      (select phone from contacts where contacts.id = keys.holder_id) as phone
+      (select phone from contacts where contacts.id = keys.holder_id) as phone,
+      (select name from properties where properties.id = keys.property_id) as "propertyName"
     from keys where id = any ($1) and ${IS_LENT} order by id for no key update`,
 };
 

@@ -74,6 +74,7 @@ it('reminds staff by push after the office’s delay, and starts afresh for a ne
   expect(await noticesOf(ana)).toEqual([]);
   await runAfter(HOUR);
   expect(await noticesOf(ana)).toEqual(['Flat 4 is overdue']);
+  expect((await server.outbox(ana.user.email))[0]!.body).toContain('Flat 4 · Mill House');
 
   await ben.call(toggleKey, { id });
   await runAfter(2 * HOUR);

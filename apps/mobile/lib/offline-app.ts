@@ -1,0 +1,2 @@
+/** A phone build carries all its screens. */
+export function keepAppOffline(): void {}
