@@ -160,7 +160,7 @@ it('shows the log to an admin, and to no agent', async () => {
   const first = await admin.call(listSupportLog, { limit: 1 });
   expect(first.items).toMatchObject([loss]);
   const next = await admin.call(listSupportLog, { limit: 1, cursor: first.nextCursor! });
-  expect(next.items).toMatchObject([{ act: 'look_up', detail: id }]);
+  expect(next.items).toMatchObject([{ act: 'look_up', detail: id, storeName: loss.storeName }]);
   expect((await admin.call(listSupportLog, { q: 'flood' })).items).toMatchObject([loss]);
   expect((await agent.attempt(listSupportLog)).status).toBe(403);
 });

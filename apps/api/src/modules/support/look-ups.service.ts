@@ -38,8 +38,8 @@ const STORE_FIELDS = {
 };
 
 interface Clue {
-  /** As the log shows it. */
-  masked: string;
+  /** As the log shows it. Without it, the log shows the code that was found. */
+  masked?: string;
   codes?: SQL;
   bookings?: SQL;
 }
@@ -74,7 +74,7 @@ function readClue({
       bookings: liveOfOwner(eq(users.email, email)),
     };
   if (bookingId) return { masked: bookingId, bookings: eq(bookings.id, bookingId) };
-  if (codeId) return { masked: codeId, codes: eq(storeCodes.id, codeId) };
+  if (codeId) return { codes: eq(storeCodes.id, codeId) };
   const number = toE164(phone ?? '');
   if (!number) throw new FieldRefusal('phone', 'validation:phone');
   return {
@@ -134,16 +134,18 @@ export class LookUpsService {
           : [],
       ]);
       const bookingIds = [...new Set([...codes, ...owned].map((row) => row.bookingId))];
-      await this.audit.note(agent, {
-        act: 'look_up',
-        detail: clue.masked,
-        storeId: input.storeId,
-        bookingIds,
-      });
-      return this.describe(
+      const results = await this.describe(
         bookingIds,
         codes.map((code) => code.id),
       );
+      const [first] = results;
+      await this.audit.note(agent, {
+        act: 'look_up',
+        detail: clue.masked ?? first?.codes[0]?.maskedCode ?? '',
+        storeId: input.storeId ?? first?.store.id,
+        bookingIds,
+      });
+      return results;
     });
   }
 
