@@ -1,7 +1,14 @@
 import type { ActorType, KeyEventType } from '@latchway/shared/contracts/vocabulary';
 import { sql } from 'drizzle-orm';
 import { bigint, index, pgPolicy, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { isMyTenant, moment, primaryId, readAccess, tenantId } from './tenancy.ts';
+import {
+  isMyTenant,
+  isMyTenantAsFilter,
+  moment,
+  primaryId,
+  readAccess,
+  tenantId,
+} from './tenancy.ts';
 
 /** Append-only: no policy allows a change. Names are copies, so the log outlives what it names. */
 export const keyEvents = pgTable(
@@ -37,7 +44,7 @@ export const keyEvents = pgTable(
     index('key_events_by_booking')
       .on(table.bookingId)
       .where(sql`booking_id is not null`),
-    readAccess('tenant_reads', isMyTenant()),
+    readAccess('tenant_reads', isMyTenantAsFilter()),
     pgPolicy('tenant_appends', { for: 'insert', withCheck: isMyTenant() }),
   ],
 );

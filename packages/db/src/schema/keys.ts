@@ -3,7 +3,15 @@ import { sql } from 'drizzle-orm';
 import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { orgs } from './orgs.ts';
 import { properties } from './properties.ts';
-import { createdAt, moment, primaryId, tenantAccess, tenantId } from './tenancy.ts';
+import {
+  createdAt,
+  fullAccess,
+  isMyTenantAsFilter,
+  moment,
+  primaryId,
+  tenantAccess,
+  tenantId,
+} from './tenancy.ts';
 
 // A query must sort by these very expressions to use their indexes.
 export const DUE_ORDER = sql`coalesce(due_at, 'infinity')`;
@@ -66,7 +74,7 @@ export const keys = pgTable(
     index('keys_to_chase')
       .on(table.dueAt)
       .where(sql`due_at is not null and flagged_at is null`),
-    tenantAccess(),
+    fullAccess('tenant', isMyTenantAsFilter()),
   ],
 );
 

@@ -12,6 +12,12 @@ export const createdAt = () => moment('created_at').notNull().defaultNow();
 // The sub-selects make PostgreSQL read each setting once a statement, not once a row.
 export const isMyTenant = (column = 'tenant_id'): SQL =>
   sql.raw(`${column} = any ((select app_tenants())::uuid[])`);
+/**
+ * The same rule in a form that no index serves, for large tables whose queries name their own rows.
+ * Counting the tenant twice, the planner would take a big office's rows for a handful and sort them.
+ */
+export const isMyTenantAsFilter = (): SQL =>
+  sql`array_position((select app_tenants()), tenant_id) is not null`;
 export const isMyStore = (column = 'store_id'): SQL =>
   sql.raw(`${column} = any ((select app_stores())::uuid[])`);
 export const isMe = (column = 'user_id'): SQL => sql.raw(`${column} = (select app_user())`);

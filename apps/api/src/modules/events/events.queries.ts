@@ -69,14 +69,15 @@ export interface DayCount {
   count: number;
 }
 
-/** Takes the tenants, the moment at which each day starts, and now. Reads only indexes. */
+/** Takes the tenants, the moment at which each day starts, and now. Reads one index range for each type. */
 export const COUNT_BY_DAY = {
   text: `
-    select width_bucket(at, $2::timestamptz[]) as day, count(*)::int,
-      case when type in ('out', 'collect', 'retrieve') then 'out' else 'in' end as series
-    from key_events
-    where tenant_id = any ($1) and at >= ($2::timestamptz[])[1]
-      and type in ('out', 'collect', 'retrieve', 'in', 'drop_off', 'return')
+    select day, sum(count)::int as count, series
+    from unnest($1::uuid[]) as tenant,
+      (values ('out', 'out'), ('collect', 'out'), ('retrieve', 'out'),
+        ('in', 'in'), ('drop_off', 'in'), ('return', 'in')) as kinds(kind, series),
+      lateral (select width_bucket(at, $2::timestamptz[]) as day, count(*) from key_events
+        where tenant_id = tenant and type = kind and at >= ($2::timestamptz[])[1] group by day) as counts
     group by day, series
     union all
     select width_bucket(due_at, $2::timestamptz[]) as day, count(*)::int, 'overdue'

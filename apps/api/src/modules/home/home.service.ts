@@ -14,9 +14,11 @@ export class HomeService {
   ) {}
 
   async get(caller: Caller): Promise<Home> {
-    const counts = await this.keys.counts(caller);
-    const keys = await this.keys.firstOfEachStatus(caller);
-    const events = await this.events.recent(caller);
+    const [counts, keys, events] = await Promise.all([
+      this.keys.counts(caller),
+      this.keys.firstOfEachStatus(caller),
+      this.events.recent(caller),
+    ]);
     const hasProperties = keys.length > 0 || (await this.properties.hasAny(caller));
     return { counts, keys, events, hasProperties };
   }
