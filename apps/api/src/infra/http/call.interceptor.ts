@@ -7,6 +7,7 @@ import {
   type NestInterceptor,
 } from '@nestjs/common';
 import { from, lastValueFrom, type Observable } from 'rxjs';
+import { z } from 'zod';
 import { Config } from '../config/config.ts';
 import { Database } from '../database/database.ts';
 import { NOBODY } from '../database/scope.ts';
@@ -83,9 +84,17 @@ function keepRefusal(error: unknown): Refusal {
   throw error;
 }
 
+const compiledSchemas = new Map<z.ZodType, z.ZodType>();
+
+/** Compiled at first use, so that starting pays nothing. */
+function compiled(schema: z.ZodType): z.ZodType {
+  if (!compiledSchemas.has(schema)) compiledSchemas.set(schema, z.compile(schema));
+  return compiledSchemas.get(schema)!;
+}
+
 function readInput(call: Call, { body, query, params }: CallRequest): unknown {
   if (Array.isArray(body)) throw new Refusal(400, 'invalid_input', 'errors:notJson');
-  const result = call.input.safeParse(
+  const result = compiled(call.input).safeParse(
     { ...(sendsBody(call) ? body : query), ...params },
     { reportInput: true },
   );
@@ -98,4 +107,6 @@ function readInput(call: Call, { body, query, params }: CallRequest): unknown {
 
 /** Parsing drops every field that the contract doesn't name, so none can leak. */
 const checkAnswer = (call: Call, answer: unknown): unknown =>
-  answer === undefined || answer instanceof StreamableFile ? answer : call.output.parse(answer);
+  answer === undefined || answer instanceof StreamableFile
+    ? answer
+    : compiled(call.output).parse(answer);

@@ -51,7 +51,7 @@ export class FinderService {
         return { items, nextCursor: String(offset + index) };
       if (openAt && !isOpenAt(row, toInstant(openAt, row.timezone))) continue;
       const opening = openingStateAt(row, now);
-      if (opening.open || !openNow) items.push({ ...row, opening, distanceM });
+      if (opening.open || !openNow) items.push(Object.assign(row, { opening, distanceM }));
     }
     return { items, nextCursor: null };
   }
