@@ -8,7 +8,11 @@ import { IS_PACKAGED, ROOT, run } from './workspace.js';
 
 const [name = 'start', ...args] = process.argv.slice(2);
 
-/** Runs in this process, so that signals reach it. @param {string} file */
+/**
+ * Runs in this process, so that signals reach it. For the same reason `npm start` begins with
+ * `exec`, since Debian's shell passes none on; the part after `||` is for Windows, which lacks it.
+ * @param {string} file
+ */
 async function enter(file) {
   if (existsSync('.env')) process.loadEnvFile('.env');
   if (process.env.DATA_DIR !== 'memory')

@@ -7,9 +7,9 @@ export const ROOT = join(import.meta.dirname, '../../../..');
 /** The built server as a process of its own. */
 export async function startInstance(
   env,
-  { command = [join(ROOT, 'apps/api/dist/main.js')], cwd = ROOT } = {},
+  { command = [process.execPath, join(ROOT, 'apps/api/dist/main.js')], cwd = ROOT } = {},
 ) {
-  const child = spawn(process.execPath, command, {
+  const child = spawn(command[0], command.slice(1), {
     cwd,
     env: { PATH: process.env.PATH, PORT: '0', ...env },
   });

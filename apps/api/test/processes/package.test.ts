@@ -66,4 +66,11 @@ test.each(Object.keys(SOURCES))('an install from the %s runs the main flow', asy
   expect((await fetch(`${url}/v1/docs/swagger-ui-bundle.js`)).status).toBe(200);
   expect(await end()).toBe(0);
   expect(npm(cwd, 'exec', 'latchway', 'ops', 'backup', 'all.gz')).toMatch(/Wrote \d+ rows/);
+
+  const viaNpm = await startInstance(
+    { DATA_DIR: 'memory' },
+    { command: ['npm', 'start'], cwd: join(cwd, 'node_modules/latchway') },
+  );
+  expect(await viaNpm.end()).toBe(0);
+  await expect(fetch(`${viaNpm.url}/v1/health`)).rejects.toThrow();
 });
