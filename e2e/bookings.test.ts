@@ -117,6 +117,7 @@ it.each(['phone', 'desk'] as const)(
 
     await see(page, '15:00 store time');
     const code = await savedCode();
+    expect(code.language).toBe('pt');
     expect(code.validFrom).toContain(`${arrival}T15:00`);
     expect((await server.outbox(code.recipientPhone!))[0]?.body).toContain(code.code);
     await tap(page, /^Send again/);

@@ -38,12 +38,13 @@ export function PlanEndBanner({ booking }: { booking: Booking }) {
   const isMine = useSession(({ user }) => user?.id === booking.userId);
   const { planEndsAt } = booking;
   if (!planEndsAt) return null;
+  const ending = t(new Date(planEndsAt) > new Date() ? 'planEnds' : 'planEnded', {
+    end: formatStoreTime(planEndsAt),
+  });
   return (
     <Banner
       tone="warning"
-      message={t(new Date(planEndsAt) > new Date() ? 'planEnds' : 'planEnded', {
-        end: formatStoreTime(planEndsAt),
-      })}
+      message={booking.status === 'collected' ? `${ending} ${t('planEndsWhileOut')}` : ending}
       action={
         isMine ? (
           <Button compact label={t('seePlan')} href="/account/plan" />

@@ -25,8 +25,11 @@ function CodeForm({ booking, code }: { booking: Booking; code?: CollectionCode }
     code ? updateCollectionCode : createCollectionCode,
     {
       defaultValues: valuesOf(code),
-      toInput: (values) =>
-        code ? { ...values, id: code.id } : { ...values, bookingId: booking.id },
+      toInput: (values) => ({
+        ...values,
+        language: values.language || null,
+        ...(code ? { id: code.id } : { bookingId: booking.id }),
+      }),
       onSuccess: ({ id }) => {
         useOpenCode.setState({ id });
         router.dismissTo(`/bookings/${booking.id}`);
@@ -44,7 +47,7 @@ function CodeForm({ booking, code }: { booking: Booking; code?: CollectionCode }
       unsaved={form.formState.isDirty}
       footer={
         <>
-          <WindowWarnings control={form.control} booking={booking} place="footer" />
+          <WindowWarnings control={form.control} booking={booking} />
           <Banner tone="danger" message={form.reason} />
           <Button
             label={code ? t('kit:save') : createLabel}

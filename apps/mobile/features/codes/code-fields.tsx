@@ -14,7 +14,7 @@ import { TextField } from '@/components/fields/text-field';
 import { Columns, Section } from '@/components/layout';
 import { Text } from '@/components/text';
 import { useCall } from '@/lib/api';
-import { currentLanguage, LANGUAGE_NAMES, useTranslation } from '@/lib/text';
+import { LANGUAGE_NAMES, useTranslation } from '@/lib/text';
 import { formatStoreTime, wallClockOf } from '@/lib/time';
 
 export interface CodeValues {
@@ -22,7 +22,8 @@ export interface CodeValues {
   recipientName: string;
   recipientPhone: string;
   recipientEmail: string;
-  language: Language;
+  /** Empty leaves it to the phone number: a host's own language is a poor guess at a guest's. */
+  language: Language | '';
   reusable: boolean;
   validFrom: string;
   validTo: string;
@@ -34,7 +35,7 @@ export const valuesOf = (code?: CollectionCode): CodeValues => ({
   recipientName: code?.recipientName ?? '',
   recipientPhone: code?.recipientPhone ?? '',
   recipientEmail: code?.recipientEmail ?? '',
-  language: code?.language ?? currentLanguage(),
+  language: code?.language ?? '',
   reusable: code?.reusable ?? false,
   validFrom: wallClockOf(code?.validFrom ?? ''),
   validTo: wallClockOf(code?.validTo ?? ''),
@@ -46,12 +47,7 @@ interface CodeFieldsProps {
   booking: Booking;
 }
 
-/** In the footer, a warning about the last field would cover it. The rest can arise unseen. */
-export function WindowWarnings({
-  control,
-  booking,
-  place,
-}: CodeFieldsProps & { place: 'field' | 'footer' }) {
+export function WindowWarnings({ control, booking }: CodeFieldsProps) {
   const { t } = useTranslation('codes');
   const [validFrom, validTo, dailyEarliest] = useWatch({
     control,
@@ -67,10 +63,7 @@ export function WindowWarnings({
     },
     { keepPrevious: true, secret: true },
   );
-  const here = data?.warnings.filter(
-    ({ kind }) => (kind === 'refuses_night_arrival') === (place === 'field'),
-  );
-  return here?.map(({ kind, at }) => (
+  return data?.warnings.map(({ kind, at }) => (
     <Banner
       key={kind}
       tone="warning"
@@ -120,7 +113,10 @@ export function CodeFields({ control, booking }: CodeFieldsProps) {
           name="language"
           look="select"
           label={t('form.language')}
-          options={LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }))}
+          options={[
+            { value: '', label: t('form.languageByNumber') },
+            ...LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] })),
+          ]}
         />
       </Section>
       <Section
@@ -168,7 +164,6 @@ export function CodeFields({ control, booking }: CodeFieldsProps) {
           label={t('form.earliest')}
           hint={t('form.earliestHint')}
         />
-        <WindowWarnings control={control} booking={booking} place="field" />
       </Section>
     </>
   );

@@ -104,17 +104,18 @@ export function VisitSheet({ visit, reader }: { visit: Visit; reader: Reader }) 
       onClose={close}
     >
       <SlotCard reader={reader} handover={handover} done={done} />
-      <Details
-        rows={[
-          {
-            label: t(keysComeIn(handover) ? 'broughtBy' : 'collector'),
-            value: handover.collectorName,
-          },
-          { label: t('keys'), value: handover.keyDescription },
-        ]}
-      />
-      {!done && step.problem && (
+      {!done && step.problem ? (
         <Banner tone="danger" title={step.problem} message={t(`${reader}.inDoubt`)} />
+      ) : (
+        <Details
+          rows={[
+            {
+              label: t(keysComeIn(handover) ? 'broughtBy' : 'collector'),
+              value: handover.collectorName,
+            },
+            { label: t('keys'), value: handover.keyDescription },
+          ]}
+        />
       )}
       {done ? (
         <Button label={t(`${reader}.next`)} variant="text" onPress={reset} />

@@ -66,7 +66,8 @@ export const codeFields = z.object({
   recipientName: line(80),
   recipientPhone: line(32).nullish(),
   recipientEmail: email.nullish(),
-  language: z.enum(LANGUAGES).optional(),
+  /** Null takes it from the phone number's country. Left out, it is English. */
+  language: z.enum(LANGUAGES).nullish(),
   reusable: z.boolean(),
   ...codeWindow.shape,
 });

@@ -1,5 +1,6 @@
 import type { CodeFields, CodeWindowInput } from '@latchway/shared/contracts/codes';
 import type { CodeWindow } from '@latchway/shared/rules/codes';
+import { passLanguage } from '@latchway/shared/rules/guest-language';
 import { toE164 } from '@latchway/shared/rules/phone';
 import { toInstant } from '@latchway/shared/rules/zone';
 import { FieldRefusal } from '../../infra/http/refusal.ts';
@@ -35,7 +36,10 @@ export function readFields(fields: CodeFields, { booking, store }: BookingRecord
     recipientName: fields.recipientName,
     recipientPhone,
     recipientEmail: fields.recipientEmail ?? null,
-    language: fields.language ?? 'en',
+    language:
+      fields.language === null
+        ? passLanguage({ guestLanguage: null, guestPhone: recipientPhone }, null)
+        : (fields.language ?? 'en'),
     reusable: fields.reusable,
     usesLeft: fields.reusable ? null : 1,
   } satisfies Partial<CodeRow>;

@@ -112,8 +112,8 @@ export class RefusalsService {
   }
 
   /**
-   * Whoever brought the keys was not turned away after all, and those who came for them in vain
-   * hear that they can come again. Call it as the system.
+   * Whoever brought the keys, or has had them, is not waiting to be let in, and those who came for
+   * them in vain hear that they can come again. Call it as the system.
    */
   async keysCameIn({ code }: CodeRecord): Promise<void> {
     const bringer = code.issuedForCodeId ?? code.id;
@@ -122,7 +122,7 @@ export class RefusalsService {
       .where(
         and(
           eq(refusals.bookingId, code.bookingId),
-          or(eq(refusals.codeId, bringer), eq(refusals.cause, 'keys_not_back')),
+          or(eq(refusals.codeId, bringer), inArray(refusals.cause, ['code_used', 'keys_not_back'])),
         ),
       )
       .returning();
