@@ -140,6 +140,28 @@ test('unknown columns are mapped by hand, a row is fixed in place, and a second 
   expect((await keysOf(manager)).map(({ label }) => label)).toEqual(['Cellar', 'Front', 'Loft']);
 });
 
+test('a list of bare addresses names its properties, and is known when it comes again', async () => {
+  const manager = await server.signUp('office');
+  const page = await openWindow(server, '/import', { as: manager });
+  const file = 'Key No,Address,Postcode\n101,1 Mare Street,E8 3RH\n102,2 Mare Street,E8 3RH\n';
+  await choose(page, 'keys.csv', file);
+  await tap(page, 'Preview');
+  await see(page, '2 rows have an address but no property name');
+  await screenshot(page, 'import-unnamed-phone');
+  await tap(page, 'Use the address as the name');
+  await tap(page, 'Confirm');
+  await see(page, '2 keys created');
+  expect(await keysOf(manager)).toMatchObject([
+    { label: '101', property: '1 Mare Street', address: '1 Mare Street, E8 3RH' },
+    { label: '102', property: '2 Mare Street' },
+  ]);
+
+  await tap(page, 'Import another file');
+  await choose(page, 'keys.csv', file);
+  await tap(page, 'Preview');
+  await see(page, '2 rows are keys you already have');
+});
+
 test('5,000 rows are previewed in a virtualised list, imported across a lost answer, and exported', async () => {
   const manager = await server.signUp('office');
   const page = await openWindow(server, '/import', { as: manager, size: 'desk' });

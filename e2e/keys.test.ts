@@ -1,3 +1,4 @@
+import { openCabinet } from '@latchway/api/test/cabinet';
 import { startServer, type Client, type TestServer } from '@latchway/api/test/harness';
 import { moveKeys } from '@latchway/shared/contracts/fobs';
 import { createKey, getKey, listKeys } from '@latchway/shared/contracts/keys';
@@ -120,6 +121,22 @@ test('the palette finds a key by keyboard; its alarm note is logged when read', 
   await seeNo(page, 'Booked out');
   await see(page, 'Boiler room');
   await expectAccessible(page);
+});
+
+test('a manager makes an office key personal, and gives it back', async () => {
+  const office = await openCabinet(server);
+  const key = await office.addKey('Allotment');
+  const page = await openWindow(server, `/keys/${key.id}`, { as: office.manager });
+  for (const [owner, orgId] of [
+    [/^You$/, null],
+    [/^The office$/, office.orgId],
+  ] as const) {
+    await tap(page, 'Edit key');
+    await tap(page, 'Personal key');
+    await tap(page, 'Save key');
+    await see(page, owner);
+    expect(await office.read(key)).toMatchObject({ orgId, propertyName: 'Mill House' });
+  }
 });
 
 test('a property goes only after its keys', async () => {

@@ -29,7 +29,7 @@ export function ActivityScreen() {
     {
       key: 'what',
       title: t('columns.what'),
-      flex: 4,
+      flex: 4.6,
       cell: ({ type }) => <Pill {...EVENT_LOOKS[type]} label={t(`types.${type}`)} />,
     },
     { key: 'who', title: t('columns.who'), flex: 5, cell: peopleOf },

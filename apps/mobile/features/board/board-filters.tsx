@@ -14,7 +14,7 @@ import { SearchField } from '@/components/search-field';
 import { Sheet } from '@/components/sheet';
 import { useIsDesk } from '@/components/theme';
 import { useCall } from '@/lib/api';
-import { useTranslation } from '@/lib/text';
+import { currentLanguage, useTranslation } from '@/lib/text';
 import { overdueText } from './overdue-text';
 import type { BoardFilters } from './use-board-filters';
 
@@ -91,7 +91,10 @@ export function BoardChips({ filters, set, sample }: BoardFilters & { sample?: K
         value={current}
         options={views
           .filter(({ value, count }) => count !== 0 || value === current || value === 'all')
-          .map(({ value, label, count }) => ({ value, label: `${label} ${count ?? ''}`.trim() }))}
+          .map(({ value, label, count }) => ({
+            value,
+            label: `${label} ${count?.toLocaleString(currentLanguage()) ?? ''}`.trim(),
+          }))}
         onChange={(view) =>
           set({
             overdue: view === 'overdue' ? 'true' : undefined,

@@ -40,7 +40,7 @@ function Reply({ reply }: { reply: ContactReply }) {
       tone="info"
       icon={MessageSquare}
       title={t(`reply.${kind}.title`, { name: reply.contactName, label: reply.keyLabel, time })}
-      message={note && t('reply.note', { note })}
+      message={[reply.propertyName, note && t('reply.note', { note })].filter(Boolean).join('\n')}
       action={
         <>
           <Button

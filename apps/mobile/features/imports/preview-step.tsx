@@ -108,6 +108,19 @@ export function PreviewStep({ fileName, records, columns, onBack, onFinished }: 
           }
         />
       )}
+      {draft.unnamedCount > 0 && count > 0 && (
+        <Banner
+          message={t('preview.unnamed', { count: draft.unnamedCount })}
+          action={
+            <Button
+              compact
+              variant="secondary"
+              label={t('preview.nameByAddress')}
+              onPress={draft.nameByAddress}
+            />
+          }
+        />
+      )}
       {hasBothModes && (
         <Toggle label={t('preview.personal')} value={personal} onChange={setPersonal} />
       )}

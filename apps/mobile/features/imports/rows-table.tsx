@@ -32,7 +32,17 @@ export function RowsTable({
 
   const columns: Column<DraftRow>[] = [
     { key: 'row', title: t('preview.row'), flex: 0.45, cell: ({ row }) => String(row) },
-    { key: 'label', title: t('sheets:field.label'), flex: 1.4, cell: ({ values }) => values.label },
+    {
+      key: 'label',
+      title: t('sheets:field.label'),
+      flex: 1.4,
+      cell: ({ values }) => (
+        <TwoLines
+          first={values.label}
+          second={values.hook && t('fobs:hook', { hook: values.hook })}
+        />
+      ),
+    },
     {
       key: 'property',
       title: t('sheets:field.property'),

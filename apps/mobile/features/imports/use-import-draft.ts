@@ -1,5 +1,6 @@
 import type { OutputOf } from '@latchway/shared/contracts/call';
 import { checkImport, type RowError } from '@latchway/shared/contracts/imports';
+import { propertyFields } from '@latchway/shared/contracts/key-fields';
 import { checkKeyRecords, type KeyRecord } from '@latchway/shared/sheets/key-sheet';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useAction } from '@/lib/api';
@@ -14,6 +15,15 @@ export interface DraftRow extends KeyRecord {
 }
 
 const errorsByRow = (errors: RowError[]) => new Map(errors.map((error) => [error.row, error]));
+
+const lacksPropertyName = ({ values }: KeyRecord) => !values.property && values.address !== '';
+
+function namedByAddress(record: KeyRecord): KeyRecord {
+  if (!lacksPropertyName(record)) return record;
+  const firstLine = record.values.address.replace(/,? *\n.*/s, '');
+  const property = firstLine.slice(0, propertyFields.name.maxLength!);
+  return { ...record, values: { ...record.values, property } };
+}
 
 /** The rows as corrected so far, checked here at once and then by the server against existing keys. */
 export function useImportDraft(fromFile: KeyRecord[], personal: boolean) {
@@ -66,6 +76,8 @@ export function useImportDraft(fromFile: KeyRecord[], personal: boolean) {
       setRecords(
         records.map((record) => (record.row === row ? { row, values, overflows: false } : record)),
       ),
+    unnamedCount: records.filter(lacksPropertyName).length,
+    nameByAddress: () => setRecords(records.map(namedByAddress)),
     leaveOut: (row: number) => setRecords(records.filter((record) => record.row !== row)),
   };
 }

@@ -51,7 +51,6 @@ export function useImportRun() {
     start: run.mutate,
     resume: () => run.variables && run.mutate(run.variables),
     hasStarted: !run.isIdle,
-    isSending: run.isPending,
     error: run.error,
     sent: progress.sent,
     total: run.variables?.rows.length ?? 0,

@@ -26,6 +26,7 @@ export const contactReply = z.object({
   id,
   keyId: id,
   keyLabel: z.string(),
+  propertyName: z.string(),
   contactName: z.string(),
   kind: z.enum(REPLY_KINDS),
   /** The due time asked for, with `more_time`. */

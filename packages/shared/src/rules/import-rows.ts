@@ -22,6 +22,8 @@ export type KeyRow = z.infer<typeof keyRow> & { row: number };
 const ROUNDED_NUMBER = /^\d+([.,]\d+E[+-]?|E\+)\d+$/i;
 /** What people write in a cell to say that there is nothing to write. */
 const NOTHING = /^([-–—?]+|#?n\/?a|none|null|no|no fob|tbc|tbd)$/i;
+/** `2`, `2.00`, `x2`, `2 sets`. */
+const COUNT = /^[x×]? ?(\d+)(?:[.,]0{1,2})? ?\p{L}*\.?$/iu;
 
 /** Sorts rows into keys to create and errors. Of two rows with one fob UID, the first valid one wins. */
 export function checkImportRows(
@@ -67,8 +69,7 @@ function checkRow(input: ImportRow, row: number, t: Translate): KeyRow | RowErro
       tags: Array.isArray(input.tags) ? distinct(input.tags) : splitTags(textOf(input.tags) ?? ''),
       hook: textOf(input.hook),
       ownerReference: textOf(input.ownerReference),
-      keyCount:
-        count === null ? null : /^\d+([.,]0{1,2})?$/.test(count) ? parseInt(count, 10) : count,
+      keyCount: count === null ? null : Number(COUNT.exec(count)?.[1]) || count,
       alarmNote: textOf(input.alarmNote),
     },
     { reportInput: true },

@@ -61,6 +61,12 @@ describe('text files', () => {
     ]);
   });
 
+  test('a count may be written in words around its number', async () => {
+    const { keys, errors } = await preview('Label,Qty\nA,2 sets\nB,x3\nC,4.00\nD,2 or 3\n');
+    expect(keys.map(({ keyCount }) => keyCount)).toEqual([2, 3, 4]);
+    expect(errors).toMatchObject([{ row: 5, field: 'keyCount' }]);
+  });
+
   test('a row of totals is no key, whichever column has the word', async () => {
     expect(await faults('Hook,Label\n1,Front\nTotal,"2,000"\n')).toEqual(['3 total']);
     expect(await faults('Property,Label\nMill,Front\nTotal,Pump room\n')).toEqual([]);

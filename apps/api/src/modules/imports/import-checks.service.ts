@@ -39,20 +39,23 @@ export class ImportChecksService {
 
   /** The rows that are keys of these properties already. */
   async existing(places: Place[], rows: KeyRow[], t: Translate): Promise<Set<KeyRow>> {
-    const named = new Set(rows.map((row) => identityOf(...placeOf(row, t))));
+    // A name that only repeats the address is the same place as that address with no name.
+    const placeKey = (name: string, address: string) =>
+      identityOf(address.startsWith(name) ? t('sheets:unassigned') : name, address);
+    const named = new Set(rows.map((row) => placeKey(...placeOf(row, t))));
     const placeById = new Map(
       places
-        .filter(({ name, address }) => named.has(identityOf(name, address)))
+        .filter(({ name, address }) => named.has(placeKey(name, address)))
         .map((place) => [place.id, place]),
     );
     const saved = await this.db.query<SavedKey>(KEYS_OF_PROPERTIES, [[...placeById.keys()]]);
     const keys = saved.rows.map((key) => {
       const { name, address } = placeById.get(key.propertyId)!;
-      return { ...key, identity: identityOf(key.label, name, address) };
+      return { ...key, identity: identityOf(key.label, placeKey(name, address)) };
     });
     const likenesses = rows.map((row) => ({
       ...row,
-      identity: identityOf(row.label, ...placeOf(row, t)),
+      identity: identityOf(row.label, placeKey(...placeOf(row, t))),
     }));
     const existing = findExistingRows(likenesses, keys);
     return new Set(rows.filter((_, index) => existing.has(likenesses[index]!)));

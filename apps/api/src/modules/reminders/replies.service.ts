@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { contacts } from '@latchway/db/schema/contacts';
 import { contactReplies } from '@latchway/db/schema/fobs';
 import { keys } from '@latchway/db/schema/keys';
+import { properties } from '@latchway/db/schema/properties';
 import type { ContactReply, ReplyForm } from '@latchway/shared/contracts/contact-replies';
 import { withPlainPunctuation } from '@latchway/shared/rules/chase-template';
 import { Injectable } from '@nestjs/common';
@@ -164,11 +165,13 @@ export class RepliesService {
       .select({
         ...getTableColumns(contactReplies),
         keyLabel: keys.label,
+        propertyName: properties.name,
         contactName: keys.holderName,
         phone: contacts.phone,
       })
       .from(contactReplies)
       .innerJoin(keys, isOfThisLoan)
+      .innerJoin(properties, eq(properties.id, keys.propertyId))
       .innerJoin(contacts, eq(contacts.id, keys.holderId))
       .where(and(isNull(contactReplies.decision), filter))
       .orderBy(contactReplies.repliedAt)
