@@ -97,3 +97,18 @@ export const keyCounts = pgTable(
   },
   (table) => [index('key_counts_by_tenant').on(table.tenantId), tenantAccess()],
 );
+
+/**
+ * Kept by a trigger on `keys`, which gives a shard of the fob map a new random stamp whenever one of
+ * its keys changes. As with the counts, a shard can have several rows.
+ */
+export const keyStamps = pgTable(
+  'key_stamps',
+  {
+    id: primaryId(),
+    tenantId: tenantId(),
+    shard: integer('shard').notNull(),
+    stamp: uuid('stamp').notNull().defaultRandom(),
+  },
+  (table) => [index('key_stamps_by_shard').on(table.tenantId, table.shard), tenantAccess()],
+);

@@ -19,6 +19,9 @@ import { users } from './users.ts';
 
 const cube = customType<{ data: string }>({ dataType: () => 'cube' });
 
+/** What the operator's searches look through, in the form that `hasWords` takes. */
+export const STORE_WORDS = sql`(' ' || search_fold("name" || ' ' || "address"))`;
+
 export const stores = pgTable(
   'stores',
   {
@@ -51,6 +54,13 @@ export const stores = pgTable(
     index('stores_by_position').using('gist', table.position),
     index('stores_by_postcode').using('gin', table.postcodes),
     index('stores_by_name').on(table.name, table.id),
+    index('stores_by_country').on(table.country, table.name, table.id),
+    index('stores_not_open')
+      .on(table.status, table.name, table.id)
+      .where(sql`status <> 'open'`),
+    index('stores_search')
+      .using('gin', sql`${STORE_WORDS} gin_trgm_ops`)
+      .with({ gin_pending_list_limit: 128 }),
     check('stores_within_capacity', sql`used between 0 and capacity`),
     readAccess('anyone', sql`true`),
     fullAccess('admin', hasRole('admin')),

@@ -146,12 +146,12 @@ export const removeFob = defineCall({
   output: fobKey,
 });
 
-/** The shard of the fob map that holds a key. */
+/** The shard of the fob map that holds a key. The database's `key_shard` is the same sum. */
 export const shardOf = (keyId: string): number => parseInt(keyId.slice(0, 2), 16) % FOB_MAP_SHARDS;
 
 export const fobMapShard = z.object({
   index: z.number(),
-  /** Empty for a shard with no keys. */
+  /** Empty for a shard that has never held a key. */
   version: z.string(),
   keys: z.array(fobKey),
 });

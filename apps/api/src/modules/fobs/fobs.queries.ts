@@ -1,4 +1,4 @@
-import { FOB_MAP_SHARDS, type FobKey } from '@latchway/shared/contracts/fobs';
+import type { FobKey } from '@latchway/shared/contracts/fobs';
 import type { Custody } from '@latchway/shared/rules/custody';
 
 export type KeyRow = Omit<FobKey, 'dueAt' | 'movedAt'> & {
@@ -53,19 +53,14 @@ export const KEEP_ANSWER = {
     on conflict do nothing`,
 };
 
-// The same sum as `shardOf`.
-const SHARD = `get_byte(uuid_send(k.id), 0) % ${FOB_MAP_SHARDS}`;
-
-/** A digest of everything that a phone keeps, so edits and deletions from anywhere show up. */
 export const SHARD_VERSIONS = {
-  text: `select ${SHARD} as index, to_hex(bit_xor(hash_record_extended(row(k.id, k.org_id, k.label,
-      k.tags, k.hook, k.fob_uid, k.status, k.holder_id, k.holder_name, k.due_at, k.moved_at, p.id,
-      p.name), 0))) as version
-    from keys k join properties p on p.id = k.property_id where k.tenant_id = any ($1) group by 1`,
+  name: 'shard_versions',
+  text: `select shard as index, to_hex(bit_xor(uuid_hash_extended(stamp, 0))) as version
+    from key_stamps where tenant_id = any ($1) group by shard`,
 };
 
 export const KEYS_OF_SHARDS = {
-  text: `select ${KEY} from keys k where k.tenant_id = any ($1) and ${SHARD} = any ($2)`,
+  text: `select ${KEY} from keys k where k.tenant_id = any ($1) and key_shard(k.id) = any ($2)`,
 };
 
 export const toFobKey = (key: KeyRow): FobKey => ({

@@ -1,12 +1,13 @@
-import { stores } from '@latchway/db/schema/stores';
+import { STORE_WORDS, stores } from '@latchway/db/schema/stores';
 import type { InputOf } from '@latchway/shared/contracts/call';
 import { id, optionalLine, type Page } from '@latchway/shared/contracts/fields';
 import type { CountryOccupancy, listAllStores } from '@latchway/shared/contracts/network';
 import type { Store } from '@latchway/shared/contracts/stores';
 import { Injectable } from '@nestjs/common';
-import { and, count, eq, ne, sql, sum } from 'drizzle-orm';
+import { and, count, eq, ne, or, sql, sum } from 'drizzle-orm';
 import { z } from 'zod';
 import { Database } from '../../infra/database/database.ts';
+import { hasWords } from '../../infra/database/listing.ts';
 import { readCursor, toPage } from '../../infra/database/paging.ts';
 import { StoresService } from '../stores/stores.service.ts';
 
@@ -33,9 +34,7 @@ export class OverviewService {
       .from(stores)
       .where(
         and(
-          q
-            ? sql`(strpos(lower(${stores.name} || ' ' || ${stores.address}), lower(${q})) > 0 or ${stores.country} = ${q})`
-            : undefined,
+          q ? or(and(...hasWords(STORE_WORDS, q)), eq(stores.country, q)) : undefined,
           status && eq(stores.status, status),
           nearlyFull ? IS_NEARLY_FULL : undefined,
           after && sql`(${stores.name}, ${stores.id}) > (${after[0]}, ${after[1]})`,

@@ -1,7 +1,7 @@
 import { bookings, storeCodes } from '@latchway/db/schema/bookings';
 import { lockouts } from '@latchway/db/schema/counter';
 import { keys } from '@latchway/db/schema/keys';
-import { stores } from '@latchway/db/schema/stores';
+import { STORE_WORDS, stores } from '@latchway/db/schema/stores';
 import { supportConsents } from '@latchway/db/schema/support';
 import { users } from '@latchway/db/schema/users';
 import type { InputOf } from '@latchway/shared/contracts/call';
@@ -97,13 +97,12 @@ export class LookUpsService {
 
   async stores(search: string): Promise<DeskStore[]> {
     const now = this.clock.now();
-    const text = sql`' ' || search_fold(${stores.name} || ' ' || ${stores.address})`;
     const rows = await this.db.asSystem(() =>
       this.db.orm
         .select(STORE_FIELDS)
         .from(stores)
         .leftJoin(lockouts, eq(lockouts.storeId, stores.id))
-        .where(search ? and(...hasWords(text, search)) : gt(lockouts.lockedUntil, now))
+        .where(search ? and(...hasWords(STORE_WORDS, search)) : gt(lockouts.lockedUntil, now))
         .orderBy(stores.name)
         .limit(MOST_RESULTS),
     );

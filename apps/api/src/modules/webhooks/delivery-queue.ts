@@ -131,7 +131,7 @@ export class DeliveryQueue {
   }
 
   private async attempt(endpoint: Endpoint, { id, eventId, attempts }: Delivery): Promise<void> {
-    const [message] = await readEventMessages(this.db, eq(keyEvents.id, eventId!), 1);
+    const [message] = await readEventMessages(this.db, eq(keyEvents.id, eventId!));
     if (!message) {
       await this.db.orm.delete(webhookDeliveries).where(eq(webhookDeliveries.id, id));
       return;

@@ -6,11 +6,7 @@ import { desc, eq, type SQL } from 'drizzle-orm';
 import type { Database } from '../../infra/database/database.ts';
 
 /** Newest first. Fields are named one by one, so that an event's note can never leave. */
-export async function readEventMessages(
-  db: Database,
-  where: SQL | undefined,
-  limit: number,
-): Promise<KeyEventMessage[]> {
+export async function readEventMessages(db: Database, where: SQL): Promise<KeyEventMessage[]> {
   const rows = await db.orm
     .select({
       id: keyEvents.id,
@@ -29,8 +25,7 @@ export async function readEventMessages(
     .leftJoin(keys, eq(keys.id, keyEvents.keyId))
     .leftJoin(properties, eq(properties.id, keys.propertyId))
     .where(where)
-    .orderBy(desc(keyEvents.at), desc(keyEvents.sequence))
-    .limit(limit);
+    .orderBy(desc(keyEvents.at), desc(keyEvents.sequence));
   return rows.map(({ at, ...data }) => ({
     type: `key.${data.type}`,
     timestamp: at.toISOString(),

@@ -18,6 +18,7 @@ import type { Caller } from '../../infra/http/caller.ts';
 import { found, Refusal } from '../../infra/http/refusal.ts';
 import { Limits } from '../../infra/security/limits.ts';
 import { Secrets } from '../../infra/security/secrets.ts';
+import { EventsService } from '../events/events.service.ts';
 import { readEventMessages } from './event-messages.ts';
 import { WebhookSender, type Delivery, type Endpoint } from './webhook-sender.ts';
 
@@ -45,6 +46,7 @@ export class WebhooksService {
   constructor(
     private readonly db: Database,
     private readonly clock: Clock,
+    private readonly events: EventsService,
     private readonly limits: Limits,
     private readonly secrets: Secrets,
     private readonly sender: WebhookSender,
@@ -153,12 +155,10 @@ export class WebhooksService {
     return toPage(rows, limit, toDelivery, ({ sequence }) => sequence);
   }
 
-  samples({ tenantIds }: Caller, type: KeyEventType | undefined) {
-    return readEventMessages(
-      this.db,
-      and(inArray(keyEvents.tenantId, [...tenantIds]), type && eq(keyEvents.type, type)),
-      SAMPLES,
-    );
+  async samples(caller: Caller, type: KeyEventType | undefined) {
+    const { items } = await this.events.list(caller, { type, limit: SAMPLES });
+    const ids = items.map(({ id }) => id);
+    return readEventMessages(this.db, inArray(keyEvents.id, ids));
   }
 
   private async get(id: string): Promise<Endpoint> {
