@@ -12,13 +12,18 @@ async function start(): Promise<void> {
     import('./app.ts'),
     import('./server.ts'),
   ]);
-  const server = await serve(await createApp(config, engine));
+  const serving = serve(await createApp(config, engine));
 
+  // The port answers a moment before `serve` returns, and a stop must be graceful from then on.
   let stopping: Promise<void> | undefined;
   for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.on(signal, () => (stopping ??= server.stop().then(() => process.exit(0))));
+    process.on(
+      signal,
+      () => (stopping ??= serving.then((server) => server.stop()).then(() => process.exit(0))),
+    );
   }
 
+  const server = await serving;
   console.log(`Latchway is ready at ${server.url}`);
   if (config.isProduction) return;
   console.log(`  Sample accounts  ${SAMPLE_ACCOUNTS}`);
