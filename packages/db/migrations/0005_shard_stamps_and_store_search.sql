@@ -47,3 +47,6 @@ CREATE TRIGGER stamp_deleted AFTER DELETE ON keys REFERENCING OLD TABLE AS touch
   FOR EACH STATEMENT EXECUTE FUNCTION stamp_keys();
 
 INSERT INTO key_stamps (tenant_id, shard) SELECT DISTINCT tenant_id, key_shard(id) FROM keys;
+
+-- The search index needs statistics of its own.
+ANALYZE stores;

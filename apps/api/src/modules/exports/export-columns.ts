@@ -1,6 +1,7 @@
 import type { KeyEvent } from '@latchway/shared/contracts/events';
 import type { Key } from '@latchway/shared/contracts/keys';
 import type { Translate } from '@latchway/shared/contracts/validation';
+import { KEY_STATUSES } from '@latchway/shared/contracts/vocabulary';
 import { joinTags } from '@latchway/shared/rules/import-rows';
 import { toZonedIso } from '@latchway/shared/rules/zone';
 
@@ -11,20 +12,23 @@ const timeIn = (timezone: string, moment: string | null) =>
   moment && toZonedIso(new Date(moment), timezone);
 
 /** Import knows the `sheets:field` headers in every language, and passes over the rest. */
-export const keyColumns = (t: Translate, timezone: string): Columns<Key> => ({
-  'sheets:field.label': (key) => key.label,
-  'sheets:field.property': (key) => key.propertyName,
-  'sheets:field.address': (key) => key.propertyAddress,
-  'sheets:field.fobUid': (key) => key.fobUid,
-  'sheets:field.description': (key) => key.description,
-  'sheets:field.tags': (key) => joinTags(key.tags),
-  'sheets:field.hook': (key) => key.hook,
-  'sheets:field.ownerReference': (key) => key.proFields.ownerReference,
-  'sheets:field.keyCount': (key) => key.proFields.keyCount,
-  'exports:column.status': (key) => t(`kit:keyStatus.${key.status}`),
-  'exports:column.holder': (key) => key.holderName,
-  'exports:column.due': (key) => timeIn(timezone, key.dueAt),
-});
+export function keyColumns(t: Translate, timezone: string): Columns<Key> {
+  const statusNames = new Map(KEY_STATUSES.map((status) => [status, t(`kit:keyStatus.${status}`)]));
+  return {
+    'sheets:field.label': (key) => key.label,
+    'sheets:field.property': (key) => key.propertyName,
+    'sheets:field.address': (key) => key.propertyAddress,
+    'sheets:field.fobUid': (key) => key.fobUid,
+    'sheets:field.description': (key) => key.description,
+    'sheets:field.tags': (key) => joinTags(key.tags),
+    'sheets:field.hook': (key) => key.hook,
+    'sheets:field.ownerReference': (key) => key.proFields.ownerReference,
+    'sheets:field.keyCount': (key) => key.proFields.keyCount,
+    'exports:column.status': (key) => statusNames.get(key.status)!,
+    'exports:column.holder': (key) => key.holderName,
+    'exports:column.due': (key) => timeIn(timezone, key.dueAt),
+  };
+}
 
 export const eventColumns = (timezone: string): Columns<KeyEvent> => ({
   'exports:column.time': (event) => timeIn(timezone, event.at),
