@@ -110,6 +110,7 @@ export function PreviewStep({ fileName, records, columns, onBack, onFinished }: 
       )}
       {draft.unnamedCount > 0 && count > 0 && (
         <Banner
+          tone="info"
           message={t('preview.unnamed', { count: draft.unnamedCount })}
           action={
             <Button

@@ -77,7 +77,7 @@ export function RowsTable({
           title={row.values.label || t('preview.noLabel')}
           subtitle={[
             t('sheets:rowNumber', { row: row.row }),
-            row.values.property,
+            row.values.property || row.values.address,
             row.values.fobUid,
           ]
             .filter(Boolean)
