@@ -5,6 +5,7 @@ import type { Precision } from '@latchway/shared/contracts/vocabulary';
 import { distanceBetween, type Point } from '@latchway/shared/rules/distance';
 import { DEGREE, INDEX_FILE, type GazetteerIndex } from './index-file.ts';
 import type { KnownPostcode } from './postcodes.ts';
+import { remember } from './remember.ts';
 import { entriesStarting, firstIndexPast, stringAt } from './string-table.ts';
 import { isOneSlipFrom } from './text.ts';
 
@@ -38,12 +39,12 @@ export class Gazetteer {
   }
 
   /** Null when no name even starts with `key`, so that a longer phrase need not be tried. */
-  named(key: string): NamedTown[] | null {
+  readonly named = remember((key): NamedTown[] | null => {
     for (const [entry, index] of entriesStarting(this.index.keys, key)) {
       return entry === key ? this.mentionsOf(index).map((mention) => this.expand(mention)) : [];
     }
     return null;
-  }
+  });
 
   /** The largest towns with a longer name that starts with `prefix`. */
   completing(prefix: string, limit: number): NamedTown[] {
@@ -57,14 +58,14 @@ export class Gazetteer {
   }
 
   /** Towns one typing slip away, provided that the first three letters are right. */
-  resembling(key: string): NamedTown[] {
+  readonly resembling = remember((key): NamedTown[] => {
     return Array.from(entriesStarting(this.index.keys, key.slice(0, 3)))
       .flatMap(([entry, index]) => (isOneSlipFrom(key, entry) ? this.mentionsOf(index) : []))
       .map((mention) => this.expand(mention));
-  }
+  });
 
   /** Codes of the countries, regions and counties of that name; null as for `named`. */
-  areasNamed(key: string): string[] | null {
+  readonly areasNamed = remember((key): string[] | null => {
     let codes: string[] | null = null;
     for (const [entry] of entriesStarting(this.index.areas, key)) {
       codes ??= [];
@@ -72,9 +73,9 @@ export class Gazetteer {
       codes.push(entry.slice(key.length + 1));
     }
     return codes;
-  }
+  });
 
-  postcode(code: string): KnownPostcode[] {
+  readonly postcode = remember((code): KnownPostcode[] => {
     return Array.from(entriesStarting(this.index.postcodes, `${code}\t`), ([entry]) => {
       const [, country, place, lat, lng, precision] = entry.split('\t');
       return {
@@ -86,7 +87,7 @@ export class Gazetteer {
         precision: precision as Precision,
       };
     });
-  }
+  });
 
   nearest(
     point: Point,
@@ -96,9 +97,14 @@ export class Gazetteer {
     const { lat, lng } = this.index;
     let best: Town | null = null;
     let reach = withinM;
+    // Most of a latitude band is far to the east or west, which is cheap to rule out.
+    const widestLat = Math.min(90, Math.abs(point.lat) + withinM / METRES_PER_DEGREE);
+    const leastMetresEast = (METRES_PER_DEGREE / 2) * Math.cos((widestLat * Math.PI) / 180);
     const visit = (id: number): boolean => {
       if (id < 0 || id >= lat.length) return false;
       if (Math.abs(lat[id]! / DEGREE - point.lat) * METRES_PER_DEGREE > reach) return false;
+      const degreesEast = Math.abs(((lng[id]! / DEGREE - point.lng + 540) % 360) - 180);
+      if (degreesEast * leastMetresEast > reach) return true;
       const distance = distanceBetween(point, { lat: lat[id]! / DEGREE, lng: lng[id]! / DEGREE });
       const town = distance < reach ? this.town(id) : null;
       if (town && accept(town)) [best, reach] = [town, distance];

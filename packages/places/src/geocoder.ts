@@ -1,28 +1,19 @@
-import type { Precision } from '@latchway/shared/contracts/vocabulary';
 import { distanceBetween, type Point } from '@latchway/shared/rules/distance';
 import zoneOfPoint from '@photostructure/tz-lookup';
-import { parseAddress, type Address } from './address.ts';
+import { parseAddress } from './address.ts';
+import { atPostcode, atStreetAddress, atTown, type Candidate, type Match } from './candidates.ts';
 import { decodePlusCode, findPlusCode, isLink, readCoordinates } from './coordinates.ts';
 import { Gazetteer, type Town } from './gazetteer.ts';
 import { findPhrases, misspeltPhrases, unfinishedPhrases } from './phrases.ts';
 import type { KnownPostcode } from './postcodes.ts';
-import { postcodeEvidence, rankPostcodes, type RankedPostcode } from './rank-postcodes.ts';
-import { rankTowns, reachOf, type RankedTown } from './rank-towns.ts';
+import { rankPostcodes } from './rank-postcodes.ts';
+import { rankTowns } from './rank-towns.ts';
 import { possibleAddressKeys, type KnownAddress } from './streets.ts';
 import { TERRITORIES } from './territories.ts';
 import { nameKey } from './text.ts';
 
-export interface Match extends Point {
-  /** From the narrowest to the widest, without the country. */
-  names: string[];
-  /** Null far out at sea. */
-  country: string | null;
-  timezone: string;
-  precision: Precision;
-}
-
 export interface SearchOptions {
-  /** Points known beyond the bundled ones, for the keys that `lookupKeys` gave. */
+  /** Points known beyond the bundled ones, for the keys of `postcodeKeysIn` and `addressKeysIn`. */
   postcodes?: KnownPostcode[];
   addresses?: KnownAddress[];
   /** Read the last word as one that is still being typed. */
@@ -34,72 +25,21 @@ export interface SearchOptions {
   limit?: number;
 }
 
-type Candidate = Omit<Match, 'timezone'> & { score: number; timezone?: string };
-
 /** Readings further behind the best than this are not offered as choices. */
 const CLOSE_SCORE = 3;
 const NEAR_BONUS = 2.5;
 const NEAR_M = 150_000;
 const SAME_PLACE_M = 2000;
-const STREET_REACH_M = 20_000;
 const TOWN_ZONE_M = 20_000;
 const OFFSHORE_M = 300_000;
 
-/** The postcodes and street addresses whose points would sharpen a search for this text. */
-export function lookupKeys(text: string): { postcodes: string[]; addresses: string[] } {
-  const { postcodes, words } = parseAddress(text);
-  return {
-    postcodes: postcodes.flatMap(({ codes }) => codes),
-    addresses: possibleAddressKeys(words.map((word) => word.text)),
-  };
-}
+/** The postcodes whose points would sharpen a search for this text. */
+export const postcodeKeysIn = (text: string): string[] =>
+  parseAddress(text).postcodes.flatMap(({ codes }) => codes);
 
-function atPostcode(postcode: KnownPostcode, score: number, town?: Town): Candidate {
-  const { code, place, lat, lng, country, precision } = postcode;
-  const names = [
-    /\d/.test(code) && !code.endsWith('*') ? code : '',
-    town?.name ?? place,
-    town?.regionName ?? '',
-  ];
-  return { names, lat, lng, country, precision, score };
-}
-
-/** The town's centre, or the point of a postcode that lies in it and says more. */
-function atTown({ town, score, within }: RankedTown, postcodes: RankedPostcode[]): Candidate {
-  const inCountry = postcodes
-    .map(({ postcode }) => postcode)
-    .filter(({ country }) => country === town.country);
-  const inside = inCountry.filter((postcode) => distanceBetween(postcode, town) < reachOf(town));
-  const sharper = inside.find(({ precision }) => precision !== 'town');
-  const total = score + postcodeEvidence(town, inCountry);
-  if (sharper) return atPostcode(sharper, total, town);
-  const { name, regionName, lat, lng, country, timezone, isDistrict } = town;
-  const precision = isDistrict || within ? 'district' : 'town';
-  return {
-    names: [name, within?.name ?? '', regionName],
-    lat,
-    lng,
-    country,
-    timezone,
-    precision,
-    score: total,
-  };
-}
-
-function atStreetAddress(area: Candidate, keys: string[], addresses: KnownAddress[]): Candidate {
-  const nearby = addresses.filter(
-    (known) => keys.includes(known.key) && distanceBetween(known, area) < STREET_REACH_M,
-  );
-  const [best] = nearby.sort((a, b) => distanceBetween(a, area) - distanceBetween(b, area));
-  if (!best) return area;
-  return {
-    ...area,
-    names: [best.line, ...area.names],
-    lat: best.lat,
-    lng: best.lng,
-    precision: 'address',
-  };
-}
+/** The street addresses whose points would. */
+export const addressKeysIn = (text: string): string[] =>
+  possibleAddressKeys(parseAddress(text).words.map((word) => word.text));
 
 /** Turns what people type into points, with no network. */
 export class Geocoder {
@@ -115,10 +55,10 @@ export class Geocoder {
     if (point) return [this.describe(point)];
     const plusCode = findPlusCode(text);
     if (!plusCode)
-      return isLink(text.trim()) ? [] : this.searchAddress(parseAddress(text), options);
+      return isLink(text.trim()) ? [] : this.searchAddress(text, options);
     const references = plusCode.isFull
       ? [undefined]
-      : this.searchAddress(parseAddress(plusCode.rest), options).slice(0, 1);
+      : this.searchAddress(plusCode.rest, options).slice(0, 1);
     return references
       .flatMap((near) => decodePlusCode(plusCode.code, near) ?? [])
       .map((at) => this.describe(at));
@@ -172,16 +112,16 @@ export class Geocoder {
     );
   }
 
-  private searchAddress(address: Address, options: SearchOptions): Match[] {
+  private searchAddress(text: string, options: SearchOptions): Match[] {
     const { addresses = [], limit = 5 } = options;
-    const ranked = this.candidates(address, options).sort((a, b) => b.score - a.score);
+    const ranked = this.candidates(text, options).sort((a, b) => b.score - a.score);
     const chosen: Candidate[] = [];
     for (const candidate of ranked) {
       if (chosen.length === limit || candidate.score < ranked[0]!.score - CLOSE_SCORE) break;
       if (chosen.every((other) => distanceBetween(other, candidate) > SAME_PLACE_M))
         chosen.push(candidate);
     }
-    const keys = addresses.length ? possibleAddressKeys(address.words.map(({ text }) => text)) : [];
+    const keys = addresses.length ? addressKeysIn(text) : [];
     return chosen.map((area) => {
       const { score, names, timezone, ...match } = atStreetAddress(area, keys, addresses);
       return {
@@ -193,10 +133,11 @@ export class Geocoder {
   }
 
   private candidates(
-    address: Address,
+    text: string,
     { postcodes: extra = [], suggest, near, country }: SearchOptions,
   ): Candidate[] {
     const { gazetteer } = this;
+    const address = parseAddress(text);
     const phrases = findPhrases(gazetteer, address);
     if (suggest) phrases.push(...unfinishedPhrases(gazetteer, address));
     const postcodes = rankPostcodes(address, phrases, (code) => [
@@ -206,15 +147,16 @@ export class Geocoder {
     let towns = rankTowns(address, phrases);
     if (!towns.length)
       towns = rankTowns(address, [...phrases, ...misspeltPhrases(gazetteer, address, phrases)]);
-    return [
-      ...towns.map((town) => atTown(town, postcodes)),
+    const candidates = [
+      ...towns.map((town) => atTown(town, postcodes, text)),
       ...postcodes.flatMap(({ postcode, score }) =>
         score === null ? [] : [atPostcode(postcode, score)],
       ),
-    ].map((candidate) =>
-      candidate.country === country || (near && distanceBetween(near, candidate) < NEAR_M)
-        ? { ...candidate, score: candidate.score + NEAR_BONUS }
-        : candidate,
-    );
+    ];
+    for (const candidate of candidates) {
+      if (candidate.country === country || (near && distanceBetween(near, candidate) < NEAR_M))
+        candidate.score += NEAR_BONUS;
+    }
+    return candidates;
   }
 }

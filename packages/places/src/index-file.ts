@@ -1,7 +1,7 @@
 import type { StringTable } from './string-table.ts';
 
 /** Raise the number whenever the shape or the keys change, so that an old file is not read. */
-export const INDEX_FILE = new URL('../dist/gazetteer-1.bin', import.meta.url);
+export const INDEX_FILE = new URL('../dist/gazetteer-2.bin', import.meta.url);
 
 export const DEGREE = 100_000;
 

@@ -25,7 +25,7 @@ export interface PostcodeMention {
 
 /** Each group in a pattern is a wider area. */
 const shape = (pattern: string, countries: string, isDistinctive = false) => ({
-  pattern: new RegExp(String.raw`(?<![a-z\d])(?<!\d-)${pattern}(?![a-z\d]|-\d)`, 'g'),
+  pattern: new RegExp(String.raw`(?<![a-z\d#])(?<!\d-)${pattern}(?![a-z\d]|-\d)`, 'g'),
   countries: countries.split(' '),
   isDistinctive,
 });
@@ -49,7 +49,7 @@ const SHAPES = [
   ),
   shape(
     String.raw`\d{5}`,
-    'BR CR CZ DE DO DZ EE EG ES FI FR GR HR ID IT KE KR LK LT MA MC ME MX MY NP PE PK PL PR RS SA SE SK TH TR TW UA US UY VN',
+    'AX BR CR CZ DE DO DZ EE EG ES FI FR GR HR ID IT KE KR LK LT MA MC ME MX MY NP PE PK PL PR RS SA SE SK TH TR TW UA US UY VN',
   ),
   shape(String.raw`\d{6}`, 'BY CN CO EC IN KZ NG RO RU SG VN'),
   shape(String.raw`\d{7}`, 'CL IL JP PT'),
@@ -66,7 +66,8 @@ export const districtCodesOf = (code: string): string[] =>
 
 export function findPostcodes(folded: string): PostcodeMention[] {
   const mentions = SHAPES.flatMap(({ pattern, countries, isDistinctive }) =>
-    Array.from(folded.matchAll(pattern), (match) => ({
+    // `matchAll` copies its pattern on each call, which costs more than this look ahead.
+    Array.from(folded.search(pattern) < 0 ? [] : folded.matchAll(pattern), (match) => ({
       codes: Array.from(match, postcodeKey),
       written: match[0].toUpperCase(),
       countries,

@@ -1,9 +1,9 @@
 import { distanceBetween, type Point } from '@latchway/shared/rules/distance';
 import type { Address } from './address.ts';
+import { isRegionOf, namedCountries, reachOf, WEIGHT } from './evidence.ts';
 import type { Town } from './gazetteer.ts';
 import type { Phrase } from './phrases.ts';
 import { districtCodesOf, type KnownPostcode } from './postcodes.ts';
-import { namedCountries, reachOf, WEIGHT } from './rank-towns.ts';
 import { nameKey, shortForm } from './text.ts';
 
 export interface RankedPostcode {
@@ -14,9 +14,12 @@ export interface RankedPostcode {
 
 const BASE_SCORE = 5;
 const PLACE_NAMED = 8;
+/** “7451 JL” is Dutch before its digits are Belgian. */
+const OWN_SHAPE = 0.5;
 
 /** Of the places that share a code, the one in their middle. */
 function mostCentral(places: KnownPostcode[]): KnownPostcode {
+  if (places.length <= 2) return places[0]!;
   const spread = (from: Point) => places.reduce((sum, to) => sum + distanceBetween(from, to), 0);
   return places
     .map((place) => ({ place, spread: spread(place) }))
@@ -60,20 +63,30 @@ export function rankPostcodes(
       const named = places.filter(({ place }) => namesPlace(address, place));
       const inNamedCountry = countries.some(({ areas }) => areas.includes(country));
       const inNamedRegion = phrases.some(({ areas }) =>
-        areas.some((code) => code.startsWith(`${country}.`) && code.split('.').length === 2),
+        areas.some((code) => isRegionOf(country, code)),
       );
       // Nearly any number falls in some district, so a district needs its country to be evident.
       const isDistrict = best.code.endsWith('*');
+      const inStreetCountry =
+        address.postcodeCountries.includes(country) &&
+        (using.length === 1 || address.streetCountries.includes(country));
       const isVouchedFor =
         isDistinctive ||
-        (!isDistrict && (named.length > 0 || isAllThereIs)) ||
-        ((inNamedCountry || inNamedRegion) && /^\d/.test(best.code));
+        (!isDistrict && named.length > 0) ||
+        (isAllThereIs && (!isDistrict || using.length === 1)) ||
+        ((inNamedCountry || inNamedRegion || inStreetCountry) && /^\d/.test(best.code));
       const inOtherCountry =
-        countries.length > 0 && !inNamedCountry && !named.length && !isDistinctive;
+        !inNamedCountry &&
+        !named.length &&
+        !isDistinctive &&
+        // The “SA” of “Totness SA 5250” is not Saudi Arabia.
+        countries.some(({ areas }) => !areas.some((code) => isRegionOf(country, code)));
       const score =
         (best.precision === 'town' ? BASE_SCORE - 1 : BASE_SCORE) +
         (named.length && best.precision !== 'town' ? PLACE_NAMED : 0) +
         (isDistinctive ? WEIGHT.distinctivePostcode : 0) +
+        (using.length === 1 ? OWN_SHAPE : 0) +
+        (inStreetCountry ? WEIGHT.streetLanguage : 0) +
         (inNamedCountry ? WEIGHT.country : 0);
       return {
         postcode: {
@@ -87,8 +100,18 @@ export function rankPostcodes(
 }
 
 const DISTRICT_REACH_M = 100_000;
-/** Here a postal district can be far wider than that, so a distant head town proves nothing. */
-const SPARSE_COUNTRIES = new Set(['AU', 'CA', 'ES', 'FI', 'NZ', 'US', 'ZA']);
+/** Where districts can be far wider, how distant a head town may be and prove nothing. */
+const WIDEST_DISTRICT_M: Partial<Record<string, number>> = {
+  ES: 250_000,
+  FI: 400_000,
+  NO: 400_000,
+  NZ: 300_000,
+  SE: 400_000,
+  ZA: 500_000,
+  AU: 1_500_000,
+  CA: Infinity,
+  US: Infinity,
+};
 
 /** What the address's postcodes, as read in the town's country, say for or against the town. */
 export function postcodeEvidence(town: Town, postcodes: KnownPostcode[]): number {
@@ -97,7 +120,7 @@ export function postcodeEvidence(town: Town, postcodes: KnownPostcode[]): number
     if (distance < reachOf(town) && postcode.precision !== 'town') return WEIGHT.postcodeNearby;
     if (distance < DISTRICT_REACH_M)
       return WEIGHT.postalDistrictNearby - distance / DISTRICT_REACH_M;
-    return SPARSE_COUNTRIES.has(town.country) ? 0 : WEIGHT.postcodeElsewhere;
+    return distance < (WIDEST_DISTRICT_M[town.country] ?? 0) ? 0 : WEIGHT.postcodeElsewhere;
   });
   return verdicts.length ? Math.max(...verdicts) : 0;
 }

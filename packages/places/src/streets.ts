@@ -8,22 +8,6 @@ export interface KnownAddress extends Point {
   line: string;
 }
 
-const words = (list: string) => new Set(list.split(' '));
-
-/** Words that end a street's name, as in “Oxford Street”. */
-export const STREET_ENDINGS = words(
-  'street st road rd avenue ave lane ln drive dr way close crescent cres terrace tce place pl square sq court ct boulevard blvd highway hwy parade esplanade causeway quay row mews gardens circle parkway pkwy walk building house strasse str platz weg allee gasse straat laan plein utca caddesi sokak dori',
-);
-
-/** Words that start one, as in “Rue de Lyon”. */
-export const STREET_OPENINGS = words(
-  'rue avenue av avda avenida boulevard bd place quai chemin route impasse allee cours rua travessa largo praca estrada alameda calle carrer carrera paseo passeig plaza placa camino via viale corso piazza vicolo ul ulica aleja jalan ул улица проспект',
-);
-
-/** A street's whole name in one word, as in “Hauptstraße”. */
-export const STREET_COMPOUND =
-  /.{3}(strasse|str|gasse|platz|straat|laan|gracht|gatan|vagen|katu|vej|gade)$/;
-
 const SHORT_WORDS = new Map(
   'street:st saint:st road:rd avenue:av ave:av avenida:av lane:ln drive:dr place:pl court:ct square:sq boulevard:bd blvd:bd crescent:cres terrace:tce highway:hwy north:n south:s east:e west:w rua:r calle:c'
     .split(' ')

@@ -30,7 +30,7 @@ export function fold(text: string): string {
 const UNSPACED = String.raw`\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{sc=Hangul}\p{sc=Thai}`;
 
 /** A number, a word, or one character of a script that is written without spaces. */
-export const TOKEN = new RegExp(
+const TOKEN = new RegExp(
   String.raw`\d+|(?=\p{L})[${UNSPACED}]|(?:(?![${UNSPACED}])\p{L})+`,
   'gu',
 );
@@ -47,9 +47,14 @@ const SHORT_FORMS = new Map([
 
 export const shortForm = (word: string): string => SHORT_FORMS.get(word) ?? word;
 
+const tokenIn = (folded: string): RegExp => (/^[ -~]*$/.test(folded) ? /\d+|[a-z]+/g : TOKEN);
+
+export const tokensOf = (folded: string): RegExpExecArray[] =>
+  Array.from(folded.matchAll(tokenIn(folded)));
+
 export function wordsOf(text: string): string[] {
   const folded = fold(text);
-  return folded.match(/^[ -~]*$/.test(folded) ? /\d+|[a-z]+/g : TOKEN) ?? [];
+  return folded.match(tokenIn(folded)) ?? [];
 }
 
 /** What every spelling of a name has in common: “St. Gallen” and “sankt-gallen” share one key. */

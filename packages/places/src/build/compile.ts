@@ -5,6 +5,7 @@ import { DEGREE, INDEX_FILE, type GazetteerIndex } from '../index-file.ts';
 import { packStrings } from '../string-table.ts';
 import { nameKey, wordsOf } from '../text.ts';
 import { areaEntries, readRegions } from './areas.ts';
+import { municipalities } from './municipalities.ts';
 import { postcodeEntries } from './postcodes.ts';
 import { readTowns, type SourceTown } from './sources.ts';
 
@@ -17,16 +18,23 @@ function spellingsOf({ name }: SourceTown): string[] {
     wordsOf(name).join(''),
     nameKey(name.toLowerCase().replace(/[äöüøå]/g, (letter) => UMLAUTS[letter]!)),
     nameKey(
-      name.replace(/( (am|an der|im|in der|bei|ob der|upon) .*| ?[(/].*|-(shi|ku|machi))$/, ''),
+      name.replace(/( (am|an der|auf|im|in der|bei|ob der|upon) .*| ?[(/].*|-(shi|ku|machi))$/, ''),
     ),
   ];
 }
+
+/** Where merged towns keep both names, as Rebecq-Rognon does, and people use either. */
+const MERGING_COUNTRIES = new Set(['AT', 'BE', 'CH', 'DE', 'GB', 'NL']);
+const MERGED_NAME = /^(?!Saint|Sankt|Nieuw|Klein|Gross|Grand|Petit)(\p{L}{5,})-(\p{L}{5,})$/u;
+
+const halvesOf = ({ name, country }: SourceTown): string[] =>
+  MERGING_COUNTRIES.has(country) ? (MERGED_NAME.exec(name)?.slice(1) ?? []) : [];
 
 function nameColumns(towns: SourceTown[]) {
   const byKey = new Map<string, number[]>();
   towns.forEach((town, id) => {
     const main = spellingsOf(town);
-    for (const key of new Set([...main, ...town.otherNames.map(nameKey)])) {
+    for (const key of new Set([...main, ...[...town.otherNames, ...halvesOf(town)].map(nameKey)])) {
       if (key.length < 2) continue;
       const mention = id * 2 + Number(main.includes(key));
       const others = byKey.get(key);
@@ -51,7 +59,8 @@ function dictionary(values: string[], first: string[] = []) {
 }
 
 function compile(): GazetteerIndex {
-  const towns = readTowns().sort((a, b) => a.lat - b.lat);
+  const listed = readTowns();
+  const towns = [...listed, ...municipalities(listed)].sort((a, b) => a.lat - b.lat);
   const regions = readRegions();
   const regionNames = new Map(regions.map(({ code, name }) => [code, name]));
   const divisions = dictionary(

@@ -54,6 +54,13 @@ function readGeoNames(): SourceTown[] {
 }
 
 export const ARRONDISSEMENT = /^(Paris|Lyon|Marseille) (\d\d)\b/;
+/** The newer list has Tokyo's wards, but only in Latin letters. */
+const TOKYO_WARDS = new Map(
+  'adachi:足立 arakawa:荒川 bunkyo:文京 chiyoda:千代田 chuo:中央 edogawa:江戸川 itabashi:板橋 katsushika:葛飾 kita:北 koto:江東 meguro:目黒 minato:港 nakano:中野 nerima:練馬 ota:大田 setagaya:世田谷 shibuya:渋谷 shinagawa:品川 shinjuku:新宿 suginami:杉並 sumida:墨田 taito:台東 toshima:豊島'
+    .split(' ')
+    .map((pair) => pair.split(':') as [string, string]),
+);
+const TOKYO = 'JP.40';
 /** The newer list gives no populations, and lists places of at least this many people. */
 const NEWER_LIST_POPULATION = 1000;
 const SAME_PLACE_DEGREES = 0.1;
@@ -101,6 +108,8 @@ export function readTowns(): SourceTown[] {
   }
 
   for (const town of towns) {
+    const ward = town.region === TOKYO && TOKYO_WARDS.get(wordsOf(town.name).join('').replace(/city$/, ''));
+    if (ward) town.otherNames.push(`${ward}区`);
     const [, city, number] = ARRONDISSEMENT.exec(town.name) ?? [];
     if (!city) continue;
     town.isDistrict = true;

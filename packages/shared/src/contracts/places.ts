@@ -11,6 +11,8 @@ export const place = z.object({
   country: z.string().nullable(),
   timezone: z.string(),
   precision: z.enum(PRECISIONS),
+  /** Under `suggest`, the typed text with its unfinished last name written out. */
+  completion: z.string().optional(),
 });
 export type Place = z.infer<typeof place>;
 

@@ -1,4 +1,4 @@
-import { lookupKeys, type SearchOptions } from '@latchway/places/geocoder';
+import { addressKeysIn, postcodeKeysIn, type SearchOptions } from '@latchway/places/geocoder';
 import type { KnownPostcode } from '@latchway/places/postcodes';
 import type { KnownAddress } from '@latchway/places/streets';
 import type { Database } from '../../infra/database/database.ts';
@@ -22,6 +22,8 @@ const ADDRESSES = {
   text: 'select key, line, lat, lng from street_addresses where key = any ($1::text[])',
 };
 
+const ANY_ADDRESS = { name: 'any_address', text: 'select key from street_addresses limit 1' };
+
 function indexBy<Row>(rows: Row[], keyOf: (row: Row) => string): (key: string) => Row[] {
   const index = new Map<string, Row[]>();
   for (const row of rows) {
@@ -36,7 +38,12 @@ export async function knownPoints(
   db: Database,
   texts: readonly string[],
 ): Promise<Pick<SearchOptions, 'postcodes' | 'addresses'>[]> {
-  const wanted = texts.map(lookupKeys);
+  // A text has some fifteen address keys, which are worth making only if a file of streets is loaded.
+  const hasStreets = (await db.asSystem(() => db.query(ANY_ADDRESS))).rows.length > 0;
+  const wanted = texts.map((text) => ({
+    postcodes: postcodeKeysIn(text),
+    addresses: hasStreets ? addressKeysIn(text) : [],
+  }));
   const select = async <Row>(statement: typeof POSTCODES, keys: string[]) =>
     keys.length
       ? (await db.asSystem(() => db.query<Row>(statement, [[...new Set(keys)]]))).rows

@@ -1,5 +1,6 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
-import { Geocoder, type Match, type SearchOptions } from '@latchway/places/geocoder';
+import type { Match } from '@latchway/places/candidates';
+import { Geocoder, type SearchOptions } from '@latchway/places/geocoder';
 import type { Place } from '@latchway/shared/contracts/places';
 import { LANGUAGES, type Language } from '@latchway/shared/contracts/vocabulary';
 import type { Point } from '@latchway/shared/rules/distance';
