@@ -81,6 +81,7 @@ it('shows a full store as Full and books nothing, and leads on from one with roo
 it('lets a visitor who refuses location search by address, with rough distances and prices', async () => {
   const page = await openWindow(server, '/stores', { locale: 'en-AU' });
   await see(page, 'Where is the property?');
+  await see(page, '11.90 a week');
   await fill(page, 'Search by address', 'qwxz vbnm');
   await see(page, 'No match yet');
   await searchFor(page, 'rua augusta 100, lisb', /^Lisbon, Portugal/);
@@ -90,6 +91,23 @@ it('lets a visitor who refuses location search by address, with rough distances 
   await screenshot(page, 'finder-visitor');
   await tap(page, 'Reserve at Night Owl Grocery Lisbon');
   await see(page, 'What’s your email?');
+});
+
+it('finishes a half-typed town, and offers each property as a place to look near', async () => {
+  const host = await server.signUp();
+  await host.call(createProperty, { name: 'Shibuya flat', address: '東京都渋谷区神宮前1-2-3' });
+  const page = await openWindow(server, '/properties/edit', { as: host, geolocation: IN_LONDON });
+  await fill(page, 'Address', 'Rua da Rosa 12, Lisb');
+  await tap(page, /^Lisbon, Portugal/);
+  expect(await page.getByLabel('Address', { exact: true }).inputValue()).toBe(
+    'Rua da Rosa 12, Lisbon',
+  );
+
+  await page.goto('/stores');
+  await see(page, 'Night Owl Grocery London');
+  await tap(page, 'Near Shibuya flat');
+  await see(page, 'Night Owl Grocery Tokyo');
+  await see(page, 'District only');
 });
 
 it('shows a host in Sydney each store’s own time, over clock changes', async () => {

@@ -34,6 +34,9 @@ it('sets up a locker, uses it from drop-off to return, and revokes it', async ()
   const credential = await admin.getByTestId('locker-credential').innerText();
   await screenshot(admin, 'locker-credential-desk');
   await tap(admin, 'Done');
+  await admin.reload();
+  await see(admin, 'Front panel');
+  expect(await admin.content()).not.toContain(credential);
 
   const locker = await openWindow(server, '/locker');
   await locker.clock.install();

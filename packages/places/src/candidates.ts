@@ -66,7 +66,11 @@ function complete(text: string, { town, phrase }: RankedTown): string | undefine
   return start === undefined ? undefined : text.slice(0, start) + town.name;
 }
 
-export function atStreetAddress(area: Candidate, keys: string[], addresses: KnownAddress[]): Candidate {
+export function atStreetAddress(
+  area: Candidate,
+  keys: string[],
+  addresses: KnownAddress[],
+): Candidate {
   const nearby = addresses.filter(
     (known) => keys.includes(known.key) && distanceBetween(known, area) < STREET_REACH_M,
   );
@@ -80,4 +84,3 @@ export function atStreetAddress(area: Candidate, keys: string[], addresses: Know
     precision: 'address',
   };
 }
-

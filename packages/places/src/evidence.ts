@@ -43,8 +43,10 @@ export function namedCountries({ words }: Address, phrases: Phrase[]): Phrase[] 
     const fillsPart =
       words[from - 1]?.part !== words[from]!.part && words[to]?.part !== words[from]!.part;
     return (
-      endsAddress || (words[to]?.gap === '-' && words[to].inPostcode) || (fillsPart && key.length > 3) || (from === 0 && UNSPACED_SCRIPT.test(key))
+      endsAddress ||
+      (words[to]?.gap === '-' && words[to].inPostcode) ||
+      (fillsPart && key.length > 3) ||
+      (from === 0 && UNSPACED_SCRIPT.test(key))
     );
   });
 }
-

@@ -65,7 +65,10 @@ describe('addresses as people write them', () => {
   });
 
   it('completes the last word only when suggesting', () => {
-    expect(geocoder.search('Rua Augusta 1, Lisb', { suggest: true })[0]).toMatchObject({ country: 'PT', completion: 'Rua Augusta 1, Lisbon' });
+    expect(geocoder.search('Rua Augusta 1, Lisb', { suggest: true })[0]).toMatchObject({
+      country: 'PT',
+      completion: 'Rua Augusta 1, Lisbon',
+    });
     expect(geocoder.search('Lisb')).toEqual([]);
   });
 

@@ -54,8 +54,7 @@ export class Geocoder {
     const point = readCoordinates(text);
     if (point) return [this.describe(point)];
     const plusCode = findPlusCode(text);
-    if (!plusCode)
-      return isLink(text.trim()) ? [] : this.searchAddress(text, options);
+    if (!plusCode) return isLink(text.trim()) ? [] : this.searchAddress(text, options);
     const references = plusCode.isFull
       ? [undefined]
       : this.searchAddress(plusCode.rest, options).slice(0, 1);
@@ -85,6 +84,11 @@ export class Geocoder {
       this.gazetteer.nearest(point, TOWN_ZONE_M, hasZone)?.timezone ??
       zoneOfPoint(point.lat, point.lng)
     );
+  }
+
+  /** Generous, since towns are far apart in places and no borders are known. */
+  isInReachOf(country: string, point: Point): boolean {
+    return this.gazetteer.nearest(point, OFFSHORE_M, (town) => town.country === country) !== null;
   }
 
   /** The ISO code of a country given by its code, or by its name in any common language. */

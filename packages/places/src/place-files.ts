@@ -22,8 +22,11 @@ const clean = (field = ''): string =>
     .trim()
     .slice(0, LONGEST_FIELD);
 
+/** A spreadsheet may have saved it with a decimal comma. */
+const degreesIn = (cell: string): number => (cell.trim() ? Number(cell.replace(',', '.')) : NaN);
+
 function pointOf(latitude = '', longitude = ''): Point | null {
-  const [lat, lng] = [parseFloat(latitude), parseFloat(longitude)];
+  const [lat, lng] = [degreesIn(latitude), degreesIn(longitude)];
   // Files use 0, 0 for “unknown”.
   return Math.abs(lat) <= 90 && Math.abs(lng) <= 180 && (lat !== 0 || lng !== 0)
     ? { lat, lng }
@@ -94,12 +97,17 @@ export class PlaceFile {
 
   async *rows(): AsyncGenerator<PlaceRow> {
     let read: ((cells: string[]) => PlaceRow) | undefined;
+    let delimiter: string | undefined;
     let isGeoNames: boolean | undefined;
     for await (const lines of this.wholeLines()) {
       isGeoNames ??= GEONAMES_LINE.test(lines.replace(/^\uFEFF/, ''));
-      // GeoNames never quotes, so a quotation mark in a name is just a character.
-      const dialect = isGeoNames ? { delimiter: '\t', fastMode: true } : { delimiter: ',' };
-      const { data } = Papa.parse<string[]>(lines, { ...dialect, skipEmptyLines: true });
+      delimiter ??= /[,;\t]/.exec(lines)?.[0];
+      const { data } = Papa.parse<string[]>(lines.replace(/\r\n?/g, '\n'), {
+        delimiter,
+        // GeoNames never quotes, so a quotation mark in a name is just a character.
+        fastMode: isGeoNames,
+        skipEmptyLines: 'greedy',
+      });
       read ??= isGeoNames ? fromGeoNames : fromOpenAddresses(data.shift() ?? []);
       yield* data.map((cells) => read!(cells));
     }

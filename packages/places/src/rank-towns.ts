@@ -76,7 +76,8 @@ function judge(
     !country.length && countries.some((named) => !agreeing.some((own) => overlap(own, named)));
   if (inOtherCountry && !isPlaced) return null;
   // “Albion QLD” is not the Albion in Victoria.
-  const inOtherRegion = !isPlaced && around.nextAreas.some((code) => isRegionOf(town.country, code));
+  const inOtherRegion =
+    !isPlaced && around.nextAreas.some((code) => isRegionOf(town.country, code));
   const hasForeignPostcode =
     postcodeCountries.length > 0 &&
     !postcodeCountries.includes(town.country) &&

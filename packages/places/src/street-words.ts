@@ -18,19 +18,29 @@ const STYLES: Style[] = [
     endings:
       'street st road rd avenue ave lane ln drive dr way close crescent cres terrace tce place pl square sq court ct boulevard blvd highway hwy parade esplanade causeway quay row mews gardens circle parkway pkwy walk building house',
   },
-  { countries: 'FR BE CH LU CA MC MA', openings: 'rue avenue boulevard bd place route quai chemin rte impasse allee cours chaussee' },
+  {
+    countries: 'FR BE CH LU CA MC MA',
+    openings: 'rue avenue boulevard bd place route quai chemin rte impasse allee cours chaussee',
+  },
   { countries: 'PT BR', openings: 'rua travessa praca estrada rodovia' },
   { countries: `${SPANISH} PT BR`, openings: 'avenida avda alameda' },
   { countries: SPANISH, openings: 'calle carrera carretera ctra paseo plaza camino barrio' },
   { countries: 'ES AD', openings: 'carrer passeig placa avinguda' },
-  { countries: 'IT CH', openings: 'via viale corso piazza piazzale vicolo strada localita contrada fondamenta' },
+  {
+    countries: 'IT CH',
+    openings: 'via viale corso piazza piazzale vicolo strada localita contrada fondamenta',
+  },
   { countries: 'IT PT BR', openings: 'largo' },
   {
     countries: 'DE AT CH',
     endings: 'strasse str platz allee gasse',
     suffixes: 'strasse str gasse platz allee',
   },
-  { countries: 'BE NL', endings: 'straat laan plein', suffixes: 'straat laan plein gracht steenweg' },
+  {
+    countries: 'BE NL',
+    endings: 'straat laan plein',
+    suffixes: 'straat laan plein gracht steenweg',
+  },
   { countries: 'DE AT CH BE NL', endings: 'weg', suffixes: 'weg' },
   { countries: 'SE FI', suffixes: 'gatan vagen' },
   { countries: 'FI', endings: 'katu tie', suffixes: 'katu tie kuja' },

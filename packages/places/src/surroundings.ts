@@ -4,7 +4,15 @@ import type { Town } from './gazetteer.ts';
 import { overlap, type Phrase } from './phrases.ts';
 import { UNSPACED_SCRIPT } from './text.ts';
 
-const FILLERS = new Set(['co', 'county', 'city', 'region', 'cedex', 'arrondissement', ...TOWN_SUFFIXES]);
+const FILLERS = new Set([
+  'co',
+  'county',
+  'city',
+  'region',
+  'cedex',
+  'arrondissement',
+  ...TOWN_SUFFIXES,
+]);
 const SIZEABLE_POPULATION = 20_000;
 
 /** What the rest of an address says around one name, whichever of its namesakes is meant. */

@@ -30,10 +30,7 @@ export function fold(text: string): string {
 const UNSPACED = String.raw`\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{sc=Hangul}\p{sc=Thai}`;
 
 /** A number, a word, or one character of a script that is written without spaces. */
-const TOKEN = new RegExp(
-  String.raw`\d+|(?=\p{L})[${UNSPACED}]|(?:(?![${UNSPACED}])\p{L})+`,
-  'gu',
-);
+const TOKEN = new RegExp(String.raw`\d+|(?=\p{L})[${UNSPACED}]|(?:(?![${UNSPACED}])\p{L})+`, 'gu');
 export const UNSPACED_SCRIPT = new RegExp(`[${UNSPACED}]`, 'u');
 
 const SHORT_FORMS = new Map([

@@ -23,7 +23,7 @@ export function OccupancyScreen() {
   return (
     <AdminScreen section="occupancy" scroll={false}>
       <Row gap="sm">
-        <StatCard label={t('section.stores')} value={total('stores')} tone="info" />
+        <StatCard label={t('occupancy.stores')} value={total('stores')} tone="info" />
         <StatCard label={t('occupancy.used')} value={total('used')} tone="success" />
         <StatCard label={t('stores.view.nearlyFull')} value={total('nearlyFull')} tone="warning" />
       </Row>

@@ -31,7 +31,7 @@ export function PricesScreen() {
   const source = ({ isDefault }: ListedPrice) => (
     <Pill
       label={t(isDefault ? 'prices.default' : 'prices.set')}
-      tone={isDefault ? 'neutral' : 'success'}
+      tone={isDefault ? 'warning' : 'success'}
     />
   );
   return (
@@ -56,7 +56,9 @@ export function PricesScreen() {
         phoneRow={(price) => (
           <ListRow
             title={price.currency}
-            subtitle={`${amount('weekly')(price)} · ${amount('single')(price)}`}
+            subtitle={(['weekly', 'single'] as const)
+              .map((plan) => `${t(`prices.${plan}`)} ${amount(plan)(price)}`)
+              .join('\n')}
             value={source(price)}
             onPress={() => setEditing(price)}
           />

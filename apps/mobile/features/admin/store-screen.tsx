@@ -12,6 +12,7 @@ import { Pill } from '@/components/pill';
 import { Screen } from '@/components/screen';
 import { ConfirmSheet } from '@/components/sheet';
 import { QueryState } from '@/components/states';
+import { Text } from '@/components/text';
 import { Invitations } from '@/features/invitations/invitations';
 import { LockerDevices } from '@/features/lockers/locker-devices';
 import { coordinatesOf } from '@/features/places/pin';
@@ -19,6 +20,7 @@ import { describeKind, describeOpening } from '@/features/stores/describe';
 import { WeekHours } from '@/features/stores/week-hours';
 import { useAction, useCall } from '@/lib/api';
 import { useTranslation } from '@/lib/text';
+import { countryName } from './country-name';
 import { PeopleList } from './people-list';
 import { Occupancy, StoreStatusPill } from './store-status';
 
@@ -71,13 +73,17 @@ function Facts({ store }: { store: Store }) {
         <Occupancy {...store} />
         <Details
           rows={[
-            { label: t('field.country'), value: store.country },
+            { label: t('field.country'), value: countryName(store.country) },
             { label: t('field.timezone'), value: store.timezone },
             { label: t('field.position'), value: coordinatesOf(store) },
-            { label: t('field.accessNotes'), value: store.accessNotes },
           ]}
         />
       </Card>
+      {store.accessNotes ? (
+        <Section title={t('field.accessNotes')}>
+          <Text>{store.accessNotes}</Text>
+        </Section>
+      ) : null}
       <Section title={t('field.hours')} hint={store.open24h ? undefined : describeOpening(store)}>
         <WeekHours store={store} />
       </Section>

@@ -54,6 +54,7 @@ export function AddressField<Values extends FieldValues, Output>(
 
   const choose = (place: Place) => {
     if (isTownOnly(text) || text.includes('://')) field.onChange(place.label);
+    else if (place.completion) field.onChange(place.completion);
     setChosenLabel(place.label);
     onPin(pinOf(place), place);
   };

@@ -1,9 +1,11 @@
 import { findStores } from '@latchway/shared/contracts/stores';
 import { distanceBetween, isGuessed, travel, type Point } from '@latchway/shared/rules/distance';
+import { openURL } from 'expo-linking';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import MapIcon from 'lucide-react-native/icons/map';
 import { useState } from 'react';
 import { Button, IconButton } from '@/components/button';
 import { Row } from '@/components/layout';
@@ -21,6 +23,9 @@ const DIRECTIONS = [
   { name: 'east', icon: ArrowRight, bearing: Math.PI / 2 },
 ];
 const STEPS_ACROSS_REACH = 20;
+
+const mapUrl = ({ lat, lng }: Point): string =>
+  `https://www.google.com/maps/search/?api=1&query=${lat.toFixed(6)},${lng.toFixed(6)}`;
 
 interface MovePinSheetProps {
   from: Pin;
@@ -46,11 +51,19 @@ export function MovePinSheet({ from, onMoved, onClose }: MovePinSheetProps) {
       message={t('move.message')}
       onClose={onClose}
       footer={
-        <Button
-          label={t('move.confirm')}
-          disabled={point === from}
-          onPress={() => onMoved({ ...point, precision: 'exact' })}
-        />
+        <>
+          <Button
+            label={t('move.confirm')}
+            disabled={point === from}
+            onPress={() => onMoved({ ...point, precision: 'exact' })}
+          />
+          <Button
+            label={t('move.check')}
+            icon={MapIcon}
+            variant="text"
+            onPress={() => openURL(mapUrl(point))}
+          />
+        </>
       }
     >
       <PointMap

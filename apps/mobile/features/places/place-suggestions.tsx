@@ -24,7 +24,7 @@ export function PlaceSuggestions({ text, onChoose, exactOnly }: PlaceSuggestions
   const { t } = useTranslation('places');
   const q = useDebounced(text.trim());
   const enabled = q.length >= SHORTEST_SEARCH;
-  const { data, error, refetch } = useCall(
+  const { data, error, refetch, isPlaceholderData } = useCall(
     geocode,
     { q, suggest: true },
     { enabled, live: false, secret: true, keepPrevious: true },
@@ -36,6 +36,7 @@ export function PlaceSuggestions({ text, onChoose, exactOnly }: PlaceSuggestions
   }
   if (!data) return <Skeleton rows={1} />;
 
+  const isCurrent = q === text.trim() && !isPlaceholderData;
   const places = data.items.filter(({ precision }) => !exactOnly || precision === 'exact');
   if (places.length === 0) {
     return (
@@ -52,7 +53,8 @@ export function PlaceSuggestions({ text, onChoose, exactOnly }: PlaceSuggestions
           icon={MapPin}
           title={place.label}
           subtitle={t(`precision.${place.precision}`)}
-          onPress={() => onChoose(place)}
+          // A completion of earlier text would undo what was typed since.
+          onPress={() => onChoose(isCurrent ? place : { ...place, completion: undefined })}
         />
       ))}
     </Stack>

@@ -39,8 +39,8 @@ export function RangeRings({
   const [width, setWidth] = useState(height);
   const unit = distanceUnit();
   const step = ringStep(reachM, unit);
-  const ringPx = (Math.min(width, height) / 2 - space.lg) / RINGS;
-  const pxPerMetre = ringPx / (step * metresIn(unit));
+  const pxPerMetre = (Math.min(width, height) / 2 - space.lg) / reachM;
+  const ringPx = step * metresIn(unit) * pxPerMetre;
   const [x, y] = [width / 2, height / 2];
   const rings = Array.from(
     { length: Math.ceil(Math.hypot(x, y) / ringPx) },

@@ -1,4 +1,6 @@
+import { KEY_HOLDER_ROLES } from '@latchway/shared/contracts/key-fields';
 import { LONGEST_PLACE_QUERY } from '@latchway/shared/contracts/places';
+import { getLocales } from 'expo-localization';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
 import { useState } from 'react';
@@ -13,12 +15,16 @@ import { PlaceSuggestions } from '@/features/places/place-suggestions';
 import { useSession } from '@/lib/session';
 import { useTranslation } from '@/lib/text';
 import { NearbyStores } from './nearby-stores';
+import { PriceNote } from './origin-notes';
+import { PropertyChips } from './property-chips';
 import { useOrigin } from './use-origin';
 
 export function FinderScreen() {
   const { t } = useTranslation('stores');
   const isSignedIn = useSession((session) => Boolean(session.user));
-  const { origin, keyId, choose, locate, isLoading, problem } = useOrigin();
+  const hasProperties = useSession(({ user }) => KEY_HOLDER_ROLES.some((role) => user?.roles.includes(role)));
+  const { origin, keyId, isBrowsing, choose, chooseProperty, locate, isLoading, problem } =
+    useOrigin();
   const [text, setText] = useState('');
 
   function body() {
@@ -41,7 +47,9 @@ export function FinderScreen() {
         icon={MapPinned}
         title={t(isLoading ? 'places:position.finding' : 'finder.askTitle')}
         message={[problem, t('finder.ask')].filter(Boolean).join(' ')}
-      />
+      >
+        <PriceNote country={getLocales()[0].regionCode ?? 'US'} />
+      </Empty>
     );
   }
 
@@ -64,6 +72,9 @@ export function FinderScreen() {
         </Stack>
         <IconButton icon={LocateFixed} label={t('finder.useLocation')} onPress={() => locate()} />
       </Row>
+      {hasProperties && isBrowsing && (
+        <PropertyChips selectedId={origin?.propertyId} onChoose={chooseProperty} />
+      )}
       {origin && <FieldMessage error={problem} />}
       {body()}
     </Screen>

@@ -19,12 +19,12 @@ export function RoughOriginNote({ origin: { precision, propertyId } }: { origin:
   if (!isGuessed(precision)) return null;
   return (
     <Banner
+      tone="warning"
       message={t('finder.rough', { precision: t(`places:precision.${precision}`) })}
       action={
         propertyId && (
           <Button
             compact
-            variant="secondary"
             label={t('finder.fixPin')}
             href={{ pathname: '/properties/edit', params: { id: propertyId } }}
           />

@@ -32,11 +32,17 @@ const searchFrom = ({ lat, lng, precision }: Pin, near = ''): void =>
 
 /** Where to look: a searched place, else the key's property, else where the device is. */
 export function useOrigin() {
-  const params = useLocalSearchParams<{ keyId?: string; propertyId?: string }>();
+  const params = useLocalSearchParams<{
+    keyId?: string;
+    propertyId?: string;
+    nearProperty?: string;
+  }>();
   const isSignedIn = useSession((session) => Boolean(session.user));
   const keyId = isSignedIn ? params.keyId : undefined;
   const key = useCall(getKey, { id: keyId! }, { enabled: Boolean(keyId) });
-  const propertyId = isSignedIn ? (key.data?.propertyId ?? params.propertyId) : undefined;
+  const propertyId = isSignedIn
+    ? (key.data?.propertyId ?? params.propertyId ?? params.nearProperty)
+    : undefined;
   const property = useCall(getProperty, { id: propertyId! }, { enabled: Boolean(propertyId) });
   const { locate, forget, isLocating, problem } = usePosition((pin) => searchFrom(pin));
 
@@ -60,5 +66,22 @@ export function useOrigin() {
     searchFrom(place, place.label);
   };
 
-  return { origin, keyId, choose, locate, isLoading: isLoading || isLocating, problem };
+  const chooseProperty = (nearProperty: string) => {
+    forget();
+    router.setParams({ nearProperty, lat: undefined, lng: undefined });
+  };
+
+  /** False when the finder was opened for one key or property. */
+  const isBrowsing = !params.keyId && !params.propertyId;
+
+  return {
+    origin,
+    keyId,
+    isBrowsing,
+    choose,
+    chooseProperty,
+    locate,
+    isLoading: isLoading || isLocating,
+    problem,
+  };
 }

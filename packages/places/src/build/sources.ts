@@ -108,7 +108,8 @@ export function readTowns(): SourceTown[] {
   }
 
   for (const town of towns) {
-    const ward = town.region === TOKYO && TOKYO_WARDS.get(wordsOf(town.name).join('').replace(/city$/, ''));
+    const ward =
+      town.region === TOKYO && TOKYO_WARDS.get(wordsOf(town.name).join('').replace(/city$/, ''));
     if (ward) town.otherNames.push(`${ward}区`);
     const [, city, number] = ARRONDISSEMENT.exec(town.name) ?? [];
     if (!city) continue;

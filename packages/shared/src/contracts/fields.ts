@@ -51,7 +51,11 @@ export const latitude = z.number().min(-90).max(90);
 export const longitude = z.number().min(-180).max(180);
 
 /** Query strings carry only text. */
-export const queryNumber = (range: z.ZodNumber) => z.coerce.number<number | string>().pipe(range);
+export const queryNumber = (range: z.ZodNumber) =>
+  z
+    .union([z.number(), z.string().trim().min(1)])
+    .pipe(z.coerce.number<number | string>())
+    .pipe(range);
 export const queryFlag = z.union([z.boolean(), z.stringbool()]);
 
 export const paging = {

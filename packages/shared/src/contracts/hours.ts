@@ -16,7 +16,6 @@ export type OpeningPeriod = z.infer<typeof openingPeriod>;
 export const closure = z
   .object({ from: calendarDate, to: calendarDate, note: optionalLine(60).optional() })
   .refine(({ from, to }) => from <= to, { path: ['to'], message: 'validation:date' });
-export type Closure = z.infer<typeof closure>;
 
 const day = z.array(openingPeriod).max(4).default([]);
 

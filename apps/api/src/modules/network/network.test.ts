@@ -148,11 +148,12 @@ it('imports good rows once, and says what is wrong with the others', async () =>
     partnerEmail: 'quay@example.org',
   };
   const rows = [
-    good,
+    { ...good, country: '', capacity: '1,000' },
     good,
     { ...good, name: 'B', lat: '' },
     { ...good, name: 'C', hours: 'mornings' },
     { ...good, name: 'D', country: 'Narnia' },
+    { ...good, name: 'E', lat: '42.88' },
   ].map((values, index) => ({ row: index + 2, values }));
   const listed = async () => (await admin.call(listAllStores, { q: '100%' })).items;
 
@@ -162,13 +163,21 @@ it('imports good rows once, and says what is wrong with the others', async () =>
     [4, 'Latitude'],
     [5, 'Opening hours'],
     [6, 'Country'],
+    [7, 'Position'],
   ]);
   expect(await listed()).toEqual([]);
 
   expect(await admin.call(importStores, { rows })).toEqual({ ...preview, created: 1 });
   expect((await admin.call(importStores, { rows })).created).toBe(0);
   expect(await listed()).toMatchObject([
-    { kind: 'locker', outdoors: true, lat: -42.88, timezone: 'Australia/Hobart' },
+    {
+      kind: 'locker',
+      outdoors: true,
+      lat: -42.88,
+      country: 'AU',
+      capacity: 1000,
+      timezone: 'Australia/Hobart',
+    },
   ]);
   expect((await server.signIn('quay@example.org')).user.roles).toEqual(['partner']);
 });

@@ -2,13 +2,14 @@ import { stores } from '@latchway/db/schema/stores';
 import type { InputOf, OutputOf } from '@latchway/shared/contracts/call';
 import type { importStores } from '@latchway/shared/contracts/network';
 import type { Translate } from '@latchway/shared/contracts/validation';
-import { readStoreRow } from '@latchway/shared/rules/store-rows';
+import { readStoreRow, type ImportedStore } from '@latchway/shared/rules/store-rows';
 import { Injectable } from '@nestjs/common';
 import { inArray } from 'drizzle-orm';
 import { Database } from '../../infra/database/database.ts';
 import type { Caller } from '../../infra/http/caller.ts';
 import { FieldRefusal } from '../../infra/http/refusal.ts';
 import { InvitationsService } from '../invitations/invitations.service.ts';
+import { PlacesService } from '../places/places.service.ts';
 import { StoresService, type StoreDraft } from '../stores/stores.service.ts';
 
 type Import = InputOf<typeof importStores>;
@@ -28,6 +29,7 @@ export class StoreImportService {
   constructor(
     private readonly db: Database,
     private readonly invitations: InvitationsService,
+    private readonly places: PlacesService,
     private readonly stores: StoresService,
   ) {}
 
@@ -62,7 +64,7 @@ export class StoreImportService {
       try {
         accepted.push({
           row,
-          draft: await this.stores.draft(read.store),
+          draft: await this.draft(read.store),
           partnerEmail: read.store.partnerEmail,
         });
       } catch (error) {
@@ -71,6 +73,14 @@ export class StoreImportService {
       }
     }
     return { accepted, errors };
+  }
+
+  /** Nobody looks at a map here, so swapped columns or a lost minus sign must be caught. */
+  private async draft(store: ImportedStore): Promise<StoreDraft> {
+    const country = store.country ?? (await this.places.describe(store)).country ?? '';
+    const draft = await this.stores.draft({ ...store, country });
+    if (await this.places.isInReachOf(draft.country, draft)) return draft;
+    throw new FieldRefusal('position', 'network:import.elsewhere', { country });
   }
 
   /** The lock makes a second import of the same file wait, and then find these stores. */

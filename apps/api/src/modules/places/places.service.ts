@@ -67,6 +67,10 @@ export class PlacesService {
     return (await geocoder()).zoneAt(point, country);
   }
 
+  async isInReachOf(country: string, point: Point): Promise<boolean> {
+    return (await geocoder()).isInReachOf(country, point);
+  }
+
   async countryCode(name: string): Promise<string | null> {
     return (await geocoder()).countryCode(name);
   }

@@ -121,6 +121,7 @@ it.each([
   'lng=0',
   'lat=0&lng=0&openAt=soon',
   'lat=0&lng=0&cursor=-1',
+  'lat=&lng=',
 ])('refuses %s', async (query) => {
   expect((await server.anonymous.http('GET', `/stores?${query}`)).status).toBe(400);
 });

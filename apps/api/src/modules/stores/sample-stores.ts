@@ -4,9 +4,11 @@ import { everyDay, type OpeningHours } from '@latchway/shared/contracts/hours';
 import { travel } from '@latchway/shared/rules/distance';
 import { Injectable } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
+import { Clock } from '../../infra/clock.ts';
 import { Database } from '../../infra/database/database.ts';
 import { Samples } from '../../infra/samples.ts';
 import { SAMPLE_CITIES } from './sample-cities.ts';
+import { fillStore } from './sample-neighbour.ts';
 import type { StoreDraft } from './stores.service.ts';
 
 const SPLIT_DAYS: OpeningHours = {
@@ -58,11 +60,11 @@ const FORMATS: Format[] = [
   { name: 'Paper & Ink', kind: 'shop', capacity: 10, hours: SPLIT_DAYS, metres: 1100 },
 ];
 
-/** No spots at all, so that it is full while `used` still counts real bookings. */
+/** Another host's keys fill it. */
 const FULL: Format = {
   name: 'Corner Kiosk',
   kind: 'shop',
-  capacity: 0,
+  capacity: 2,
   open24h: true,
   metres: 360,
 };
@@ -89,6 +91,7 @@ const sampleStores = (): StoreDraft[] =>
 export class SampleStores {
   constructor(
     private readonly db: Database,
+    private readonly clock: Clock,
     samples: Samples,
   ) {
     samples.add('stores', 20, () => this.load());
@@ -96,10 +99,12 @@ export class SampleStores {
 
   private async load(): Promise<void> {
     const { orm } = this.db;
-    const made = await orm
-      .insert(stores)
-      .values(sampleStores())
-      .returning({ id: stores.id, name: stores.name });
+    const made = await orm.insert(stores).values(sampleStores()).returning();
+    await fillStore(
+      orm,
+      made.find(({ name }) => name.startsWith(FULL.name))!,
+      this.clock.now(),
+    );
     const [partner] = await orm
       .select({ id: users.id })
       .from(users)
