@@ -105,7 +105,7 @@ it('finishes a half-typed town, and offers each property as a place to look near
 
   await page.goto('/stores');
   await see(page, 'Night Owl Grocery London');
-  await tap(page, 'Near Shibuya flat');
+  await tap(page, 'Shibuya flat');
   await see(page, 'Night Owl Grocery Tokyo');
   await see(page, 'District only');
 });

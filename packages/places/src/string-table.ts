@@ -26,10 +26,22 @@ export function firstIndexPast(length: number, before: (index: number) => boolea
   return low;
 }
 
+/** Decodes the entry only if its ASCII opening leaves the order open, which is seldom. */
+function isBefore(table: StringTable, index: number, text: string): boolean {
+  const [start, end] = [table.offsets[index]!, table.offsets[index + 1]!];
+  for (let at = 0; at < text.length; at += 1) {
+    if (start + at === end) return true;
+    const [byte, code] = [table.bytes[start + at]!, text.charCodeAt(at)];
+    if (byte > 127 && code > 127) return stringAt(table, index) < text;
+    if (byte !== code) return byte < code;
+  }
+  return false;
+}
+
 /** The entries of a sorted table that start with `prefix`, each with its index. */
 export function* entriesStarting(table: StringTable, prefix: string): Generator<[string, number]> {
   const length = table.offsets.length - 1;
-  const first = firstIndexPast(length, (index) => stringAt(table, index) < prefix);
+  const first = firstIndexPast(length, (index) => isBefore(table, index, prefix));
   for (let index = first; index < length; index += 1) {
     const entry = stringAt(table, index);
     if (!entry.startsWith(prefix)) return;

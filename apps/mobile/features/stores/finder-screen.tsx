@@ -48,7 +48,7 @@ export function FinderScreen() {
         title={t(isLoading ? 'places:position.finding' : 'finder.askTitle')}
         message={[problem, t('finder.ask')].filter(Boolean).join(' ')}
       >
-        <PriceNote country={getLocales()[0].regionCode ?? 'US'} />
+        <PriceNote center country={getLocales()[0].regionCode ?? 'US'} />
       </Empty>
     );
   }

@@ -46,7 +46,7 @@ export function NothingNearNote({ origin }: { origin: Origin }) {
   );
 }
 
-export function PriceNote({ country }: { country: string }) {
+export function PriceNote({ country, center }: { country: string; center?: boolean }) {
   const { t } = useTranslation('stores');
   const { data: price } = useCall(getCountryPrice, { country });
   if (!price) return null;
@@ -54,7 +54,7 @@ export function PriceNote({ country }: { country: string }) {
     formatPrice(amount, price.currency),
   );
   return (
-    <Text variant="small" tone="muted">
+    <Text variant="small" tone="muted" center={center}>
       {t('price.summary', { weekly, single })}
     </Text>
   );

@@ -4,7 +4,6 @@ import { ScrollView } from 'react-native';
 import { Chip } from '@/components/chips';
 import { Row } from '@/components/layout';
 import { useCall } from '@/lib/api';
-import { useTranslation } from '@/lib/text';
 
 const MOST_OFFERED = 12;
 
@@ -16,7 +15,6 @@ export function PropertyChips({
   selectedId?: string;
   onChoose: (id: string) => void;
 }) {
-  const { t } = useTranslation('stores');
   const { data } = useCall(listProperties, { limit: MOST_OFFERED });
   const located = data?.items.filter(({ lat }) => lat !== null) ?? [];
   if (located.length === 0) return null;
@@ -28,7 +26,7 @@ export function PropertyChips({
             <Chip
               key={id}
               icon={House}
-              label={t('finder.near', { place: name })}
+              label={name}
               selected={id === selectedId}
               onPress={() => onChoose(id)}
             />
