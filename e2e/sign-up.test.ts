@@ -49,6 +49,7 @@ test('from the welcome screen to a drop-off code takes at most 15 taps', async (
   await see(page, 'Check your email');
   await type('Six-digit code', `Your code is ${(await codesTo(email))[0]}.`);
   await tap(page, 'Host');
+  await type('Your name', 'Jo Smith');
   await tap(page, 'Continue');
   await see(page, '0 of 3 done');
   await screenshot(page, 'first-home-phone');
@@ -95,6 +96,27 @@ test.each([
   await check('Getting started', 'checklist');
 });
 
+test('an office signs up by keyboard, under the names that it gives', async () => {
+  const page = await openWindow(server, '/sign-in', { size: 'desk' });
+  const press = async (...keys: string[]) => {
+    for (const key of keys) await page.keyboard.press(key);
+  };
+  await askForCode(page, newEmail());
+  await page.keyboard.type('123456');
+  await page.getByRole('radio', { name: 'Host' }).focus();
+  await press('ArrowDown', 'Space');
+  await fill(page, 'Your name', 'Jo Smith');
+  await fill(page, 'Office name (optional)', 'Smith Lettings');
+  await tap(page, 'Continue');
+  await see(page, 'Getting started');
+
+  await page.goto('/office');
+  await see(page, 'Jo Smith');
+  expect(await page.getByRole('textbox', { name: 'Office name' }).inputValue()).toBe('Smith Lettings');
+  await press('Tab', 'Enter');
+  expect(await page.locator('h1:focus').innerText()).toBe('Office settings');
+});
+
 test('stores and prices can be browsed before signing up', async () => {
   const page = await openWindow(server, '/', {
     geolocation: { latitude: 51.51, longitude: -0.12 },
@@ -110,7 +132,9 @@ test('a new code can be asked for after a wait', async () => {
   const email = newEmail();
   const page = await openWindow(server, '/sign-in');
   await askForCode(page, email);
-  expect(await page.getByRole('button', { name: /^New code in/ }).isDisabled()).toBe(true);
+  await see(page, /^New code in/);
+  await see(page, '123456 always works');
+  expect(await page.getByRole('button', { name: 'Send a new code' }).count()).toBe(0);
   await page.clock.setSystemTime(Date.now() + 31_000);
   await tap(page, 'Send a new code');
   await see(page, 'New code sent');
@@ -170,4 +194,10 @@ test('an office’s checklist survives closing the app, and ends with the first 
   await screenshot(reopened, 'checklist-office-desk');
   await manager.call(toggleKey, { id });
   await seeNo(reopened, 'Getting started');
+
+  await tap(reopened, 'Keys');
+  const table = reopened.getByRole('table');
+  await table.getByRole('columnheader', { name: 'Status' }).waitFor();
+  await table.getByRole('row').nth(1).getByRole('cell', { name: 'Out', exact: true }).waitFor();
+  await expectAccessible(reopened);
 });

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Icon, type Glyph } from './icon';
 import { Stack } from './layout';
 import { SurfaceInk, Text } from './text';
-import { makeStyles, radius, shadow, space, useTheme, type Space, type Tone } from './theme';
+import { makeStyles, radius, shadow, space, useIsCramped, useTheme, type Space, type Tone } from './theme';
 import { Touchable, type Pressing } from './touchable';
 
 interface CardProps extends Pressing {
@@ -13,6 +13,8 @@ interface CardProps extends Pressing {
   soft?: boolean;
   selected?: boolean;
   fill?: boolean;
+  /** Less padding, for a card that shares a narrow row. */
+  tight?: boolean;
   gap?: Space;
   /** Read out in place of the content of a pressable card. */
   label?: string;
@@ -24,6 +26,7 @@ export function Card({
   soft,
   selected,
   fill,
+  tight,
   gap = 'md',
   label,
   ...pressing
@@ -37,6 +40,7 @@ export function Card({
     colour && { backgroundColor: colour, borderColor: colour },
     selected && styles.selected,
     fill && styles.fill,
+    tight && styles.tight,
   ];
   const content = (
     <SurfaceInk value={tone && !soft ? tones[tone].onSolid : null}>{children}</SurfaceInk>
@@ -63,12 +67,18 @@ interface StatCardProps extends Pressing {
 
 /** One big figure. It shares a `Row` evenly with its siblings. */
 export function StatCard({ label, value, icon, ...rest }: StatCardProps) {
+  const isCramped = useIsCramped();
+  const isSmall = isCramped || String(value).length > 3;
   return (
-    <Card {...rest} fill>
+    <Card {...rest} fill tight={isCramped}>
       {icon && <Icon icon={icon} size={22} />}
       <Stack gap="none">
-        <Text variant={String(value).length > 3 ? 'heading' : 'figure'}>{value}</Text>
-        <Text variant="label">{label}</Text>
+        <Text variant={isSmall ? 'heading' : 'figure'}>
+          {value}
+        </Text>
+        <Text variant={isCramped ? 'caption' : 'label'} maxFontSizeMultiplier={1.4}>
+          {label}
+        </Text>
       </Stack>
     </Card>
   );
@@ -84,5 +94,6 @@ const useStyles = makeStyles(({ colors }) => ({
     boxShadow: shadow.card,
   },
   selected: { borderColor: colors.ink, borderWidth: 2, padding: space.lg - 1 },
+  tight: { paddingHorizontal: 10 },
   fill: { flex: 1, minWidth: 0, alignSelf: 'stretch' },
 }));

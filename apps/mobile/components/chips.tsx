@@ -1,5 +1,6 @@
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { Icon, type Glyph } from './icon';
+import { RadioGroup } from './radio-group';
 import { SurfaceInk, Text } from './text';
 import { makeStyles, radius, shadow, space, TARGET, useTheme } from './theme';
 import { Touchable } from './touchable';
@@ -54,7 +55,7 @@ export function Chips<Value>(props: ChoiceProps<Value> & { scroll?: boolean }) {
   const { label, options, value, onChange, scroll } = props;
   const styles = useStyles();
   const group = (
-    <View role="radiogroup" aria-label={label} style={[styles.chips, !scroll && styles.wrap]}>
+    <RadioGroup label={label} style={[styles.chips, !scroll && styles.wrap]}>
       {options.map((option) => (
         <Chip
           key={String(option.value)}
@@ -65,7 +66,7 @@ export function Chips<Value>(props: ChoiceProps<Value> & { scroll?: boolean }) {
           onPress={() => onChange(option.value)}
         />
       ))}
-    </View>
+    </RadioGroup>
   );
   if (!scroll) return group;
   return (
@@ -74,17 +75,18 @@ export function Chips<Value>(props: ChoiceProps<Value> & { scroll?: boolean }) {
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}
+      contentContainerStyle={styles.scrolled}
     >
       {group}
     </ScrollView>
   );
 }
 
-/** One of two or three, sharing the full width. */
+/** One of a few, sharing the full width. */
 export function Segmented<Value>({ label, options, value, onChange }: ChoiceProps<Value>) {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <RadioGroup label={label} style={styles.track}>
       {options.map((option) => {
         const selected = option.value === value;
         return (
@@ -102,14 +104,16 @@ export function Segmented<Value>({ label, options, value, onChange }: ChoiceProp
           </Touchable>
         );
       })}
-    </View>
+    </RadioGroup>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
   chips: { flexDirection: 'row', gap: space.sm },
   wrap: { flexWrap: 'wrap' },
-  scroller: { flexGrow: 0, flexShrink: 0 },
+  // Room for the focus ring, which a scroller would cut off.
+  scroller: { flexGrow: 0, flexShrink: 0, margin: -space.xs },
+  scrolled: { padding: space.xs },
   chip: {
     minHeight: TARGET,
     minWidth: TARGET,
@@ -125,12 +129,15 @@ const useStyles = makeStyles(({ colors }) => ({
   chipOn: { backgroundColor: colors.ink },
   track: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     padding: 3,
     borderRadius: radius.sheet,
     backgroundColor: colors.fill,
   },
+  // As wide as its label needs, so that a word moves to a new line whole.
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    maxWidth: '100%',
     minHeight: TARGET,
     justifyContent: 'center',
     paddingHorizontal: space.sm,

@@ -2,7 +2,7 @@ import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider, Row } from './layout';
 import { Text } from './text';
-import { space } from './theme';
+import { space, useIsCramped } from './theme';
 
 export interface Detail {
   label: string;
@@ -13,19 +13,20 @@ export interface Detail {
 /** Label and value rows between hairlines. */
 export function Details({ rows }: { rows: readonly Detail[] }) {
   const shown = rows.filter(({ value }) => value || value === 0);
+  const isCramped = useIsCramped();
   return (
     <View>
       {shown.map(({ label, value }, index) => (
         <Fragment key={label}>
           {index > 0 && <Divider />}
-          <Row justify="space-between" style={styles.row}>
-            <Text tone="muted" style={styles.label}>
+          <Row justify="space-between" wrap={isCramped} style={styles.row}>
+            <Text tone="muted" style={!isCramped && styles.label}>
               {label}
             </Text>
             {typeof value === 'object' ? (
               <View style={styles.custom}>{value}</View>
             ) : (
-              <Text variant="strong" selectable style={styles.value}>
+              <Text variant="strong" selectable style={!isCramped && styles.value}>
                 {value}
               </Text>
             )}
@@ -37,7 +38,7 @@ export function Details({ rows }: { rows: readonly Detail[] }) {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: space.md },
+  row: { paddingVertical: space.md, rowGap: 0 },
   label: { flexShrink: 0, maxWidth: '50%' },
   value: { textAlign: 'right' },
   custom: { flexShrink: 1 },

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Icon, IconTile, type Glyph } from './icon';
 import { Stack } from './layout';
 import { Text } from './text';
-import { makeStyles, radius, space, type Tone } from './theme';
+import { makeStyles, radius, space, useIsCramped, type Tone } from './theme';
 import { Touchable, type Pressing } from './touchable';
 
 interface ListRowProps extends Pressing {
@@ -27,6 +27,18 @@ export function ListRow(props: ListRowProps) {
     props;
   const styles = useStyles();
   const pressable = Boolean(pressing.onPress ?? pressing.href);
+  const isCramped = useIsCramped();
+  const shownValue = value != null && (
+    <View style={isCramped ? styles.valueBelow : styles.value}>
+      {typeof value === 'object' ? (
+        value
+      ) : (
+        <Text variant="small" tone="muted">
+          {value}
+        </Text>
+      )}
+    </View>
+  );
   const content = (
     <>
       {icon && <IconTile icon={icon} tone={tone} />}
@@ -38,18 +50,9 @@ export function ListRow(props: ListRowProps) {
           </Text>
         ) : null}
         {children}
+        {isCramped && shownValue}
       </Stack>
-      {value != null && (
-        <View style={styles.value}>
-          {typeof value === 'object' ? (
-            value
-          ) : (
-            <Text variant="small" tone="muted">
-              {value}
-            </Text>
-          )}
-        </View>
-      )}
+      {!isCramped && shownValue}
       {pressable && !value && !action && <Icon icon={ChevronRight} size={18} tone="muted" />}
     </>
   );
@@ -83,4 +86,5 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   selected: { backgroundColor: colors.fill },
   value: { maxWidth: '45%', alignItems: 'flex-end' },
+  valueBelow: { marginTop: space.xs, alignItems: 'flex-start' },
 }));

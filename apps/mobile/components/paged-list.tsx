@@ -24,15 +24,17 @@ export interface PagedListProps<Item> {
   header?: ReactElement | null;
   footer?: ReactElement | null;
   contentStyle?: StyleProp<ViewStyle>;
+  role?: 'rowgroup';
 }
 
 /** A virtualised list that fetches the next page as its end comes near. */
 export function PagedList<Item>(props: PagedListProps<Item>) {
-  const { query, renderItem, keyOf, empty, header, footer, contentStyle } = props;
+  const { query, renderItem, keyOf, empty, header, footer, contentStyle, role } = props;
   const { items, isPending, error, hasNextPage, isFetching } = query;
   const failure = error && <ErrorState message={error.message} onRetry={() => query.refetch?.()} />;
   return (
     <FlatList
+      role={role}
       data={items}
       renderItem={({ item, index }) => renderItem(item, index)}
       keyExtractor={keyOf}
@@ -41,7 +43,11 @@ export function PagedList<Item>(props: PagedListProps<Item>) {
       ListEmptyComponent={failure || (isPending || !items ? <Skeleton rows={6} /> : empty)}
       ListFooterComponent={
         <View>
-          {hasNextPage && (failure || <Skeleton rows={1} />)}
+          {hasNextPage && (
+            <View role={role && 'row'}>
+              <View role={role && 'cell'}>{failure || <Skeleton rows={1} />}</View>
+            </View>
+          )}
           {footer}
         </View>
       }

@@ -3,7 +3,7 @@ import { Platform, ScrollView, View } from 'react-native';
 import { BackButton, type Back } from './back-button';
 import { Row, Stack } from './layout';
 import { Text } from './text';
-import { makeStyles, space, useIsDesk } from './theme';
+import { makeStyles, space, useIsCramped, useIsDesk } from './theme';
 
 interface ScreenProps {
   title: string;
@@ -26,10 +26,15 @@ interface ScreenProps {
 /** True where the tab bar or sidebar leads straight to the screen, which then needs no way back. */
 export const AtTopLevel = createContext(false);
 
+// The skip link's target.
+const FOCUSABLE_BY_SCRIPT = Platform.OS === 'web' && { tabIndex: -1 };
+
 export function Screen(props: ScreenProps) {
   const { title, subtitle, unsaved, actions, footer, scroll = true, wide, children } = props;
   const styles = useStyles();
   const isDesk = useIsDesk();
+  const isCramped = useIsCramped();
+  const isTitleSmall = isCramped || (title.length > 28 && !isDesk);
   // A function steps back within the screen, which navigation cannot stand in for.
   const back = use(AtTopLevel) && typeof props.back !== 'function' ? false : props.back;
 
@@ -50,10 +55,10 @@ export function Screen(props: ScreenProps) {
       fill={!scroll}
       style={[column, hasBar ? styles.underBar : isDesk ? styles.deskTop : styles.top]}
     >
-      <Row gap="lg">
+      <Row gap={isCramped ? 'sm' : 'lg'} style={isCramped && styles.actionsAbove}>
         {!hasBar && backButton}
-        <Stack gap="xs" fill>
-          <Text variant={title.length > 28 && !isDesk ? 'heading' : 'title'} level={1}>
+        <Stack gap="xs" fill={!isCramped} style={isCramped && styles.ownWidth}>
+          <Text variant={isTitleSmall ? 'heading' : 'title'} level={1} {...FOCUSABLE_BY_SCRIPT}>
             {title}
           </Text>
           {subtitle ? <Text tone="muted">{subtitle}</Text> : null}
@@ -104,6 +109,8 @@ const useStyles = makeStyles(({ colors }) => ({
   column: { width: '100%', maxWidth: 660, alignSelf: 'center', paddingHorizontal: space.xl },
   wide: { maxWidth: 1280 },
   deskColumn: { paddingHorizontal: space.xxl },
+  actionsAbove: { flexWrap: 'wrap-reverse', justifyContent: 'flex-end' },
+  ownWidth: { flexGrow: 1, maxWidth: '100%' },
   bar: { paddingTop: space.md, paddingBottom: space.sm },
   top: { paddingTop: space.xl },
   deskTop: { paddingTop: space.xxl },

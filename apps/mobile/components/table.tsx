@@ -1,9 +1,9 @@
 import type { Href } from 'expo-router';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
-import type { ReactElement, ReactNode } from 'react';
+import { useId, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { Icon } from './icon';
 import { PagedList, type PagedListProps } from './paged-list';
 import { Text } from './text';
@@ -45,69 +45,102 @@ export function Table<Item>(props: TableProps<Item>) {
 
   const heading = ({ key, title, flex = 1, sortable }: Column<Item>) => {
     const sorted = key === sortedBy;
-    const style = [styles.heading, { flex }];
     const text = (
       <Text variant="label" tone={sorted ? undefined : 'muted'} numberOfLines={1}>
         {title}
       </Text>
     );
-    return sortable ? (
-      <Touchable
-        key={key}
-        aria-label={t(sorted ? 'sortedBy' : 'sortBy', { column: title })}
-        onPress={() => onSort?.(key)}
-        style={style}
-      >
-        {text}
-        <Icon icon={sorted ? ArrowDown : ChevronsUpDown} size={14} tone="muted" />
-      </Touchable>
-    ) : (
-      <View key={key} style={style}>
-        {text}
+    return (
+      // Each column has one fixed order, which isn't always a rising or a falling one.
+      <View key={key} role="columnheader" {...(sorted && { 'aria-sort': 'other' })} style={{ flex }}>
+        {sortable ? (
+          <Touchable
+            aria-label={t(sorted ? 'sortedBy' : 'sortBy', { column: title })}
+            onPress={() => onSort?.(key)}
+            style={styles.heading}
+          >
+            {text}
+            <Icon icon={sorted ? ArrowDown : ChevronsUpDown} size={14} tone="muted" />
+          </Touchable>
+        ) : (
+          <View style={styles.heading}>{text}</View>
+        )}
       </View>
     );
   };
 
+  // An empty state is no row, and a virtualised table has rows that are not in the page.
+  const count = query.items?.length ?? 0;
+  const table = count > 0 && { role: 'table', 'aria-rowcount': query.hasNextPage ? -1 : count + 1 };
   return (
-    <View style={styles.card}>
-      <View style={[styles.row, styles.head]}>
-        {leading && <View style={styles.control}>{props.leadingHeader}</View>}
-        <View style={[styles.cells, styles.headCells]}>{columns.map(heading)}</View>
-        {action && <View style={styles.control} />}
-      </View>
-      <PagedList {...list} renderItem={(item) => <TableRow {...props} item={item} />} />
+    <View {...(table as ViewProps)} style={styles.card}>
+      {table && (
+        <View {...rowAt(1)} style={[styles.row, styles.head]}>
+          {leading && <Control>{props.leadingHeader}</Control>}
+          {columns.map(heading)}
+          {action && <Control />}
+        </View>
+      )}
+      <PagedList
+        {...list}
+        role={table ? 'rowgroup' : undefined}
+        renderItem={(item, index) => <TableRow {...props} item={item} index={index} />}
+      />
     </View>
   );
 }
 
-function TableRow<Item>(props: TableProps<Item> & { item: Item }) {
-  const { item, columns, hrefOf, onRowPress, isSelected, leading, action } = props;
+const rowAt = (position: number) => ({ role: 'row', 'aria-rowindex': position }) as const;
+
+function Control({ children }: { children?: ReactNode }) {
+  return (
+    <View role="cell" style={useStyles().control}>
+      {children}
+    </View>
+  );
+}
+
+function TableRow<Item>(props: TableProps<Item> & { item: Item; index: number }) {
+  const { item, index, columns, hrefOf, onRowPress, isSelected, leading, action } = props;
   const styles = useStyles();
-  const cells = columns.map(({ key, cell, flex = 1 }, index) => {
-    const content = cell(item);
+  const opens = Boolean(hrefOf ?? onRowPress);
+  const rowId = useId();
+  const pressing = {
+    href: hrefOf?.(item),
+    onPress: () => onRowPress?.(item),
+    'aria-labelledby': columns.map(({ key }) => rowId + key).join(' '),
+  };
+  const totalFlex = columns.reduce((sum, { flex = 1 }) => sum + flex, 0);
+
+  const cells = columns.map(({ key, cell, flex = 1 }, column) => {
+    const value = cell(item);
+    const content =
+      typeof value === 'object' ? (
+        value
+      ) : (
+        <Text variant={column === 0 ? 'strong' : 'body'} numberOfLines={1}>
+          {value}
+        </Text>
+      );
+    const isLink = opens && column === 0;
     return (
-      <View key={key} style={[styles.cell, { flex }]}>
-        {typeof content === 'object' ? (
-          content
+      <View key={key} role="cell" style={[{ flex }, isLink && styles.front]}>
+        {isLink ? (
+          // A link can't hold cells, so the first cell's link covers the others and reads them out.
+          <Touchable {...pressing} style={[styles.link, { width: `${(100 * totalFlex) / flex}%` }]}>
+            <View id={rowId + key} style={[styles.cell, { width: `${(100 * flex) / totalFlex}%` }]}>{content}</View>
+          </Touchable>
         ) : (
-          <Text variant={index === 0 ? 'strong' : 'body'} numberOfLines={1}>
-            {content}
-          </Text>
+          <View id={rowId + key} style={styles.cell}>{content}</View>
         )}
       </View>
     );
   });
   return (
-    <View style={[styles.row, isSelected?.(item) && styles.selected]}>
-      {leading && <View style={styles.control}>{leading(item)}</View>}
-      {hrefOf || onRowPress ? (
-        <Touchable href={hrefOf?.(item)} onPress={() => onRowPress?.(item)} style={styles.cells}>
-          {cells}
-        </Touchable>
-      ) : (
-        <View style={styles.cells}>{cells}</View>
-      )}
-      {action && <View style={styles.control}>{action(item)}</View>}
+    <View {...rowAt(index + 2)} style={[styles.row, isSelected?.(item) && styles.selected]}>
+      {leading && <Control>{leading(item)}</Control>}
+      {cells}
+      {action && <Control>{action(item)}</Control>}
     </View>
   );
 }
@@ -133,9 +166,14 @@ const useStyles = makeStyles(({ colors }) => ({
   head: { paddingTop: space.xs },
   selected: { backgroundColor: colors.fill },
   control: { width: TARGET },
-  cells: { flex: 1, minHeight: 56, flexDirection: 'row', alignItems: 'center' },
-  headCells: { minHeight: TARGET },
-  cell: { minWidth: 0, paddingHorizontal: space.md, paddingVertical: 6 },
+  front: { zIndex: 1, alignSelf: 'stretch' },
+  link: { flexGrow: 1, justifyContent: 'center', borderRadius: radius.control, outlineOffset: -2 },
+  cell: {
+    minHeight: 56,
+    justifyContent: 'center',
+    paddingHorizontal: space.md,
+    paddingVertical: 6,
+  },
   heading: {
     minHeight: TARGET,
     flexDirection: 'row',

@@ -24,6 +24,13 @@ export interface TextProps extends NativeTextProps {
   level?: 1 | 2 | 3;
 }
 
+/** Headings are large already, and a phone's own titles grow less than its body text too. */
+const MOST_GROWTH: Partial<Record<keyof typeof typography, number>> = {
+  figure: 1.3,
+  title: 1.3,
+  heading: 1.5,
+};
+
 export function Text({
   variant = 'body',
   tone,
@@ -37,6 +44,7 @@ export function Text({
   return (
     <PaperText
       {...(level && { role: 'heading', 'aria-level': level })}
+      maxFontSizeMultiplier={MOST_GROWTH[variant]}
       {...rest}
       style={[typography[variant], styles.base, { color }, center && styles.center, style]}
     >

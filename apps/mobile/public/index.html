@@ -42,6 +42,9 @@
         outline: 2px solid #4d6fff;
         outline-offset: 2px;
       }
+      h1:focus-visible {
+        outline: none;
+      }
       input:focus-visible,
       textarea:focus-visible {
         outline-offset: -1px;

@@ -1,6 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
+import { Agent } from 'node:http';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import axios from 'axios';
 import { network } from './network';
@@ -31,21 +31,18 @@ jest.mock('expo-linking', () => ({
 
 configure({ asyncUtilTimeout: 30_000 });
 
-// Cached answers are kept for days; their timers must not keep Jest waiting.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delay) =>
-    (setTimeout(callback, delay) as unknown as NodeJS.Timeout).unref(),
-  setInterval: (callback, delay) =>
-    (setInterval(callback, delay) as unknown as NodeJS.Timeout).unref(),
-  clearTimeout: (timer) => clearTimeout(timer as NodeJS.Timeout),
-  clearInterval: (timer) => clearInterval(timer as NodeJS.Timeout),
+// The cache's expiry, its throttled saves and toasts outlast a test, and must not keep Jest waiting.
+globalThis.setTimeout = new Proxy(setTimeout, {
+  apply: (start, _, args) => (Reflect.apply(start, globalThis, args) as NodeJS.Timeout).unref(),
 });
 
 const overHttp = axios.getAdapter('http');
 axios.defaults.proxy = false;
+// Compiling a screen can block this thread for longer than an idle socket or a timeout lasts.
+axios.defaults.httpAgent = new Agent({ keepAlive: false });
 axios.defaults.adapter = async (request) => {
   if (!network.isConnected) throw new Error('The network is down');
-  const response = await overHttp(request);
+  const response = await overHttp({ ...request, timeout: 0 });
   if (network.losesNextAnswer && request.method !== 'get') {
     network.losesNextAnswer = false;
     throw new Error('The answer was lost');
@@ -54,6 +51,8 @@ axios.defaults.adapter = async (request) => {
 };
 
 beforeEach(async () => {
+  // A real server answers when it likes, so no `act` can enclose every update. Tests wait instead.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   network.setConnected(true);
   await AsyncStorage.clear();
   require('expo-secure-store').keychain.clear();

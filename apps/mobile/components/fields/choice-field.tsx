@@ -2,11 +2,12 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Tick } from '../checkbox';
 import { Chips, Segmented, type ChoiceProps } from '../chips';
 import { Icon, IconTile, type Glyph } from '../icon';
 import { Stack } from '../layout';
+import { RadioGroup } from '../radio-group';
 import { SearchField } from '../search-field';
 import { Sheet } from '../sheet';
 import { Text } from '../text';
@@ -17,7 +18,7 @@ import { FieldFrame, useControlStyles, useField, type Bound, type Labelled } fro
 /** One of several, as rows with room for a hint. */
 export function RadioList<Value>({ label, options, value, onChange }: ChoiceProps<Value>) {
   return (
-    <View role="radiogroup" aria-label={label}>
+    <RadioGroup label={label}>
       {options.map((option) => (
         <Touchable
           key={String(option.value)}
@@ -38,7 +39,7 @@ export function RadioList<Value>({ label, options, value, onChange }: ChoiceProp
           <Tick round checked={option.value === value} />
         </Touchable>
       ))}
-    </View>
+    </RadioGroup>
   );
 }
 

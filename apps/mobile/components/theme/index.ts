@@ -50,3 +50,11 @@ export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
 const DESK_WIDTH = 900;
 
 export const useIsDesk = (): boolean => useWindowDimensions().width >= DESK_WIDTH;
+
+const CRAMPED_WIDTH = 350;
+
+/** True on the smallest phones and with large text, where what sits side by side must stack. */
+export function useIsCramped(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < CRAMPED_WIDTH;
+}

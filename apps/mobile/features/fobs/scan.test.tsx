@@ -144,7 +144,7 @@ test('without NFC it says why, and search has Out and In', async () => {
   await screen.findByText(Platform.OS === 'ios' ? 'This device has no NFC' : 'NFC is switched off');
 
   fireEvent.changeText(await screen.findByLabelText('Search keys'), 'cafe');
-  await waitFor(() => expect(screen.queryByText('Garage')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Garage')).not.toBeOnTheScreen());
   fireEvent.press(screen.getByLabelText('Book out to me: Café door'));
   await becomes(key, { status: 'out' });
   fireEvent.press(await screen.findByLabelText('Book in: Café door'));

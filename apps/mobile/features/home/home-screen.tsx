@@ -12,7 +12,7 @@ import { Columns, Row, Section, Stack } from '@/components/layout';
 import { Screen } from '@/components/screen';
 import { QueryState } from '@/components/states';
 import { Text } from '@/components/text';
-import { KEY_STATUS_TONES } from '@/components/theme';
+import { KEY_STATUS_TONES, useIsDesk } from '@/components/theme';
 import { EventRow } from '@/features/activity/event-row';
 import { overdueText } from '@/features/board/overdue-text';
 import { TurnoverWarnings } from '@/features/bookings/turnover-warnings';
@@ -41,6 +41,7 @@ const GROUP_ORDER: KeyStatus[] = ['out', 'reserved', 'in_store', 'in_office', 'l
 export function HomeScreen() {
   const { t } = useTranslation('home');
   const query = useCall(getHome, {}, { refetchInterval: REFRESH_MS });
+  const isDesk = useIsDesk();
   const hasKeys = Boolean(query.data?.keys.length);
   return (
     <Screen
@@ -58,12 +59,13 @@ export function HomeScreen() {
           hasKeys ? (
             <Overview {...home} />
           ) : (
-            <Columns>
-              <NoKeys hasProperties={home.hasProperties} />
-              <Stack>
-                <GettingStarted />
-              </Stack>
-            </Columns>
+            <>
+              {!isDesk && <GettingStarted />}
+              <Columns>
+                <NoKeys hasProperties={home.hasProperties} />
+                <Stack>{isDesk && <GettingStarted />}</Stack>
+              </Columns>
+            </>
           )
         }
       </QueryState>
@@ -73,6 +75,7 @@ export function HomeScreen() {
 
 function Overview({ counts, keys, events }: Home) {
   const { t } = useTranslation('home');
+  const isDesk = useIsDesk();
   const isManager = useHasRole('manager');
   return (
     <>
@@ -95,6 +98,7 @@ function Overview({ counts, keys, events }: Home) {
           <TurnoverWarnings />
           {counts.overdue > 0 && <OverdueCard counts={counts} />}
           {isManager && <ContactReplies />}
+          {!isDesk && <GettingStarted />}
           {GROUP_ORDER.map((status) => (
             <KeyGroup
               key={status}
@@ -105,7 +109,7 @@ function Overview({ counts, keys, events }: Home) {
           ))}
         </Stack>
         <Stack gap="xl">
-          <GettingStarted />
+          {isDesk && <GettingStarted />}
           <Section
             title={t('recent')}
             gap="none"

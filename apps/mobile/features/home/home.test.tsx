@@ -36,7 +36,7 @@ test('the tabs lead to the board and the log, which can be searched and filtered
   await press('Keys');
   await screen.findByText('All 2');
   await type('Search keys', 'cell');
-  await waitFor(() => expect(screen.queryByText('Roof')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Roof')).not.toBeOnTheScreen());
   expect(screen.getByText('Cellar')).toBeTruthy();
 
   await press('Activity');

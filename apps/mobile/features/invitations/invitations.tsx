@@ -3,7 +3,7 @@ import {
   listInvitations,
   OFFICE_ROLES,
   withdrawInvitation,
-  type Invitation,
+  type SentInvitation,
 } from '@latchway/shared/contracts/invitations';
 import Mail from 'lucide-react-native/icons/mail';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
@@ -18,6 +18,7 @@ import { Stack } from '@/components/layout';
 import { ListRow } from '@/components/list-row';
 import { Sheet } from '@/components/sheet';
 import { QueryState, Skeleton } from '@/components/states';
+import { Text } from '@/components/text';
 import { toast } from '@/components/toast';
 import { useAction, useCall } from '@/lib/api';
 import { useCallForm } from '@/lib/forms';
@@ -40,7 +41,7 @@ export function Invitations({ to, storeId }: InvitationsProps) {
     <Stack gap="sm">
       <QueryState query={query} skeleton={<Skeleton rows={1} />}>
         {({ items }) =>
-          items.map((item) => <SentInvitation key={item.id} invitation={item} storeId={storeId} />)
+          items.map((item) => <InvitationRow key={item.id} invitation={item} storeId={storeId} />)
         }
       </QueryState>
       <Button
@@ -54,9 +55,9 @@ export function Invitations({ to, storeId }: InvitationsProps) {
   );
 }
 
-function SentInvitation({ invitation, storeId }: { invitation: Invitation; storeId?: string }) {
+function InvitationRow({ invitation, storeId }: { invitation: SentInvitation; storeId?: string }) {
   const { t } = useTranslation('invitations');
-  const { id, email, role, status, expiresAt } = invitation;
+  const { id, email, role, status, expiresAt, deliveryProblem } = invitation;
   const resend = useAction(createInvitation, {
     onSuccess: () => toast.success(t('sent', { email })),
   });
@@ -68,7 +69,7 @@ function SentInvitation({ invitation, storeId }: { invitation: Invitation; store
   return (
     <ListRow
       icon={Mail}
-      tone={status === 'expired' ? 'warning' : 'pending'}
+      tone={status === 'expired' || deliveryProblem ? 'warning' : 'pending'}
       title={email}
       subtitle={`${t(`role.${role}`)} · ${state}`}
       action={
@@ -87,7 +88,11 @@ function SentInvitation({ invitation, storeId }: { invitation: Invitation; store
           />
         </>
       }
-    />
+    >
+      {deliveryProblem ? (
+<Text variant="small" tone="danger">{deliveryProblem}</Text>
+) : null}
+    </ListRow>
   );
 }
 

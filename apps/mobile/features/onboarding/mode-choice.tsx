@@ -7,6 +7,7 @@ import { Card } from '@/components/card';
 import { Tick } from '@/components/checkbox';
 import { IconTile } from '@/components/icon';
 import { Row, Stack } from '@/components/layout';
+import { RadioGroup } from '@/components/radio-group';
 import { Text } from '@/components/text';
 import { useTranslation } from '@/lib/text';
 
@@ -26,7 +27,7 @@ export const modeInput = (mode: Mode) => ({
 export function ModeChoice({ value, onChange }: { value: Mode; onChange: (mode: Mode) => void }) {
   const { t } = useTranslation('onboarding');
   return (
-    <Stack gap="md" role="radiogroup" aria-label={t('mode.title')}>
+    <RadioGroup label={t('mode.title')} gap="md">
       {MODES.map((mode) => (
         <Card
           key={mode}
@@ -46,6 +47,6 @@ export function ModeChoice({ value, onChange }: { value: Mode; onChange: (mode: 
           </Row>
         </Card>
       ))}
-    </Stack>
+    </RadioGroup>
   );
 }

@@ -6,7 +6,7 @@ import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
-import { Stack } from '@/components/layout';
+import { RadioGroup } from '@/components/radio-group';
 import { Screen } from '@/components/screen';
 import { QueryState } from '@/components/states';
 import { Text } from '@/components/text';
@@ -69,7 +69,7 @@ function PlanChoice({ keyId, storeId }: { keyId: string; storeId: string }) {
         {({ key, store, offers, weeklyCap }) => (
           <>
             {obstacle && <Banner tone="warning" message={t(`choice.obstacle.${obstacle}`)} />}
-            <Stack gap="md" role="radiogroup" aria-label={t('choice.title')}>
+            <RadioGroup gap="md" label={t('choice.title')}>
               {offers.map((candidate) => (
                 <OfferCard
                   key={candidate.plan}
@@ -79,7 +79,7 @@ function PlanChoice({ keyId, storeId }: { keyId: string; storeId: string }) {
                   onSelect={() => setPicked(candidate.plan)}
                 />
               ))}
-            </Stack>
+            </RadioGroup>
             <Text variant="small" tone="muted">
               {t('choice.smallPrint', { hours: RESERVATION_HOURS })}
             </Text>

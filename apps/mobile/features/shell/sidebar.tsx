@@ -11,6 +11,7 @@ import { Touchable } from '@/components/touchable';
 import { openPalette } from '@/features/palette/use-palette';
 import { useTranslation } from '@/lib/text';
 import { destinationsFor, grouped, isAt, type Destination } from './destinations';
+import { SkipLink } from './skip-link';
 
 export function Sidebar({ user }: { user: User }) {
   const { t } = useTranslation('shell');
@@ -18,6 +19,7 @@ export function Sidebar({ user }: { user: User }) {
   const { colors } = useTheme();
   return (
     <View role="navigation" aria-label={t('navigation')} style={styles.sidebar}>
+      <SkipLink />
       <SurfaceInk value={colors.onNight}>
         <Row style={styles.brand}>
           <Logo size={32} />

@@ -3,6 +3,8 @@ import { Banner } from '@/components/banner';
 import { Button } from '@/components/button';
 import { CodeInput } from '@/components/code-input';
 import { Row, Stack } from '@/components/layout';
+import { Text } from '@/components/text';
+import { TARGET } from '@/components/theme';
 import { toast } from '@/components/toast';
 import { ApiError, reasonOf } from '@/lib/api';
 import { useTranslation } from '@/lib/text';
@@ -30,10 +32,12 @@ function useCountdown(duration: number) {
 interface EmailedCodeProps {
   onCode: (code: string) => Promise<unknown>;
   onResend: () => Promise<unknown>;
+  /** What a local server takes in place of the emailed code. */
+  localCode?: string;
 }
 
 /** Six boxes that submit themselves, and a timed resend. */
-export function EmailedCode({ onCode, onResend }: EmailedCodeProps) {
+export function EmailedCode({ onCode, onResend, localCode }: EmailedCodeProps) {
   const { t } = useTranslation('sign-in');
   const [code, setCode] = useState('');
   const [isBusy, setBusy] = useState(false);
@@ -83,20 +87,20 @@ export function EmailedCode({ onCode, onResend }: EmailedCodeProps) {
           action={<Button compact label={t('kit:retry')} onPress={() => submit(code)} />}
         />
       )}
-      <Row>
-        <Button
-          compact
-          variant="secondary"
-          label={
-            countdown.seconds
-              ? t('code.resendIn', { seconds: countdown.seconds })
-              : t('code.resend')
-          }
-          disabled={countdown.seconds > 0}
-          loading={isBusy}
-          onPress={resend}
-        />
+      <Row style={{ minHeight: TARGET }}>
+        {countdown.seconds > 0 && !isBusy ? (
+          <Text tone="muted">{t('code.resendIn', { seconds: countdown.seconds })}</Text>
+        ) : (
+          <Button
+            compact
+            variant="secondary"
+            label={t(countdown.seconds > 0 ? 'code.checking' : 'code.resend')}
+            loading={isBusy}
+            onPress={resend}
+          />
+        )}
       </Row>
+      {localCode ? <Banner tone="info" message={t('code.local', { localCode })} /> : null}
     </Stack>
   );
 }

@@ -15,12 +15,12 @@ const CARDS = [
 ] as const;
 
 /** A picture of the product: three keys, each in the colour of where it is. */
-export function KeyCards() {
+export function KeyCards({ frontOnly }: { frontOnly?: boolean }) {
   const { t } = useTranslation('sign-in');
   const { tones } = useTheme();
   return (
     <View aria-hidden style={styles.deck}>
-      {CARDS.map(({ status, icon }) => {
+      {CARDS.slice(frontOnly ? -1 : 0).map(({ status, icon }) => {
         const { solid, onSolid } = tones[KEY_STATUS_TONES[status]];
         const isFront = status === 'in_store';
         return (

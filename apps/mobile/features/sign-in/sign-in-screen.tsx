@@ -20,10 +20,11 @@ export function SignInScreen() {
   const user = useSession((session) => session.user);
   const next = useNextRoute();
   const params = useLocalSearchParams<{ email?: string }>();
-  const [email, setEmail] = useState<string>();
+  const [sent, setSent] = useState<{ email: string; localCode?: string }>();
+  const email = sent?.email;
   const form = useCallForm(requestSignInCode, {
     defaultValues: { email: params.email ?? '' },
-    onSuccess: (_, input) => setEmail(input.email.trim()),
+    onSuccess: ({ localCode }, input) => setSent({ email: input.email.trim(), localCode }),
   });
 
   if (user) return <Redirect href={destinationOf(user, next)} />;
@@ -33,9 +34,10 @@ export function SignInScreen() {
         <Screen
           title={t('code.title')}
           subtitle={t('code.message', { email })}
-          back={() => setEmail(undefined)}
+          back={() => setSent(undefined)}
         >
           <EmailedCode
+            localCode={sent.localCode}
             onCode={(code) => send(verifySignInCode, { email, code }).then(startSession)}
             onResend={() => send(requestSignInCode, { email })}
           />

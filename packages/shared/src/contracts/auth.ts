@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { defineCall } from './call.ts';
-import { done, email, id, instant, nothing, sixDigits } from './fields.ts';
+import { done, email, id, instant, line, nothing, sixDigits } from './fields.ts';
 import { LANGUAGES, ROLES } from './vocabulary.ts';
 
 export const user = z.object({
@@ -36,7 +36,10 @@ export const requestSignInCode = defineCall({
   summary: 'Email a one-time sign-in code',
   access: 'public',
   input: z.object({ email }),
-  output: done,
+  output: done.extend({
+    /** Only in local mode on loopback: the code that always works. */
+    localCode: z.string().optional(),
+  }),
 });
 
 export const verifySignInCode = defineCall({
@@ -74,7 +77,9 @@ export const chooseMode = defineCall({
   access: 'account',
   input: z.object({
     mode: z.enum(MODES),
-    // Where a new office is.
+    name: line(80).optional(),
+    // What a new office is called, and where it is.
+    officeName: line(80).optional(),
     country: z
       .string()
       .regex(/^[A-Z]{2}$/)

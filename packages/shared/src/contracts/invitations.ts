@@ -19,6 +19,12 @@ export const invitation = z.object({
 });
 export type Invitation = z.infer<typeof invitation>;
 
+const sentInvitation = invitation.extend({
+  /** Why its email has not arrived. */
+  deliveryProblem: z.string().nullable(),
+});
+export type SentInvitation = z.infer<typeof sentInvitation>;
+
 const byToken = z.object({ token: id });
 
 export const createInvitation = defineCall({
@@ -44,7 +50,7 @@ export const listInvitations = defineCall({
     to: z.enum(['office', 'store', 'team']).default('office'),
     storeId: id.optional(),
   }),
-  output: pageOf(invitation),
+  output: pageOf(sentInvitation),
 });
 
 export const withdrawInvitation = defineCall({

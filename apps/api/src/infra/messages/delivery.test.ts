@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { requestSignInCode, verifySignInCode } from '@latchway/shared/contracts/auth';
+import { createInvitation, listInvitations } from '@latchway/shared/contracts/invitations';
 import smpp from 'smpp';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { startServer } from '../../../test/harness.ts';
@@ -156,6 +157,18 @@ describe('over SMTP and SMPP', () => {
       { status: 'failed' },
     ]);
     expect(await seenBy(randomUUID(), sender.aboutId)).toEqual([]);
+  });
+
+  test('an invitation that bounces says so to whoever sent it', async () => {
+    const manager = await server.signUp('office');
+    for (const email of ['nobody@example.org', 'somebody@example.org'])
+      await manager.call(createInvitation, { email, role: 'staff' });
+    await server.runJobs();
+    const { items } = await manager.call(listInvitations, {});
+    expect(Object.fromEntries(items.map((item) => [item.email, item.deliveryProblem]))).toEqual({
+      'nobody@example.org': expect.stringContaining('was refused'),
+      'somebody@example.org': null,
+    });
   });
 
   test('caps hold texts by account, lower when new, and by destination', async () => {

@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { AuthModule } from '../auth/auth.module.ts';
+import { PlansModule } from '../plans/plans.module.ts';
 import { AccountController } from './account.controller.ts';
 import { ChecklistService } from './checklist.service.ts';
 import { DataExportService } from './data-export.service.ts';
@@ -7,7 +8,7 @@ import { DeletionService } from './deletion.service.ts';
 import { ProfileService } from './profile.service.ts';
 
 @Module({
-  imports: [AuthModule],
+  imports: [AuthModule, PlansModule],
   controllers: [AccountController],
   providers: [ChecklistService, DataExportService, DeletionService, ProfileService],
 })

@@ -16,6 +16,7 @@ import { Outbox } from '../../infra/messages/outbox.ts';
 import { textIn } from '../../infra/text/text.ts';
 import { MembershipsService } from '../auth/memberships.service.ts';
 import { TenantsService } from '../auth/tenants.service.ts';
+import { PaymentsService } from '../plans/payments.service.ts';
 
 interface Standing {
   blocks: DeletionBlock[];
@@ -31,6 +32,7 @@ export class DeletionService {
     private readonly live: Live,
     private readonly outbox: Outbox,
     private readonly memberships: MembershipsService,
+    private readonly payments: PaymentsService,
     private readonly tenants: TenantsService,
   ) {}
 
@@ -56,6 +58,7 @@ export class DeletionService {
         live_booking: liveBookings > 0,
         held_key: ties?.holdsKeys,
         last_manager: ties?.isLastManager,
+        unpaid_charge: await this.payments.owesMoney(userId),
       };
       return {
         blocks: DELETION_BLOCKS.filter((block) => applies[block]),

@@ -111,3 +111,13 @@ test.runIf(onPostgres)(
     expect(answers.map(({ status }) => status).sort()).toEqual([200, 409]);
   },
 );
+
+test('an unpaid invoice blocks deletion until it is settled', async () => {
+  const host = await server.signUp('host');
+  await host.call(cancelBooking, await reserve(host, await openShop(server)));
+  const [{ id }] = await server.sql('select id from payments where user_id = $1', [host.user.id]);
+  await server.sql(`update payments set settlement = 'unpaid' where id = $1`, [id]);
+  expect((await host.attempt(deleteAccount)).body.code).toBe('unpaid_charge');
+  await server.sql(`update payments set settlement = 'paid' where id = $1`, [id]);
+  expect((await host.attempt(deleteAccount)).status).toBe(200);
+});

@@ -33,9 +33,9 @@ export class AuthController {
   async requestCode(
     @Input() { email }: InputOf<typeof requestSignInCode>,
     @Visitor() visitor: Visitor,
-  ): Promise<typeof DONE> {
+  ) {
     await this.codes.send({ email }, visitor);
-    return DONE;
+    return { ...DONE, localCode: this.codes.localCode };
   }
 
   @Route(verifySignInCode)
@@ -62,6 +62,7 @@ export class AuthController {
     @Caller() caller: Caller,
     @Input() input: InputOf<typeof chooseMode>,
   ): Promise<User> {
+    if (input.name) await this.users.rename(caller.userId, input.name);
     await this.memberships.chooseMode(caller.userId, input);
     return this.users.get(caller.userId);
   }

@@ -50,14 +50,14 @@ export class MembershipsService {
 
   chooseMode(
     userId: string,
-    { mode, country, timezone }: InputOf<typeof chooseMode>,
+    { mode, officeName, country, timezone }: InputOf<typeof chooseMode>,
   ): Promise<void> {
     return this.change(userId, async (person) => {
       setRole(person, 'host', mode !== 'office');
       if (mode === 'host') return this.leaveOffice(person);
       if (person.orgId) return;
       const office = {
-        name: textIn(person.language)('auth:officeName', { name: person.name }),
+        name: officeName ?? textIn(person.language)('auth:officeName', { name: person.name }),
         country: country && isKnownCountry(country) ? country : undefined,
         timezone: timezone && isTimeZone(timezone) ? timezone : undefined,
         createdAt: this.clock.now(),

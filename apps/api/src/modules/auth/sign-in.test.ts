@@ -166,3 +166,11 @@ test('the mode can be changed later, but not so as to strand an office’s keys'
   expect((await person.attempt(chooseMode, { mode: 'host' })).body.code).toBe('office_in_use');
   expect((await person.call(getMe)).roles.toSorted()).toEqual(['host', 'manager']);
 });
+
+test('choosing a mode can name the person and their new office', async () => {
+  const person = await signUp();
+  const names = { name: 'Jo Smith', officeName: 'Smith & Co' };
+  const { name, orgId } = await person.call(chooseMode, { mode: 'office', ...names });
+  const [office] = await server.sql('select name from orgs where id = $1', [orgId]);
+  expect({ name, officeName: office.name }).toEqual(names);
+});

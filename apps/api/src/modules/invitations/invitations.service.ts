@@ -7,6 +7,7 @@ import type {
   Invitation,
   InvitedRole,
   listInvitations,
+  SentInvitation,
 } from '@latchway/shared/contracts/invitations';
 import type { Language } from '@latchway/shared/contracts/vocabulary';
 import { Injectable } from '@nestjs/common';
@@ -118,8 +119,13 @@ export class InvitationsService {
     });
   }
 
-  list(caller: Caller, destination: Destination): Promise<Invitation[]> {
-    return this.records.describe(and(isAt(placeOf(caller, destination)), isUnanswered));
+  async list(caller: Caller, destination: Destination): Promise<SentInvitation[]> {
+    const sent = await this.records.describe(and(isAt(placeOf(caller, destination)), isUnanswered));
+    const ids = sent.map(({ id }) => id);
+    // The operator's mail belongs to no tenant.
+    const mails = await this.db.asSystem(() => this.outbox.deliveriesAbout(ids, caller.language));
+    const problems = new Map(mails.map(({ aboutId, reason }) => [aboutId, reason]));
+    return sent.map((each) => ({ ...each, deliveryProblem: problems.get(each.id) ?? null }));
   }
 
   async withdraw({ roles, orgId }: Caller, id: string): Promise<void> {
