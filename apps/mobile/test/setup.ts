@@ -40,6 +40,7 @@ const overHttp = axios.getAdapter('http');
 axios.defaults.proxy = false;
 // Compiling a screen can block this thread for longer than an idle socket or a timeout lasts.
 axios.defaults.httpAgent = new Agent({ keepAlive: false });
+afterAll(() => axios.defaults.httpAgent.destroy());
 axios.defaults.adapter = async (request) => {
   if (!network.isConnected) throw new Error('The network is down');
   const response = await overHttp({ ...request, timeout: 0 });
