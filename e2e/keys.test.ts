@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { openCabinet } from '@latchway/api/test/cabinet';
 import { startServer, type Client, type TestServer } from '@latchway/api/test/harness';
 import { moveKeys } from '@latchway/shared/contracts/fobs';
@@ -167,4 +168,14 @@ test.each([
   const page = await openWindow(server, '/', { as: await server.signIn(`${role}@example.com`) });
   await page.waitForURL((url) => url.pathname.startsWith(path));
   await page.getByRole('navigation').waitFor();
+});
+
+test('a link to a key that is gone says so, and leads back', async () => {
+  const page = await openWindow(server, `/keys/${randomUUID()}`, {
+    as: await server.signUp('host'),
+  });
+  await see(page, 'We couldn’t find that');
+  await seeNo(page, 'Try again');
+  await page.getByRole('button', { name: 'Back' }).last().click();
+  await see(page, 'No keys yet');
 });

@@ -3,6 +3,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { goBack } from './back-button';
 import { Button } from './button';
 import { Icon, type Glyph } from './icon';
 import { Row, Stack } from './layout';
@@ -78,9 +79,19 @@ export function NoMatches({ onClear }: { onClear: () => void }) {
   );
 }
 
+/** Trying again won't bring back what was deleted. */
+function Gone({ message }: { message: string }) {
+  const { t } = useTranslation('kit');
+  return (
+    <Empty icon={SearchX} title={message}>
+      <Button label={t('back')} variant="secondary" onPress={() => goBack()} />
+    </Empty>
+  );
+}
+
 export interface QuerySource<Data> {
   data: Data | undefined;
-  error: Error | null;
+  error: (Error & { status?: number }) | null;
   refetch: () => unknown;
 }
 
@@ -93,6 +104,7 @@ interface QueryStateProps<Data> {
 /** Shows the answer if there is one, even an old one; otherwise the failure or a skeleton. */
 export function QueryState<Data>({ query, skeleton, children }: QueryStateProps<Data>) {
   if (query.data !== undefined) return children(query.data);
+  if (query.error?.status === 404) return <Gone message={query.error.message} />;
   if (query.error) return <ErrorState message={query.error.message} onRetry={query.refetch} />;
   return skeleton ?? <Skeleton />;
 }

@@ -27,6 +27,10 @@
         src: url('/fonts/plus-jakarta-sans-latin-ext-wght-normal.woff2');
         unicode-range: U+0100-02BA, U+1E00-1EFF;
       }
+      /* Linux otherwise snaps letters to whole pixels, which closes up this font's narrow spaces. */
+      * {
+        text-rendering: geometricPrecision;
+      }
       html,
       body,
       #root {
