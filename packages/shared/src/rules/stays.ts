@@ -128,6 +128,8 @@ export function afterMissedPoll(
 export interface StayCode {
   bookingId: string;
   status: CodeStatus;
+  /** Its key has since been filed under another property. */
+  keyHasMoved?: boolean;
   /** How the pass's messages fared, where that has been looked up. */
   deliveries?: CollectionCode['deliveries'];
 }
@@ -140,8 +142,10 @@ export function nextCodeMove(
 ): 'create' | 'update' | 'replace' | 'revoke' | 'none' {
   const { code } = stay;
   if (stay.status !== 'confirmed') return code?.status === 'active' ? 'revoke' : 'none';
-  if (code?.status === 'active')
-    return bookingId === null || bookingId === code.bookingId ? 'update' : 'replace';
+  if (code?.status === 'active') {
+    if (bookingId === null) return code.keyHasMoved ? 'revoke' : 'update';
+    return bookingId === code.bookingId ? 'update' : 'replace';
+  }
   if (bookingId === null || stay.checkOut <= now || code?.status === 'used') return 'none';
   // A code that the host revoked stays revoked; one that ended with its booking is made again.
   return code?.status === 'revoked' && code.bookingId === bookingId ? 'none' : 'create';

@@ -7,7 +7,8 @@ import { idempotencyKeys } from '@latchway/db/schema/system';
 import { users } from '@latchway/db/schema/users';
 import { DELETION_BLOCKS, type DeletionBlock } from '@latchway/shared/contracts/account';
 import { Injectable } from '@nestjs/common';
-import { and, eq, inArray, isNull, or } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNull, or } from 'drizzle-orm';
+import { Clock } from '../../infra/clock.ts';
 import { Database } from '../../infra/database/database.ts';
 import type { Caller } from '../../infra/http/caller.ts';
 import { found, Refusal } from '../../infra/http/refusal.ts';
@@ -29,6 +30,7 @@ interface Standing {
 export class DeletionService {
   constructor(
     private readonly db: Database,
+    private readonly clock: Clock,
     private readonly live: Live,
     private readonly outbox: Outbox,
     private readonly memberships: MembershipsService,
@@ -47,18 +49,29 @@ export class DeletionService {
         .from(keys)
         .where(inArray(keys.tenantId, doomedTenants))
         .for('update');
+      // A leaver can't end a former office's booking, so it counts only while their plan covers it.
+      const stillTheirs = or(
+        orgId ? eq(bookings.tenantId, orgId) : undefined,
+        and(
+          eq(bookings.plan, 'weekly'),
+          or(isNull(bookings.planEndsAt), gt(bookings.planEndsAt, this.clock.now())),
+        ),
+      );
       const liveBookings = await this.db.orm.$count(
         bookings,
         and(
           isNull(bookings.endedAt),
-          or(eq(bookings.userId, userId), inArray(bookings.tenantId, doomedTenants)),
+          or(
+            and(eq(bookings.userId, userId), stillTheirs),
+            inArray(bookings.tenantId, doomedTenants),
+          ),
         ),
       );
       const applies = {
         live_booking: liveBookings > 0,
         held_key: ties?.holdsKeys,
         last_manager: ties?.isLastManager,
-        unpaid_charge: await this.payments.owesMoney(userId),
+        unpaid_charge: await this.payments.hasOpenCharge(userId),
       };
       return {
         blocks: DELETION_BLOCKS.filter((block) => applies[block]),

@@ -1,15 +1,18 @@
 import { checkDeletion, deleteAccount, updateProfile } from '@latchway/shared/contracts/account';
 import { createApiKey } from '@latchway/shared/contracts/api-keys';
 import { getMe } from '@latchway/shared/contracts/auth';
-import { cancelBooking } from '@latchway/shared/contracts/bookings';
+import { cancelBooking, getBooking, takeOverBooking } from '@latchway/shared/contracts/bookings';
 import { createContact } from '@latchway/shared/contracts/contacts';
 import { listEvents } from '@latchway/shared/contracts/events';
 import { toggleKey } from '@latchway/shared/contracts/fobs';
 import { acceptInvitation, createInvitation } from '@latchway/shared/contracts/invitations';
 import { getKey } from '@latchway/shared/contracts/keys';
+import { removeStaff } from '@latchway/shared/contracts/office';
+import { cancelPlan } from '@latchway/shared/contracts/plans';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { addCode, addKey, openShop, reserve } from '../../../test/bookings.ts';
+import { addCode, addKey, openShop, paidFor, reserve, storeKeys } from '../../../test/bookings.ts';
 import { onPostgres, startServer, type Client, type TestServer } from '../../../test/harness.ts';
+import { DAY } from '../../infra/clock.ts';
 
 let server: TestServer;
 beforeAll(async () => void (server = await startServer()));
@@ -112,12 +115,22 @@ test.runIf(onPostgres)(
   },
 );
 
-test('an unpaid invoice blocks deletion until it is settled', async () => {
-  const host = await server.signUp('host');
-  await host.call(cancelBooking, await reserve(host, await openShop(server)));
-  const [{ id }] = await server.sql('select id from payments where user_id = $1', [host.user.id]);
-  await server.sql(`update payments set settlement = 'unpaid' where id = $1`, [id]);
-  expect((await host.attempt(deleteAccount)).body.code).toBe('unpaid_charge');
-  await server.sql(`update payments set settlement = 'paid' where id = $1`, [id]);
-  expect((await host.attempt(deleteAccount)).status).toBe(200);
+test('a former office’s booking blocks it only while the leaver’s plan covers it', async () => {
+  const manager = await server.signUp('office');
+  const staff = await colleagueOf(manager, 'staff');
+  const shop = await openShop(server);
+  const { id } = await storeKeys(staff, shop);
+  await storeKeys(staff, shop, 'single');
+  await manager.call(removeStaff, { id: staff.user.id });
+  const leaver = await server.signIn(staff.user.email);
+  await leaver.call(cancelPlan);
+  expect((await leaver.attempt(deleteAccount)).body.code).toBe('live_booking');
+
+  server.clock.advance(8 * DAY);
+  await server.runJobs();
+  await leaver.call(deleteAccount);
+  expect((await manager.call(getBooking, { id })).retrievalOnly).toBe(true);
+  const taken = await manager.call(takeOverBooking, { id, paymentRef: paidFor('weekly') });
+  expect(taken.retrievalOnly).toBe(false);
+  server.clock.reset();
 });

@@ -7,6 +7,7 @@ import { Refusal } from '../../infra/http/refusal.ts';
 import { Live } from '../../infra/live/live.ts';
 import { EventsService } from '../events/events.service.ts';
 import { PaymentsService } from '../plans/payments.service.ts';
+import { BookingNoticesService } from './booking-notices.service.ts';
 import type { BookingRecord, BookingRow, CodeRow } from './booking-records.service.ts';
 
 /** The event that each move logs, and where it leaves the key if it moves it. */
@@ -47,6 +48,8 @@ const RETIRE_CODES = {
 
 const FREE_SLOT = { name: 'free_slot', text: 'update stores set used = used - 1 where id = $1' };
 
+const hasCodesOn = ({ stoppedAt, endedAt }: BookingRow): boolean => !stoppedAt && !endedAt;
+
 interface Circumstances {
   actor: Actor;
   /** The moment at which the move was decided. */
@@ -63,6 +66,7 @@ export class BookingMoves {
     private readonly db: Database,
     private readonly events: EventsService,
     private readonly live: Live,
+    private readonly notices: BookingNoticesService,
     private readonly payments: PaymentsService,
   ) {}
 
@@ -83,6 +87,9 @@ export class BookingMoves {
         : [null, null, takenBy?.recipientName ?? null];
 
     await this.db.asSystem(async () => {
+      const areOn = hasCodesOn(booking);
+      if (areOn !== hasCodesOn(before))
+        await this.notices.tellCollectors({ record, areOn, takenBy });
       const { id, status, stoppedAt, endedAt, heldByCodeId, paymentId } = booking;
       await Promise.all([
         this.db.query(SAVE, [id, status, stoppedAt, endedAt, heldByCodeId]),

@@ -3,7 +3,7 @@ import { Injectable } from '@nestjs/common';
 import { Clock } from '../../infra/clock.ts';
 import { Notifier } from '../../infra/messages/notifier.ts';
 import { storeClock } from '../../infra/text/store-clock.ts';
-import type { BookingRecord } from './booking-records.service.ts';
+import type { BookingRecord, CodeRow } from './booking-records.service.ts';
 
 export interface BookingNotice {
   kind: string;
@@ -14,16 +14,37 @@ export interface BookingNotice {
   at?: Date;
 }
 
+/** A booking's collection codes are about to stop working, or to work again. */
+export interface CodeSwitch {
+  record: BookingRecord;
+  areOn: boolean;
+  /** The code whose collection ends the booking. */
+  takenBy?: CodeRow;
+}
+
+type SwitchListener = (change: CodeSwitch) => Promise<void>;
+
 /** A personal key's owner; for an office's key, its managers and the colleague who booked. */
 export const ownersOf = ({ booking, bookerIsColleague }: BookingRecord): string[] =>
   bookerIsColleague ? [booking.tenantId, booking.userId] : [booking.tenantId];
 
 @Injectable()
 export class BookingNoticesService {
+  private readonly listeners: SwitchListener[] = [];
+
   constructor(
     private readonly clock: Clock,
     private readonly notifier: Notifier,
   ) {}
+
+  /** `listener` runs as the system, in the move's transaction, before any code is retired. */
+  onCodesSwitched(listener: SwitchListener): void {
+    this.listeners.push(listener);
+  }
+
+  async tellCollectors(change: CodeSwitch): Promise<void> {
+    for (const listener of this.listeners) await listener(change);
+  }
 
   /** A push notice and an email. */
   tell(

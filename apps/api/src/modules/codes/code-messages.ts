@@ -72,6 +72,40 @@ export class CodeMessages {
     ]);
   }
 
+  async sendAgain(record: CodeRecord): Promise<void> {
+    for (const { channel, to } of await this.reached(record)) await this.send(record, channel, to);
+  }
+
+  /** It has no pass link, since a code is also revoked for having reached the wrong person. */
+  async withdraw(record: CodeRecord): Promise<void> {
+    const { code, store } = record;
+    const t = textIn(code.language);
+    const subject = t('codes:message.withdrawn', { code: code.code, store: store.name });
+    const paragraphs = [
+      subject,
+      t('codes:message.askHost'),
+      t('codes:message.help', { phone: this.config.supportPhone }),
+    ];
+    for (const { channel, to } of await this.reached(record)) {
+      const envelope = { to, tenantId: code.tenantId, aboutId: code.id };
+      await (channel === 'sms'
+        ? this.outbox.sms([{ ...envelope, text: withPlainPunctuation(paragraphs.join('\n')) }])
+        : this.outbox.email([{ ...envelope, language: code.language, subject, paragraphs }]));
+    }
+  }
+
+  /** The recorded addresses that the code has gone to. */
+  private async reached({ code }: CodeRecord) {
+    const deliveries = await this.outbox.deliveriesAbout([code.id], code.language);
+    return CODE_CHANNELS.flatMap(
+      (channel) =>
+        deliveries.find(
+          ({ to, status }) =>
+            to === addressOf(code, channel) && (status === 'sent' || status === 'waiting'),
+        ) ?? [],
+    );
+  }
+
   private headline({ code, store }: CodeRecord, news?: News): string[] {
     if (!news) return [];
     const until =

@@ -90,8 +90,12 @@ export class CodesService {
     // A used code stays used, but loses any let-in.
     if (record.code.status !== 'active')
       return this.describe(await this.save(record, { letInUntil: null }), language);
-    const revoked = await this.save(record, { status: 'revoked', retiredAt: this.clock.now() });
+    const now = this.clock.now();
+    const revoked = await this.save(record, { status: 'revoked', retiredAt: now });
     await this.log(revoked, 'code_revoked', actor);
+    // The collectors of a stopped booking have heard already.
+    if (codeStatus(record.code, now) === 'active' && !record.booking.stoppedAt)
+      await this.messages.withdraw(revoked);
     return this.describe(revoked, language);
   }
 

@@ -1,4 +1,8 @@
-import { cancelBooking } from '@latchway/shared/contracts/bookings';
+import {
+  cancelBooking,
+  issueRetrievalCode,
+  restartBooking,
+} from '@latchway/shared/contracts/bookings';
 import {
   checkCodeWindow,
   createCollectionCode,
@@ -202,4 +206,58 @@ it('warns the editor of a closed store and of a daily earliest time', async () =
   expect((await host.call(checkCodeWindow, { id, dailyEarliest: '14:00' })).warnings).toMatchObject(
     [{ kind: 'refuses_night_arrival' }],
   );
+});
+
+const mailTo = async (to: string) => (await server.outbox(to)).map(({ body }) => body);
+const withdrawalsTo = async (to: string) =>
+  (await mailTo(to)).filter((body) => body.includes('no longer works'));
+
+it('tells a collector once that their code was revoked, only where it was sent', async () => {
+  const { host, booking } = await stay();
+  const [recipientPhone, recipientEmail] = ['+12025550141', 'revoked@example.org'];
+  const { id, code, passUrl } = await addCode(host, booking, {
+    recipientPhone,
+    recipientEmail,
+    send: false,
+  });
+  await host.call(sendCollectionCode, { id, channel: 'sms' });
+  await host.call(revokeCollectionCode, { id });
+  await host.call(revokeCollectionCode, { id });
+  await host.call(cancelBooking, booking);
+
+  const texts = await withdrawalsTo(recipientPhone);
+  expect(texts).toEqual([expect.stringContaining(code)]);
+  expect(texts[0]).toContain('+12025550123');
+  expect(texts[0]).not.toContain(passUrl);
+  expect(await mailTo(recipientEmail)).toEqual([]);
+});
+
+it('tells collectors once when a booking stops, and sends their code again if it restarts', async () => {
+  const { host, shop, booking } = await stay();
+  const [awaited, past] = ['awaited@example.org', 'past@example.org'];
+  const { id, passUrl } = await addCode(host, booking, { recipientEmail: awaited });
+  const validTo = server.clock.after(DAY).toISOString();
+  await addCode(host, booking, { recipientEmail: past, validTo });
+  server.clock.advance(2 * DAY);
+
+  await host.call(cancelBooking, booking);
+  expect(await withdrawalsTo(awaited)).toHaveLength(1);
+  await host.call(restartBooking, booking);
+  expect((await mailTo(awaited)).filter((body) => body.includes(passUrl))).toHaveLength(2);
+
+  await host.call(cancelBooking, booking);
+  await host.call(revokeCollectionCode, { id });
+  const { retrievalCode } = await host.call(issueRetrievalCode, booking);
+  await shop.partner.call(releaseKeys, { storeId: shop.storeId, code: retrievalCode! });
+  expect(await withdrawalsTo(awaited)).toHaveLength(2);
+  expect(await mailTo(past)).toHaveLength(1);
+});
+
+it('tells the other collectors when one takes the keys for good', async () => {
+  const { host, shop, booking } = await stay('single');
+  const { code } = await addCode(host, booking, { recipientEmail: 'first@example.org' });
+  await addCode(host, booking, { recipientEmail: 'second@example.org' });
+  await shop.partner.call(releaseKeys, { storeId: shop.storeId, code });
+  expect(await withdrawalsTo('first@example.org')).toEqual([]);
+  expect(await withdrawalsTo('second@example.org')).toHaveLength(1);
 });

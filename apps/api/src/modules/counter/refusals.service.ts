@@ -71,6 +71,8 @@ export class RefusalsService {
   async report(record: CodeRecord, { code: cause }: EntryRefusal): Promise<boolean> {
     const { code, key, store } = record;
     if (code.kind !== 'collection' || !isRefusalCause(cause)) return false;
+    // The key has changed hands since, and neither owner's records are for the other.
+    if (key.tenantId !== code.tenantId) return false;
     const { bookingId, recipientName: name } = code;
     const at = this.clock.now();
     const quietSince = Math.max(at.getTime() - QUIET_FOR, code.lastUsedAt?.getTime() ?? 0);

@@ -1,3 +1,4 @@
+import { cancelBooking, createBooking } from '@latchway/shared/contracts/bookings';
 import { revokeCollectionCode } from '@latchway/shared/contracts/codes';
 import {
   acceptKeys,
@@ -9,8 +10,17 @@ import {
   releaseKeys,
 } from '@latchway/shared/contracts/counter';
 import { listEvents } from '@latchway/shared/contracts/events';
+import { updateKey } from '@latchway/shared/contracts/keys';
 import { afterAll, afterEach, beforeAll, beforeEach, expect, it } from 'vitest';
-import { addCode, openShop, reserve, storeKeys, type Shop } from '../../../test/bookings.ts';
+import {
+  addCode,
+  addKey,
+  openShop,
+  paidFor,
+  reserve,
+  storeKeys,
+  type Shop,
+} from '../../../test/bookings.ts';
 import { startServer, type Client, type TestServer } from '../../../test/harness.ts';
 import { DAY, MINUTE } from '../../infra/clock.ts';
 
@@ -151,4 +161,20 @@ it('is for the owner alone, who may dismiss it', async () => {
   expect((await stranger.attempt(dismissRefusal, { id })).status).toBe(404);
   await host.call(dismissRefusal, { id });
   expect(await refused()).toEqual([]);
+});
+
+it('keeps a host’s guest out of the log of an office that has the key now', async () => {
+  const owner = await server.signUp('both');
+  const { id: keyId } = await addKey(owner);
+  await owner.call(updateKey, { id: keyId, personal: true });
+  const { storeId } = shop;
+  const paymentRef = paidFor('single');
+  const ended = await owner.call(createBooking, { keyId, storeId, plan: 'single', paymentRef });
+  const { code } = await addCode(owner, ended, { recipientName: 'Private Guest' });
+  await owner.call(cancelBooking, ended);
+  await owner.call(updateKey, { id: keyId, personal: false });
+
+  expect((await enter(code)).code).toBe('code_revoked');
+  const logged = 'select actor_name from key_events where tenant_id = $1';
+  expect(await server.sql(logged, [owner.user.orgId])).toEqual([]);
 });

@@ -21,19 +21,22 @@ export const callButton = (language: Language, phone: string): Markup =>
 const messageBox = (text = ''): Markup =>
   html`${raw(`<textarea name="body" rows="4" maxlength="${MESSAGE_LENGTH}" required>`)}${text}${raw('</textarea>')}`;
 
-export const helpForm = ({ t, link }: PassView, draft?: Draft): Markup =>
-  html`<form method="post" action="${link('/help')}">
+const emailField = ({ t }: PassView, draft?: Draft): Markup =>
+  html`<label
+    >${t('help.email')}<input
+      name="email"
+      type="email"
+      autocomplete="email"
+      maxlength="254"
+      value="${draft?.email ?? ''}"
+  /></label>`;
+
+export const helpForm = (view: PassView, draft?: Draft): Markup =>
+  html`<form method="post" action="${view.link('/help')}">
     ${draft && html`<p class="note danger" role="alert">${draft.problem}</p>`}
-    <label>${t('help.message')}${messageBox(draft?.body)}</label>
-    <label
-      >${t('help.email')}<input
-        name="email"
-        type="email"
-        autocomplete="email"
-        maxlength="254"
-        value="${draft?.email ?? ''}"
-    /></label>
-    <button class="button">${t('help.send')}</button>
+    <label>${view.t('help.message')}${messageBox(draft?.body)}</label>
+    ${!(view.code.recipientEmail ?? view.threadEmail) && emailField(view, draft)}
+    <button class="button">${view.t('help.send')}</button>
   </form>`;
 
 /** `messages` come newest first. */

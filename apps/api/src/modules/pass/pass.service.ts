@@ -29,6 +29,7 @@ const preparePass = ({ orm }: Database) =>
       // There while this code's keys have not come back, even after the booking has ended.
       returnCode: { code: returnCodes.code, token: returnCodes.token },
       threadStatus: supportThreads.status,
+      threadEmail: supportThreads.email,
     })
     .from(storeCodes)
     .innerJoin(bookings, eq(bookings.id, storeCodes.bookingId))

@@ -183,3 +183,16 @@ it('answers any other link with a page that has the support number', async () =>
     expect(await response.text()).toContain('tel:+12025550123');
   }
 });
+
+it('asks for a reply address only while none is on record', async () => {
+  const booking = await storeKeys(host, shop);
+  const asks = async (url: string) => (await read(url)).includes('name="email"');
+  const known = await addCode(host, booking, { recipientEmail: 'ana@example.org' });
+  expect([await asks(known.passUrl), await asks(`${known.passUrl}/help`)]).toEqual([false, false]);
+
+  const help = `${(await addCode(host, booking)).passUrl}/help`;
+  expect(await asks(help)).toBe(true);
+  const body = new URLSearchParams({ body: 'Where is the shop?', email: 'bo@example.org' });
+  await fetch(help, { method: 'POST', body });
+  expect(await asks(help)).toBe(false);
+});

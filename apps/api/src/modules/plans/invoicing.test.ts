@@ -1,4 +1,5 @@
-import { createBooking } from '@latchway/shared/contracts/bookings';
+import { deleteAccount } from '@latchway/shared/contracts/account';
+import { cancelBooking, createBooking } from '@latchway/shared/contracts/bookings';
 import { getPlan, listPayments } from '@latchway/shared/contracts/plans';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { addKey, openShop, paidFor } from '../../../test/bookings.ts';
@@ -43,6 +44,23 @@ it('starts plans with no payment, lists each charge, and holds back an account t
   await payments.settle(renewal!.id, 'paid');
   await server.runJobs();
   expect((await host.call(getPlan)).subscription?.status).toBe('active');
+});
+
+it('keeps an account until its charges are paid, so that each has someone to invoice', async () => {
+  const [host, { storeId }] = [await server.signUp(), await openShop(server)];
+  const keyId = (await addKey(host)).id;
+  await host.call(
+    cancelBooking,
+    await host.call(createBooking, { keyId, storeId, plan: 'weekly' }),
+  );
+  const [charge] = (await host.call(listPayments)).items;
+  const payments = server.app.get(PaymentsService);
+
+  expect((await host.attempt(deleteAccount)).body.code).toBe('unpaid_charge');
+  await payments.settle(charge!.id, 'unpaid');
+  expect((await host.attempt(deleteAccount)).body.code).toBe('unpaid_charge');
+  await payments.settle(charge!.id, 'paid');
+  expect((await host.attempt(deleteAccount)).status).toBe(200);
 });
 
 it('refuses a local reference in production', async () => {

@@ -83,6 +83,12 @@ export class PaymentsService {
     return (await this.db.orm.$count(payments, unpaid)) > 0;
   }
 
+  /** Counts a charge that the operator has yet to invoice, or to mark paid. */
+  async hasOpenCharge(userId: string): Promise<boolean> {
+    const open = and(eq(payments.userId, userId), ne(payments.settlement, 'paid'));
+    return (await this.db.orm.$count(payments, open)) > 0;
+  }
+
   /** Bills the account with nobody at a payment sheet: an invoice line, or a local renewal. */
   async charge(order: Order): Promise<PaymentRow> {
     const charged =

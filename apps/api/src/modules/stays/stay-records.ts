@@ -1,4 +1,5 @@
 import { bookings, storeCodes } from '@latchway/db/schema/bookings';
+import { keys } from '@latchway/db/schema/keys';
 import { reservations, stays } from '@latchway/db/schema/stays';
 import { hasLapsed } from '@latchway/shared/rules/booking';
 import type { StayCode } from '@latchway/shared/rules/stays';
@@ -25,11 +26,13 @@ export async function readStays(
     .select({
       stay: stays,
       booking: bookings,
+      keyPropertyId: keys.propertyId,
       code: { id: storeCodes.id, bookingId: storeCodes.bookingId, status: storeCodes.status },
     })
     .from(stays)
     .leftJoin(storeCodes, eq(storeCodes.id, stays.codeId))
     .leftJoin(bookings, eq(bookings.id, storeCodes.bookingId))
+    .leftJoin(keys, eq(keys.id, bookings.keyId))
     .where(where)
     .orderBy(stays.checkIn, stays.id)
     .limit(limit);
@@ -41,11 +44,15 @@ export async function readStays(
     .from(reservations)
     .where(inArray(reservations.stayId, stayIds))
     .orderBy(reservations.id);
-  return rows.map(({ stay, booking, code }) => {
+  return rows.map(({ stay, booking, keyPropertyId, code }) => {
     // The expiry job may not have retired it yet.
     if (code?.status === 'active' && hasLapsed(booking!, now)) code.status = 'expired';
     const all = told.filter(({ stayId }) => stayId === stay.id);
     const connected = all.filter(({ isOrphan }) => !isOrphan);
-    return { ...stay, code, reservations: connected.length > 0 ? connected : all };
+    return {
+      ...stay,
+      code: code && { ...code, keyHasMoved: keyPropertyId !== stay.propertyId },
+      reservations: connected.length > 0 ? connected : all,
+    };
   });
 }

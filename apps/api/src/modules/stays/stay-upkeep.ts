@@ -13,7 +13,7 @@ import { StaySettler } from './stay-settler.ts';
 /** Stays hold guests' details, so they don't outlive their use by long. */
 const KEPT_AFTER_CHECK_OUT = 90 * DAY;
 
-// A code that has stopped working, or a booking that has begun to take codes again.
+// A code that has stopped working, a booking that has begun to take codes again, or a key that has moved.
 const DRIFTED = {
   text: `
     select s.property_id as id from stays s
@@ -25,7 +25,13 @@ const DRIFTED = {
     select s.property_id from stays s
     join keys k on k.property_id = s.property_id
     join bookings b on b.key_id = k.id and b.ended_at is null and b.stopped_at is null
-    where s.step = 'needs_booking' and s.check_out > $1`,
+    where s.step = 'needs_booking' and s.check_out > $1
+    union
+    select s.property_id from stays s
+    join store_codes c on c.id = s.code_id and c.status = 'active'
+    join bookings b on b.id = c.booking_id
+    join keys k on k.id = b.key_id and k.property_id <> s.property_id
+    where s.step in ('share', 'scheduled', 'sent', 'undelivered', 'needs_booking') and s.check_out > $1`,
 };
 
 /** Settles stays when time passes or a booking changes, with no word from any source. */

@@ -1,7 +1,8 @@
 import { cancelBooking, restartBooking } from '@latchway/shared/contracts/bookings';
 import type { RequestOf } from '@latchway/shared/contracts/call';
 import { getCollectionCode, revokeCollectionCode } from '@latchway/shared/contracts/codes';
-import { createKey } from '@latchway/shared/contracts/keys';
+import { createKey, updateKey } from '@latchway/shared/contracts/keys';
+import { createProperty } from '@latchway/shared/contracts/properties';
 import {
   getStaySettings,
   listStays,
@@ -230,4 +231,17 @@ it('forgets a guest three months after check-out', async () => {
       [rental.propertyId],
     ),
   ).toEqual([]);
+});
+
+it('takes a guest’s code away when its key turns out to be another property’s', async () => {
+  await rental.storeKey();
+  const { code, step } = await put({ arrival: dayIn(-1) });
+  expect(step).toBe('sent');
+  const other = await rental.host.call(createProperty, { name: 'Next door', address: 'Tokyo' });
+  await rental.host.call(updateKey, { id: rental.keyId, propertyId: other.id });
+
+  const mail = await guestMail();
+  expect((await rental.release(code!.code)).body.code).toBe('code_revoked');
+  expect(mail).toContainEqual(expect.stringContaining('no longer works'));
+  expect(await rental.stays()).toMatchObject([{ step: 'needs_booking' }]);
 });
