@@ -24,14 +24,21 @@ import { StoreCodesService } from './store-codes.service.ts';
 // The row lock that this takes makes reservations at one store take turns.
 const TAKE_SPOT = {
   name: 'take_spot',
-  text: `update stores set used = used + 1 where id = $1 and status = 'open' and used < capacity returning used`,
+  text: `update stores set used = used + 1 where id = $1 and status = 'open' and used < capacity returning used, capacity`,
 };
 
 // With `used` spots counting this one, some number up to `used` is free; usually `used` itself.
+// Keys that were out when their booking ended still wear its number, and a return by that number
+// would be taken for the new booking's. So it comes last for as long as their return code rests.
 const FREE_SLOT_NUMBER = {
   name: 'free_slot_number',
-  text: `select slot from generate_series($2::int, 1, -1) slot
+  text: `with worn as (
+      select bookings.slot from store_codes join bookings on bookings.id = booking_id
+      where store_codes.store_id = $1 and holds_digits and kind = 'return'
+        and store_codes.status <> 'used' and bookings.status in ('cancelled', 'expired'))
+    select slot from generate_series(1, least($2::int + (select count(*)::int from worn), $3::int)) slot
     where not exists (select from bookings where store_id = $1 and bookings.slot = slot.slot and ended_at is null)
+    order by slot in (select slot from worn), slot > $2, abs(slot - $2)
     limit 1`,
 };
 
@@ -143,11 +150,13 @@ export class ReservationsService {
 
   private takeSlot(storeId: string): Promise<number> {
     return this.db.asSystem(async () => {
-      const [spot] = (await this.db.query<{ used: number }>(TAKE_SPOT, [storeId])).rows;
+      const [spot] = (await this.db.query<{ used: number; capacity: number }>(TAKE_SPOT, [storeId]))
+        .rows;
       if (!spot) throw storeFull();
       const { rows } = await this.db.query<{ slot: number }>(FREE_SLOT_NUMBER, [
         storeId,
         spot.used,
+        spot.capacity,
       ]);
       return rows[0]!.slot;
     });

@@ -4,12 +4,12 @@ import {
   getBooking,
   listBookings,
 } from '@latchway/shared/contracts/bookings';
-import { acceptKeys } from '@latchway/shared/contracts/counter';
+import { acceptKeys, releaseKeys } from '@latchway/shared/contracts/counter';
 import { getKey } from '@latchway/shared/contracts/keys';
 import { getPlan, getQuote } from '@latchway/shared/contracts/plans';
 import { getStore, updateStore } from '@latchway/shared/contracts/stores';
 import { afterAll, afterEach, beforeAll, describe, expect, it } from 'vitest';
-import { addKey, openShop, paidFor, reserve, storeKeys } from '../../../test/bookings.ts';
+import { addCode, addKey, openShop, paidFor, reserve, storeKeys } from '../../../test/bookings.ts';
 import { onPostgres, startServer, type TestServer } from '../../../test/harness.ts';
 import { HOUR } from '../../infra/clock.ts';
 
@@ -240,4 +240,16 @@ describe.runIf(onPostgres)('at the same moment', () => {
     );
     expect(outcomes(answers)).toEqual(['key_already_booked', 'key_already_booked', 'ok']);
   });
+});
+
+it('gives out last the number of keys that were out when their booking ended', async () => {
+  const [host, shop] = [await server.signUp(), await openShop(server, { capacity: 3 })];
+  const ended = await storeKeys(host, shop);
+  const { code } = await addCode(host, ended);
+  await shop.partner.call(releaseKeys, { storeId: shop.storeId, code });
+  await host.call(cancelBooking, ended);
+
+  const slots = [ended.slot];
+  while (slots.length < 4) slots.push((await reserve(host, shop)).slot);
+  expect(slots).toEqual([1, 2, 3, 1]);
 });

@@ -7,6 +7,7 @@ import { Database } from '../../infra/database/database.ts';
 import { Jobs } from '../../infra/jobs/jobs.ts';
 import { Log } from '../../infra/log.ts';
 import { EventsService, type RecordedEvent } from '../events/events.service.ts';
+import { PropertiesService } from '../properties/properties.service.ts';
 import { Rentals } from './rentals.ts';
 import { StaySettler } from './stay-settler.ts';
 
@@ -47,6 +48,7 @@ export class StayUpkeep {
     private readonly settler: StaySettler,
     events: EventsService,
     jobs: Jobs,
+    properties: PropertiesService,
   ) {
     this.awaitingKey = db.orm
       .select({ id: stays.propertyId })
@@ -56,6 +58,8 @@ export class StayUpkeep {
       .limit(1)
       .prepare('stay_awaiting_key');
     events.onRecorded((recorded) => this.onReserved(recorded));
+    // Its keys have moved away, and its stays are about to go, so their codes must go first.
+    properties.beforeRemoval((id) => this.settle(id));
     jobs.every('tell-guests', '* * * * *', () => this.tellGuests());
     jobs.every('recheck-stays', '*/5 * * * *', () => this.recheck());
     jobs.every('forget-stays', '37 3 * * *', () => this.forgetOld());

@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { CodesModule } from '../codes/codes.module.ts';
 import { EventsModule } from '../events/events.module.ts';
 import { ReservationsService } from './reservations.service.ts';
+import { PropertiesModule } from '../properties/properties.module.ts';
 import { Rentals } from './rentals.ts';
 import { StayAlerts } from './stay-alerts.ts';
 import { StaySettler } from './stay-settler.ts';
@@ -11,7 +12,7 @@ import { StaysController } from './stays.controller.ts';
 import { StaysService } from './stays.service.ts';
 
 @Module({
-  imports: [CodesModule, EventsModule],
+  imports: [CodesModule, EventsModule, PropertiesModule],
   controllers: [StaysController],
   providers: [
     StaysService,

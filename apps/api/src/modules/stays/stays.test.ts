@@ -2,7 +2,7 @@ import { cancelBooking, restartBooking } from '@latchway/shared/contracts/bookin
 import type { RequestOf } from '@latchway/shared/contracts/call';
 import { getCollectionCode, revokeCollectionCode } from '@latchway/shared/contracts/codes';
 import { createKey, updateKey } from '@latchway/shared/contracts/keys';
-import { createProperty } from '@latchway/shared/contracts/properties';
+import { createProperty, deleteProperty } from '@latchway/shared/contracts/properties';
 import {
   getStaySettings,
   listStays,
@@ -244,4 +244,13 @@ it('takes a guest’s code away when its key turns out to be another property’
   expect((await rental.release(code!.code)).body.code).toBe('code_revoked');
   expect(mail).toContainEqual(expect.stringContaining('no longer works'));
   expect(await rental.stays()).toMatchObject([{ step: 'needs_booking' }]);
+});
+
+it('leaves no guest a code when the key is moved and their property deleted', async () => {
+  await rental.storeKey();
+  const { code } = await put({ arrival: dayIn(-1) });
+  const other = await rental.host.call(createProperty, { name: 'Next door', address: 'Tokyo' });
+  await rental.host.call(updateKey, { id: rental.keyId, propertyId: other.id });
+  await rental.host.call(deleteProperty, { id: rental.propertyId });
+  expect((await rental.release(code!.code)).body.code).toBe('code_revoked');
 });
