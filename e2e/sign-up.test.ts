@@ -112,7 +112,9 @@ test('an office signs up by keyboard, under the names that it gives', async () =
 
   await page.goto('/office');
   await see(page, 'Jo Smith');
-  expect(await page.getByRole('textbox', { name: 'Office name' }).inputValue()).toBe('Smith Lettings');
+  expect(await page.getByRole('textbox', { name: 'Office name' }).inputValue()).toBe(
+    'Smith Lettings',
+  );
   await press('Tab', 'Enter');
   expect(await page.locator('h1:focus').innerText()).toBe('Office settings');
 });

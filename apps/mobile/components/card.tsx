@@ -3,7 +3,16 @@ import { View } from 'react-native';
 import { Icon, type Glyph } from './icon';
 import { Stack } from './layout';
 import { SurfaceInk, Text } from './text';
-import { makeStyles, radius, shadow, space, useIsCramped, useTheme, type Space, type Tone } from './theme';
+import {
+  makeStyles,
+  radius,
+  shadow,
+  space,
+  useIsCramped,
+  useTheme,
+  type Space,
+  type Tone,
+} from './theme';
 import { Touchable, type Pressing } from './touchable';
 
 interface CardProps extends Pressing {
@@ -73,9 +82,7 @@ export function StatCard({ label, value, icon, ...rest }: StatCardProps) {
     <Card {...rest} fill tight={isCramped}>
       {icon && <Icon icon={icon} size={22} />}
       <Stack gap="none">
-        <Text variant={isSmall ? 'heading' : 'figure'}>
-          {value}
-        </Text>
+        <Text variant={isSmall ? 'heading' : 'figure'}>{value}</Text>
         <Text variant={isCramped ? 'caption' : 'label'} maxFontSizeMultiplier={1.4}>
           {label}
         </Text>

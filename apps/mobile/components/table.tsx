@@ -52,7 +52,12 @@ export function Table<Item>(props: TableProps<Item>) {
     );
     return (
       // Each column has one fixed order, which isn't always a rising or a falling one.
-      <View key={key} role="columnheader" {...(sorted && { 'aria-sort': 'other' })} style={{ flex }}>
+      <View
+        key={key}
+        role="columnheader"
+        {...(sorted && { 'aria-sort': 'other' })}
+        style={{ flex }}
+      >
         {sortable ? (
           <Touchable
             aria-label={t(sorted ? 'sortedBy' : 'sortBy', { column: title })}
@@ -128,10 +133,14 @@ function TableRow<Item>(props: TableProps<Item> & { item: Item; index: number })
         {isLink ? (
           // A link can't hold cells, so the first cell's link covers the others and reads them out.
           <Touchable {...pressing} style={[styles.link, { width: `${(100 * totalFlex) / flex}%` }]}>
-            <View id={rowId + key} style={[styles.cell, { width: `${(100 * flex) / totalFlex}%` }]}>{content}</View>
+            <View id={rowId + key} style={[styles.cell, { width: `${(100 * flex) / totalFlex}%` }]}>
+              {content}
+            </View>
           </Touchable>
         ) : (
-          <View id={rowId + key} style={styles.cell}>{content}</View>
+          <View id={rowId + key} style={styles.cell}>
+            {content}
+          </View>
         )}
       </View>
     );

@@ -90,8 +90,10 @@ function InvitationRow({ invitation, storeId }: { invitation: SentInvitation; st
       }
     >
       {deliveryProblem ? (
-<Text variant="small" tone="danger">{deliveryProblem}</Text>
-) : null}
+        <Text variant="small" tone="danger">
+          {deliveryProblem}
+        </Text>
+      ) : null}
     </ListRow>
   );
 }

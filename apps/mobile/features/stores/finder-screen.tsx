@@ -22,7 +22,9 @@ import { useOrigin } from './use-origin';
 export function FinderScreen() {
   const { t } = useTranslation('stores');
   const isSignedIn = useSession((session) => Boolean(session.user));
-  const hasProperties = useSession(({ user }) => KEY_HOLDER_ROLES.some((role) => user?.roles.includes(role)));
+  const hasProperties = useSession(({ user }) =>
+    KEY_HOLDER_ROLES.some((role) => user?.roles.includes(role)),
+  );
   const { origin, keyId, isBrowsing, choose, chooseProperty, locate, isLoading, problem } =
     useOrigin();
   const [text, setText] = useState('');

@@ -85,7 +85,12 @@ export const exportMyData = defineCall({
   }),
 });
 
-export const DELETION_BLOCKS = ['live_booking', 'held_key', 'last_manager', 'unpaid_charge'] as const;
+export const DELETION_BLOCKS = [
+  'live_booking',
+  'held_key',
+  'last_manager',
+  'unpaid_charge',
+] as const;
 export type DeletionBlock = (typeof DELETION_BLOCKS)[number];
 
 export const checkDeletion = defineCall({

@@ -26,12 +26,16 @@ export const emailHtml = ({ language, subject, code, paragraphs, action }: Email
         <body style="${PAGE}">
           <div style="${CARD}">
             <div style="${HEAD}">Latchway</div>
-<div style="${CONTENT}">
-            <h1 style="${TITLE}">${subject}</h1>
-            ${code && html`<p style="${CODE}">${code}</p>`}
-            ${paragraphs.map((paragraph) => html`<p style="white-space:pre-line">${paragraph}</p>`)}
-            ${action && html`<a href="${action.url}" style="${BUTTON}">${action.label}</a><p style="${ADDRESS}">${action.url}</p>`}
-</div>
+            <div style="${CONTENT}">
+              <h1 style="${TITLE}">${subject}</h1>
+              ${code && html`<p style="${CODE}">${code}</p>`}
+              ${paragraphs.map((paragraph) => html`<p style="white-space:pre-line">${paragraph}</p>`)}
+              ${
+                action &&
+                html`<a href="${action.url}" style="${BUTTON}">${action.label}</a>
+                  <p style="${ADDRESS}">${action.url}</p>`
+              }
+            </div>
           </div>
         </body>
       </html>`,

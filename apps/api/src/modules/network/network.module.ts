@@ -14,7 +14,14 @@ import { StoreImportService } from './store-import.service.ts';
 
 /** The admin's side of the network, which reaches into stores, bookings and people. */
 @Module({
-  imports: [AuthModule, BookingsModule, InvitationsModule, PlacesModule, StoreRequestsModule, StoresModule],
+  imports: [
+    AuthModule,
+    BookingsModule,
+    InvitationsModule,
+    PlacesModule,
+    StoreRequestsModule,
+    StoresModule,
+  ],
   controllers: [NetworkController, PeopleController],
   providers: [NetworkService, OverviewService, PeopleService, StoreImportService],
 })

@@ -123,7 +123,8 @@ it('loads OpenAddresses rows as street addresses and postcode centres', async ()
 });
 
 it('loads a file that a spreadsheet saved with semicolons, decimal commas and mixed line ends', async () => {
-  const file = 'LON;LAT;NUMBER;STREET\r\n11,5755;48,1374;8;Marienplatz\n13,7373;51,0504;1;Altmarkt\r\n';
+  const file =
+    'LON;LAT;NUMBER;STREET\r\n11,5755;48,1374;8;Marienplatz\n13,7373;51,0504;1;Altmarkt\r\n';
   expect(await load(file)).toEqual({ postcodes: 0, addresses: 2, skipped: 0 });
   expect(await best('Altmarkt 1, Dresden')).toMatchObject({ lat: 51.0504, lng: 13.7373 });
 });
