@@ -1,5 +1,4 @@
 import { findPostcodes, type PostcodeMention } from './postcodes.ts';
-import { remember } from './remember.ts';
 import { oneWordStreet, STREET_ENDINGS, STREET_OPENINGS } from './street-words.ts';
 import { fold, tokensOf } from './text.ts';
 
@@ -107,7 +106,7 @@ function splitWords(folded: string): Word[] {
     });
 }
 
-export const parseAddress = remember((text): Address => {
+export function parseAddress(text: string): Address {
   const folded = fold(text);
   const words = splitWords(folded);
   // Austria and Switzerland share a postcode shape, but the Swiss never write ß.
@@ -142,4 +141,4 @@ export const parseAddress = remember((text): Address => {
   });
   markUnlabelledStreet(words);
   return { words, postcodes, streetCountries, postcodeCountries };
-});
+}

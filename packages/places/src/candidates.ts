@@ -1,12 +1,12 @@
 import type { Precision } from '@latchway/shared/contracts/vocabulary';
 import { distanceBetween, type Point } from '@latchway/shared/rules/distance';
 import { reachOf } from './evidence.ts';
-import type { Town } from './gazetteer.ts';
 import type { KnownPostcode } from './postcodes.ts';
 import { postcodeEvidence, type RankedPostcode } from './rank-postcodes.ts';
 import type { RankedTown } from './rank-towns.ts';
 import type { KnownAddress } from './streets.ts';
 import { nameKey } from './text.ts';
+import type { Town } from './town.ts';
 
 export interface Match extends Point {
   /** From the narrowest to the widest, without the country. */

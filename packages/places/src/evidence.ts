@@ -1,7 +1,7 @@
 import type { Address } from './address.ts';
-import type { Town } from './gazetteer.ts';
 import type { Phrase } from './phrases.ts';
 import { UNSPACED_SCRIPT } from './text.ts';
+import type { Town } from './town.ts';
 
 /** Evidence, on the scale of a town's size: one point is ten times the population. */
 export const WEIGHT = {

@@ -1,25 +1,13 @@
 import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
-import { deserialize } from 'node:v8';
 import type { Precision } from '@latchway/shared/contracts/vocabulary';
 import { distanceBetween, type Point } from '@latchway/shared/rules/distance';
-import { DEGREE, INDEX_FILE, type GazetteerIndex } from './index-file.ts';
+import { decodeIndex, DEGREE, INDEX_FILE, type GazetteerIndex } from './index-file.ts';
 import type { KnownPostcode } from './postcodes.ts';
 import { remember } from './remember.ts';
-import { entriesStarting, firstIndexPast, stringAt } from './string-table.ts';
+import { entriesStarting, firstIndexPast } from './string-table.ts';
 import { isOneSlipFrom } from './text.ts';
-
-export interface Town extends Point {
-  id: number;
-  name: string;
-  country: string;
-  regionName: string;
-  region: string;
-  county: string;
-  population: number;
-  isDistrict: boolean;
-  timezone: string;
-}
+import { Town } from './town.ts';
 
 export interface NamedTown {
   town: Town;
@@ -30,21 +18,24 @@ const METRES_PER_DEGREE = 111_195;
 
 /** The bundled towns, regions, countries and postcodes. */
 export class Gazetteer {
+  /** Nearly every number in an address asks for two of these, and there are only 1,100 prefixes. */
+  private readonly districts = new Map<string, KnownPostcode[]>();
+
   private constructor(private readonly index: GazetteerIndex) {}
 
   static async open(): Promise<Gazetteer> {
     // Tests run from source, where no build has written the index yet.
     if (!existsSync(INDEX_FILE)) (await import('./build/compile.ts')).writeIndex();
-    return new Gazetteer(deserialize(await readFile(INDEX_FILE)) as GazetteerIndex);
+    return new Gazetteer(decodeIndex(await readFile(INDEX_FILE)));
   }
 
   /** Null when no name even starts with `key`, so that a longer phrase need not be tried. */
-  readonly named = remember((key): NamedTown[] | null => {
+  named(key: string): NamedTown[] | null {
     for (const [entry, index] of entriesStarting(this.index.keys, key)) {
       return entry === key ? this.mentionsOf(index).map((mention) => this.expand(mention)) : [];
     }
     return null;
-  });
+  }
 
   /** The largest towns with a longer name that starts with `prefix`. */
   completing(prefix: string, limit: number): NamedTown[] {
@@ -59,13 +50,14 @@ export class Gazetteer {
 
   /** Towns one typing slip away, provided that the first three letters are right. */
   readonly resembling = remember((key): NamedTown[] => {
-    return Array.from(entriesStarting(this.index.keys, key.slice(0, 3)))
-      .flatMap(([entry, index]) => (isOneSlipFrom(key, entry) ? this.mentionsOf(index) : []))
-      .map((mention) => this.expand(mention));
+    const mentions: number[] = [];
+    for (const [entry, index] of entriesStarting(this.index.keys, key.slice(0, 3)))
+      if (isOneSlipFrom(key, entry)) mentions.push(...this.mentionsOf(index));
+    return mentions.map((mention) => this.expand(mention));
   });
 
   /** Codes of the countries, regions and counties of that name; null as for `named`. */
-  readonly areasNamed = remember((key): string[] | null => {
+  areasNamed(key: string): string[] | null {
     let codes: string[] | null = null;
     for (const [entry] of entriesStarting(this.index.areas, key)) {
       codes ??= [];
@@ -73,10 +65,12 @@ export class Gazetteer {
       codes.push(entry.slice(key.length + 1));
     }
     return codes;
-  });
+  }
 
-  readonly postcode = remember((code): KnownPostcode[] => {
-    return Array.from(entriesStarting(this.index.postcodes, `${code}\t`), ([entry]) => {
+  postcode(code: string): KnownPostcode[] {
+    const kept = this.districts.get(code);
+    if (kept) return kept;
+    const places = [...entriesStarting(this.index.postcodes, `${code}\t`)].map(([entry]) => {
       const [, country, place, lat, lng, precision] = entry.split('\t');
       return {
         code,
@@ -87,7 +81,9 @@ export class Gazetteer {
         precision: precision as Precision,
       };
     });
-  });
+    if (code.endsWith('*')) this.districts.set(code, places);
+    return places;
+  }
 
   nearest(
     point: Point,
@@ -106,7 +102,7 @@ export class Gazetteer {
       const degreesEast = Math.abs(((lng[id]! / DEGREE - point.lng + 540) % 360) - 180);
       if (degreesEast * leastMetresEast > reach) return true;
       const distance = distanceBetween(point, { lat: lat[id]! / DEGREE, lng: lng[id]! / DEGREE });
-      const town = distance < reach ? this.town(id) : null;
+      const town = distance < reach ? new Town(this.index, id) : null;
       if (town && accept(town)) [best, reach] = [town, distance];
       return true;
     };
@@ -119,31 +115,13 @@ export class Gazetteer {
 
   private mentionsOf(keyIndex: number): number[] {
     const { mentions, firstMention } = this.index;
-    return Array.from(mentions.subarray(firstMention[keyIndex], firstMention[keyIndex + 1]));
+    const found: number[] = [];
+    for (let at = firstMention[keyIndex]!; at < firstMention[keyIndex + 1]!; at += 1)
+      found.push(mentions[at]!);
+    return found;
   }
 
   private expand(mention: number): NamedTown {
-    return { town: this.town(mention >> 1), isMainName: (mention & 1) === 1 };
-  }
-
-  private town(id: number): Town {
-    const { index } = this;
-    const [country, regionName, region, county] = stringAt(
-      index.divisions,
-      index.division[id]!,
-    ).split('\t');
-    return {
-      id,
-      name: stringAt(index.names, id),
-      lat: index.lat[id]! / DEGREE,
-      lng: index.lng[id]! / DEGREE,
-      country: country!,
-      regionName: regionName!,
-      region: region!,
-      county: county!,
-      population: index.population[id]!,
-      isDistrict: index.isDistrict[id] === 1,
-      timezone: index.zones[index.zone[id]!]!,
-    };
+    return { town: new Town(this.index, mention >> 1), isMainName: (mention & 1) === 1 };
   }
 }

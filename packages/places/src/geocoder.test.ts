@@ -1,6 +1,7 @@
 import { distanceBetween, type Point } from '@latchway/shared/rules/distance';
 import fc from 'fast-check';
 import { beforeAll, describe, expect, it } from 'vitest';
+import { parseAddress } from './address.ts';
 import { addressKeysIn, Geocoder, postcodeKeysIn } from './geocoder.ts';
 import { postcodesOf, type KnownPostcode } from './postcodes.ts';
 import { addressKey } from './streets.ts';
@@ -147,7 +148,7 @@ describe('points beyond the bundled ones', () => {
   };
 
   it('prefers a known postcode to the town centre, unless it is a shared centre point', () => {
-    expect(postcodeKeysIn(text)).toContain('12047');
+    expect(postcodeKeysIn(parseAddress(text))).toContain('12047');
     expect(geocoder.search(text, { postcodes: [neukoelln] })[0]).toMatchObject({
       lat: 52.49,
       precision: 'postcode',
@@ -163,7 +164,7 @@ describe('points beyond the bundled ones', () => {
       { key, line: 'Weserstr. 12', lat: 52.488, lng: 13.429 },
       { key, line: 'Weserstr. 12', lat: 53.17, lng: 8.62 },
     ];
-    expect(addressKeysIn(text)).toContain(key);
+    expect(addressKeysIn(parseAddress(text))).toContain(key);
     expect(geocoder.search(text, { addresses: [bremen, berlin] })[0]).toMatchObject({
       lat: 52.488,
       precision: 'address',

@@ -1,9 +1,9 @@
 import { distanceBetween, type Point } from '@latchway/shared/rules/distance';
 import zoneOfPoint from '@photostructure/tz-lookup';
-import { parseAddress } from './address.ts';
+import { parseAddress, type Address } from './address.ts';
 import { atPostcode, atStreetAddress, atTown, type Candidate, type Match } from './candidates.ts';
 import { decodePlusCode, findPlusCode, isLink, readCoordinates } from './coordinates.ts';
-import { Gazetteer, type Town } from './gazetteer.ts';
+import { Gazetteer } from './gazetteer.ts';
 import { findPhrases, misspeltPhrases, unfinishedPhrases } from './phrases.ts';
 import type { KnownPostcode } from './postcodes.ts';
 import { rankPostcodes } from './rank-postcodes.ts';
@@ -11,8 +11,11 @@ import { rankTowns } from './rank-towns.ts';
 import { possibleAddressKeys, type KnownAddress } from './streets.ts';
 import { TERRITORIES } from './territories.ts';
 import { nameKey } from './text.ts';
+import type { Town } from './town.ts';
 
 export interface SearchOptions {
+  /** The text as `parseAddress` reads it, from a caller that has parsed it already. */
+  parsed?: Address;
   /** Points known beyond the bundled ones, for the keys of `postcodeKeysIn` and `addressKeysIn`. */
   postcodes?: KnownPostcode[];
   addresses?: KnownAddress[];
@@ -33,13 +36,13 @@ const SAME_PLACE_M = 2000;
 const TOWN_ZONE_M = 20_000;
 const OFFSHORE_M = 300_000;
 
-/** The postcodes whose points would sharpen a search for this text. */
-export const postcodeKeysIn = (text: string): string[] =>
-  parseAddress(text).postcodes.flatMap(({ codes }) => codes);
+/** The postcodes whose points would sharpen a search for this address. */
+export const postcodeKeysIn = ({ postcodes }: Address): string[] =>
+  postcodes.flatMap(({ codes }) => codes);
 
 /** The street addresses whose points would. */
-export const addressKeysIn = (text: string): string[] =>
-  possibleAddressKeys(parseAddress(text).words.map((word) => word.text));
+export const addressKeysIn = ({ words }: Address): string[] =>
+  possibleAddressKeys(words.map((word) => word.text));
 
 /** Turns what people type into points, with no network. */
 export class Geocoder {
@@ -57,7 +60,7 @@ export class Geocoder {
     if (!plusCode) return isLink(text.trim()) ? [] : this.searchAddress(text, options);
     const references = plusCode.isFull
       ? [undefined]
-      : this.searchAddress(plusCode.rest, options).slice(0, 1);
+      : this.searchAddress(plusCode.rest, { ...options, parsed: undefined }).slice(0, 1);
     return references
       .flatMap((near) => decodePlusCode(plusCode.code, near) ?? [])
       .map((at) => this.describe(at));
@@ -117,15 +120,15 @@ export class Geocoder {
   }
 
   private searchAddress(text: string, options: SearchOptions): Match[] {
-    const { addresses = [], limit = 5 } = options;
-    const ranked = this.candidates(text, options).sort((a, b) => b.score - a.score);
+    const { addresses = [], limit = 5, parsed = parseAddress(text) } = options;
+    const ranked = this.candidates(text, parsed, options).sort((a, b) => b.score - a.score);
     const chosen: Candidate[] = [];
     for (const candidate of ranked) {
       if (chosen.length === limit || candidate.score < ranked[0]!.score - CLOSE_SCORE) break;
       if (chosen.every((other) => distanceBetween(other, candidate) > SAME_PLACE_M))
         chosen.push(candidate);
     }
-    const keys = addresses.length ? addressKeysIn(text) : [];
+    const keys = addresses.length ? addressKeysIn(parsed) : [];
     return chosen.map((area) => {
       const { score, names, timezone, ...match } = atStreetAddress(area, keys, addresses);
       return {
@@ -138,10 +141,10 @@ export class Geocoder {
 
   private candidates(
     text: string,
+    address: Address,
     { postcodes: extra = [], suggest, near, country }: SearchOptions,
   ): Candidate[] {
     const { gazetteer } = this;
-    const address = parseAddress(text);
     const phrases = findPhrases(gazetteer, address);
     if (suggest) phrases.push(...unfinishedPhrases(gazetteer, address));
     const postcodes = rankPostcodes(address, phrases, (code) => [
@@ -151,12 +154,9 @@ export class Geocoder {
     let towns = rankTowns(address, phrases);
     if (!towns.length)
       towns = rankTowns(address, [...phrases, ...misspeltPhrases(gazetteer, address, phrases)]);
-    const candidates = [
-      ...towns.map((town) => atTown(town, postcodes, text)),
-      ...postcodes.flatMap(({ postcode, score }) =>
-        score === null ? [] : [atPostcode(postcode, score)],
-      ),
-    ];
+    const candidates = towns.map((town) => atTown(town, postcodes, text));
+    for (const { postcode, score } of postcodes)
+      if (score !== null) candidates.push(atPostcode(postcode, score));
     for (const candidate of candidates) {
       if (candidate.country === country || (near && distanceBetween(near, candidate) < NEAR_M))
         candidate.score += NEAR_BONUS;

@@ -1,6 +1,6 @@
 import type { Precision } from '@latchway/shared/contracts/vocabulary';
 import type { Point } from '@latchway/shared/rules/distance';
-import { fold } from './text.ts';
+import { fold, matchesOf } from './text.ts';
 
 export interface KnownPostcode extends Point {
   /** Upper case, letters and digits only. */
@@ -65,17 +65,19 @@ export const districtCodesOf = (code: string): string[] =>
   /^\d{3}/.test(code) ? [3, 2].map((length) => districtCode(code.slice(0, length))) : [];
 
 export function findPostcodes(folded: string): PostcodeMention[] {
-  const mentions = SHAPES.flatMap(({ pattern, countries, isDistinctive }) =>
-    // `matchAll` copies its pattern on each call, which costs more than this look ahead.
-    Array.from(folded.search(pattern) < 0 ? [] : folded.matchAll(pattern), (match) => ({
-      codes: Array.from(match, postcodeKey),
-      written: match[0].toUpperCase(),
-      countries,
-      isDistinctive,
-      from: match.index,
-      to: match.index + match[0].length,
-    })),
-  );
+  const mentions: PostcodeMention[] = [];
+  for (const { pattern, countries, isDistinctive } of SHAPES) {
+    for (const match of matchesOf(pattern, folded)) {
+      mentions.push({
+        codes: match.map(postcodeKey),
+        written: match[0].toUpperCase(),
+        countries,
+        isDistinctive,
+        from: match.index,
+        to: match.index + match[0].length,
+      });
+    }
+  }
   const isPartOfAnother = ({ from, to, isDistinctive }: PostcodeMention) =>
     !isDistinctive &&
     mentions.some((whole) => whole.isDistinctive && whole.from <= from && to <= whole.to);

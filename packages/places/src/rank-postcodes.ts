@@ -1,10 +1,10 @@
 import { distanceBetween, type Point } from '@latchway/shared/rules/distance';
 import type { Address } from './address.ts';
 import { isRegionOf, namedCountries, reachOf, WEIGHT } from './evidence.ts';
-import type { Town } from './gazetteer.ts';
 import type { Phrase } from './phrases.ts';
 import { districtCodesOf, type KnownPostcode } from './postcodes.ts';
 import { nameKey, shortForm } from './text.ts';
+import type { Town } from './town.ts';
 
 export interface RankedPostcode {
   postcode: KnownPostcode;
@@ -26,13 +26,15 @@ function mostCentral(places: KnownPostcode[]): KnownPostcode {
     .sort((a, b) => a.spread - b.spread)[0]!.place;
 }
 
-function namesPlace({ words }: Address, place: string): boolean {
+function namesPlace(texts: string[], place: string): boolean {
   const key = nameKey(place);
-  const texts = words.map(({ text, inStreet }) => (inStreet ? ' ' : shortForm(text)));
   return texts.some((_, from) => {
     let run = '';
-    for (let at = from; at < texts.length && run.length < key.length; at += 1) run += texts[at];
-    return run !== '' && run === key;
+    for (let at = from; at < texts.length && key.startsWith(run); at += 1) {
+      run += texts[at];
+      if (run === key) return true;
+    }
+    return false;
   });
 }
 
@@ -46,21 +48,23 @@ export function rankPostcodes(
   const isAllThereIs = address.words.every(
     (word, at) => word.inPostcode || countries.some(({ from, to }) => from <= at && at < to),
   );
+  const texts = address.words.map(({ text, inStreet }) => (inStreet ? ' ' : shortForm(text)));
   return address.postcodes.flatMap(({ codes, written, countries: using, isDistinctive }) => {
     const isPlainNumber = /^\d+$/.test(codes[0]!) && !isDistinctive;
-    const known = [
-      ...codes.flatMap(lookUp).filter(({ country }) => isPlainNumber || using.includes(country)),
-      ...districtCodesOf(codes[0]!)
-        .flatMap(lookUp)
-        .filter(({ country }) => using.includes(country)),
-    ];
-    return Array.from(new Set(known.map(({ country }) => country)), (country) => {
-      const inCountry = known.filter((place) => place.country === country);
+    const known = new Map<string, KnownPostcode[]>();
+    for (const code of [...codes, ...districtCodesOf(codes[0]!)]) {
+      const fitsAnywhere = isPlainNumber && codes.includes(code);
+      for (const place of lookUp(code)) {
+        if (!fitsAnywhere && !using.includes(place.country)) continue;
+        if (!known.get(place.country)?.push(place)) known.set(place.country, [place]);
+      }
+    }
+    return [...known].map(([country, inCountry]) => {
       const best = inCountry.find(({ precision }) => precision !== 'town') ?? inCountry[0]!;
       const places = inCountry.filter(
         ({ code, precision }) => code === best.code && precision === best.precision,
       );
-      const named = places.filter(({ place }) => namesPlace(address, place));
+      const named = places.filter(({ place }) => namesPlace(texts, place));
       const inNamedCountry = countries.some(({ areas }) => areas.includes(country));
       const inNamedRegion = phrases.some(({ areas }) =>
         areas.some((code) => isRegionOf(country, code)),
@@ -88,11 +92,9 @@ export function rankPostcodes(
         (using.length === 1 ? OWN_SHAPE : 0) +
         (inStreetCountry ? WEIGHT.streetLanguage : 0) +
         (inNamedCountry ? WEIGHT.country : 0);
+      const central = mostCentral(named.length ? named : places);
       return {
-        postcode: {
-          ...mostCentral(named.length ? named : places),
-          ...(best.code === codes[0] && { code: written }),
-        },
+        postcode: best.code === codes[0] ? { ...central, code: written } : central,
         score: isVouchedFor && !inOtherCountry ? score : null,
       };
     });

@@ -1,10 +1,11 @@
 import { distanceBetween } from '@latchway/shared/rules/distance';
 import type { Address } from './address.ts';
 import { CITY_POPULATION, isRegionOf, namedCountries, reachOf, WEIGHT } from './evidence.ts';
-import type { NamedTown, Town } from './gazetteer.ts';
+import type { NamedTown } from './gazetteer.ts';
 import { overlap, type Phrase } from './phrases.ts';
 import { surroundingsOf, type Surroundings } from './surroundings.ts';
 import { UNSPACED_SCRIPT } from './text.ts';
+import type { Town } from './town.ts';
 
 export interface RankedTown {
   town: Town;

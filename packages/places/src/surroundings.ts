@@ -1,8 +1,8 @@
 import { TOWN_SUFFIXES, type Address, type Word } from './address.ts';
 import { CITY_POPULATION } from './evidence.ts';
-import type { Town } from './gazetteer.ts';
 import { overlap, type Phrase } from './phrases.ts';
 import { UNSPACED_SCRIPT } from './text.ts';
+import type { Town } from './town.ts';
 
 const FILLERS = new Set([
   'co',

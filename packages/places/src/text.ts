@@ -46,8 +46,14 @@ export const shortForm = (word: string): string => SHORT_FORMS.get(word) ?? word
 
 const tokenIn = (folded: string): RegExp => (/^[ -~]*$/.test(folded) ? /\d+|[a-z]+/g : TOKEN);
 
-export const tokensOf = (folded: string): RegExpExecArray[] =>
-  Array.from(folded.matchAll(tokenIn(folded)));
+/** As `matchAll`, which copies its global pattern on each call, at more cost than the matching. */
+export function matchesOf(pattern: RegExp, text: string): RegExpExecArray[] {
+  const matches: RegExpExecArray[] = [];
+  for (let match = pattern.exec(text); match; match = pattern.exec(text)) matches.push(match);
+  return matches;
+}
+
+export const tokensOf = (folded: string): RegExpExecArray[] => matchesOf(tokenIn(folded), folded);
 
 export function wordsOf(text: string): string[] {
   const folded = fold(text);

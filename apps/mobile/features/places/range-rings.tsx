@@ -8,7 +8,7 @@ import {
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
-import Svg, { Circle, Line } from 'react-native-svg';
+import Svg, { Circle, G, Line } from 'react-native-svg';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { makeStyles, radius, space, TARGET, useTheme } from '@/components/theme';
@@ -17,12 +17,18 @@ import { useTranslation } from '@/lib/text';
 import type { PointMapProps } from './map-props';
 import { MarkerBadge } from './marker-badge';
 import { RINGS, ringStep } from './ring-scale';
+import { spreadOut, type Spot } from './spread-out';
 import { distanceUnit, formatLength } from './units';
 
 const PIN_SIZE = 30;
 const LANDMARK_WIDTH = 120;
 
-/** A map with no tiles: north is up, and each place sits at its true bearing and distance. */
+const corner = ({ x, y }: Spot, dx: number, dy: number) => ({ left: x - dx, top: y - dy });
+
+/**
+ * A map with no tiles: north is up, and each place is at its true bearing and distance.
+ * A marker that would cover another steps aside, with a line back to its place.
+ */
 export function RangeRings({
   centre,
   reachM,
@@ -47,13 +53,17 @@ export function RangeRings({
     (_, index) => index + 1,
   );
 
-  const place = (point: Point, dx: number, dy: number) => {
+  const spotOf = (point: Point): Spot => {
     const [bearing, px] = [
       bearingBetween(centre, point),
       distanceBetween(centre, point) * pxPerMetre,
     ];
-    return { left: x + px * Math.sin(bearing) - dx, top: y - px * Math.cos(bearing) - dy };
+    return { x: x + px * Math.sin(bearing), y: y - px * Math.cos(bearing) };
   };
+  const landmarks = markers.filter(({ number }) => number === undefined);
+  const numbered = markers.filter(({ number }) => number !== undefined);
+  const trueSpots = numbered.map(spotOf);
+  const shownSpots = spreadOut(trueSpots, TARGET, { width, height });
   const press = ({ nativeEvent: { locationX, locationY } }: GestureResponderEvent) => {
     const [east, north] = [locationX - x, y - locationY];
     onPress?.(travel(centre, Math.atan2(east, north), Math.hypot(east, north) / pxPerMetre));
@@ -86,6 +96,12 @@ export function RangeRings({
           ))}
           <Circle cx={x} cy={y} r={14} fill={colors.ink} fillOpacity={0.12} />
           <Circle cx={x} cy={y} r={5} fill={colors.ink} />
+          {trueSpots.map((from, index) => (
+            <G key={numbered[index]!.id} stroke={colors.outline} fill={colors.outline}>
+              <Line x1={from.x} y1={from.y} x2={shownSpots[index]!.x} y2={shownSpots[index]!.y} />
+              <Circle cx={from.x} cy={from.y} r={2} />
+            </G>
+          ))}
         </Svg>
         <Text variant="caption" tone="muted" style={styles.north}>
           {t('map.north')}
@@ -94,31 +110,33 @@ export function RangeRings({
           {t('map.scale', { distance: formatLength(step, unit) })}
         </Text>
       </View>
-      {[...markers].reverse().map((marker) =>
-        marker.number === undefined ? (
-          <View key={marker.id} style={[styles.landmark, place(marker, LANDMARK_WIDTH / 2, 4)]}>
-            <MarkerBadge marker={marker} />
-            <Text variant="caption" tone="muted" numberOfLines={1}>
-              {marker.name}
-            </Text>
-          </View>
-        ) : (
-          <Touchable
-            key={marker.id}
-            aria-label={t('map.marker', { number: marker.number, name: marker.name })}
-            onPress={() => onSelect?.(marker.id)}
-            style={[
-              styles.marker,
-              place(marker, TARGET / 2, TARGET / 2),
-              marker.id === selectedId && styles.onTop,
-            ]}
-          >
-            <MarkerBadge marker={marker} selected={marker.id === selectedId} />
-          </Touchable>
-        ),
-      )}
+      {landmarks.map((marker) => (
+        <View
+          key={marker.id}
+          style={[styles.landmark, corner(spotOf(marker), LANDMARK_WIDTH / 2, 4)]}
+        >
+          <MarkerBadge marker={marker} />
+          <Text variant="caption" tone="muted" numberOfLines={1}>
+            {marker.name}
+          </Text>
+        </View>
+      ))}
+      {numbered.map((marker, index) => (
+        <Touchable
+          key={marker.id}
+          aria-label={t('map.marker', { number: marker.number, name: marker.name })}
+          onPress={() => onSelect?.(marker.id)}
+          style={[
+            styles.marker,
+            corner(shownSpots[index]!, TARGET / 2, TARGET / 2),
+            marker.id === selectedId && styles.onTop,
+          ]}
+        >
+          <MarkerBadge marker={marker} selected={marker.id === selectedId} />
+        </Touchable>
+      ))}
       {pin && (
-        <View style={[styles.pin, place(pin, PIN_SIZE / 2, PIN_SIZE)]}>
+        <View style={[styles.pin, corner(spotOf(pin), PIN_SIZE / 2, PIN_SIZE)]}>
           <Icon icon={MapPin} size={PIN_SIZE} tone="info" />
         </View>
       )}

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { mkdirSync, renameSync, writeFileSync } from 'node:fs';
-import { serialize } from 'node:v8';
-import { DEGREE, INDEX_FILE, type GazetteerIndex } from '../index-file.ts';
+import { DEGREE, encodeIndex, INDEX_FILE, type GazetteerIndex } from '../index-file.ts';
 import { packStrings } from '../string-table.ts';
 import { nameKey, wordsOf } from '../text.ts';
 import { areaEntries, readRegions } from './areas.ts';
@@ -92,6 +91,6 @@ function compile(): GazetteerIndex {
 export function writeIndex(): void {
   const draft = new URL(`${randomUUID()}.tmp`, INDEX_FILE);
   mkdirSync(new URL('.', INDEX_FILE), { recursive: true });
-  writeFileSync(draft, serialize(compile()));
+  writeFileSync(draft, encodeIndex(compile()));
   renameSync(draft, INDEX_FILE);
 }

@@ -1,3 +1,4 @@
+import { parseAddress } from '@latchway/places/address';
 import { addressKeysIn, postcodeKeysIn, type SearchOptions } from '@latchway/places/geocoder';
 import type { KnownPostcode } from '@latchway/places/postcodes';
 import type { KnownAddress } from '@latchway/places/streets';
@@ -37,12 +38,13 @@ function indexBy<Row>(rows: Row[], keyOf: (row: Row) => string): (key: string) =
 export async function knownPoints(
   db: Database,
   texts: readonly string[],
-): Promise<Pick<SearchOptions, 'postcodes' | 'addresses'>[]> {
+): Promise<Pick<SearchOptions, 'parsed' | 'postcodes' | 'addresses'>[]> {
   // A text has some fifteen address keys, which are worth making only if a file of streets is loaded.
   const hasStreets = (await db.asSystem(() => db.query(ANY_ADDRESS))).rows.length > 0;
-  const wanted = texts.map((text) => ({
-    postcodes: postcodeKeysIn(text),
-    addresses: hasStreets ? addressKeysIn(text) : [],
+  const wanted = texts.map(parseAddress).map((parsed) => ({
+    parsed,
+    postcodes: postcodeKeysIn(parsed),
+    addresses: hasStreets ? addressKeysIn(parsed) : [],
   }));
   const select = async <Row>(statement: typeof POSTCODES, keys: string[]) =>
     keys.length
@@ -61,6 +63,7 @@ export async function knownPoints(
     indexBy(addresses, ({ key }) => key),
   ];
   return wanted.map((keys) => ({
+    parsed: keys.parsed,
     postcodes: keys.postcodes.flatMap(withCode),
     addresses: keys.addresses.flatMap(withKey),
   }));

@@ -1,6 +1,7 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import type { Match } from '@latchway/places/candidates';
 import { Geocoder, type SearchOptions } from '@latchway/places/geocoder';
+import { remember } from '@latchway/places/remember';
 import type { Place } from '@latchway/shared/contracts/places';
 import { LANGUAGES, type Language } from '@latchway/shared/contracts/vocabulary';
 import type { Point } from '@latchway/shared/rules/distance';
@@ -9,7 +10,10 @@ import { Database } from '../../infra/database/database.ts';
 import { knownPoints } from './known-points.ts';
 
 const COUNTRY_NAMES = new Map(
-  LANGUAGES.map((language) => [language, new Intl.DisplayNames(language, { type: 'region' })]),
+  LANGUAGES.map((language) => {
+    const names = new Intl.DisplayNames(language, { type: 'region' });
+    return [language, remember((country) => names.of(country))];
+  }),
 );
 const BATCH = 250;
 
@@ -18,7 +22,7 @@ let opening: Promise<Geocoder> | undefined;
 const geocoder = (): Promise<Geocoder> => (opening ??= Geocoder.open());
 
 function toPlace({ names, ...match }: Match, language: Language = 'en'): Place {
-  const country = match.country ? [COUNTRY_NAMES.get(language)!.of(match.country)] : [];
+  const country = match.country ? [COUNTRY_NAMES.get(language)!(match.country)] : [];
   return { ...match, label: [...new Set([...names, ...country])].join(', ') };
 }
 
