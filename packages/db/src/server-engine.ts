@@ -6,6 +6,16 @@ const RELISTEN_DELAY_MS = 500;
 // A lost connection fails the statements on it; unheard, its event would also end the process.
 const ignore = (): void => {};
 
+/** Statements sent together leave in one write, and wake the server once. */
+function batching(client: pg.PoolClient): pg.PoolClient {
+  const { stream } = (client as pg.PoolClient & pg.Client).connection;
+  if (!stream.writableCorked) {
+    stream.cork();
+    process.nextTick(() => stream.uncork());
+  }
+  return client;
+}
+
 export class ServerEngine implements Engine {
   readonly isEmbedded = false;
   private readonly settings: pg.PoolConfig & { pipeline: boolean };
@@ -29,9 +39,9 @@ export class ServerEngine implements Engine {
   async connect(): Promise<Connection> {
     const client = await this.pool.connect();
     return {
-      query: (statement, values) => client.query(statement, values),
+      query: (statement, values) => batching(client).query(statement, values),
       script: async (text) => {
-        const results = [await client.query(text)].flat();
+        const results = [await batching(client).query(text)].flat();
         return { rows: results.flatMap(({ rows }) => rows), rowCount: null };
       },
       release: (isBroken) => client.release(isBroken),

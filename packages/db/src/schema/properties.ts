@@ -3,9 +3,6 @@ import { sql } from 'drizzle-orm';
 import { doublePrecision, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { createdAt, primaryId, tenantAccess, tenantId } from './tenancy.ts';
 
-/** A search must match against this very expression to use its index. */
-export const PROPERTY_WORDS = sql`search_fold(' ' || name || ' ' || address)`;
-
 export const properties = pgTable(
   'properties',
   {
@@ -22,11 +19,14 @@ export const properties = pgTable(
     timezone: text('timezone'),
     precision: text('precision').$type<Precision>(),
     createdAt: createdAt(),
+    searchText: text('search_text').generatedAlwaysAs(
+      sql`search_fold(' ' || name || ' ' || address)`,
+    ),
   },
   (table) => [
     index('properties_by_name').on(table.tenantId, table.name, table.id),
     index('properties_search')
-      .using('gin', table.tenantId, sql`${PROPERTY_WORDS} gin_trgm_ops`)
+      .using('gin', table.tenantId, table.searchText.op('gin_trgm_ops'))
       .with({ gin_pending_list_limit: 128 }),
     tenantAccess(),
   ],

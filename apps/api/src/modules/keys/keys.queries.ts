@@ -36,13 +36,17 @@ export const selectKeys = ({ orm }: Database) =>
 
 type KeyRow = Awaited<ReturnType<typeof selectKeys>>[number];
 
-export const toKey = ({ ownerReference, keyCount, hasAlarmNote, ...row }: KeyRow): Key => ({
+export const toKey = (row: KeyRow): Key => ({
   ...row,
   dueAt: row.dueAt?.toISOString() ?? null,
   movedAt: row.movedAt?.toISOString() ?? null,
   flaggedAt: row.flaggedAt?.toISOString() ?? null,
   createdAt: row.createdAt.toISOString(),
-  proFields: { ownerReference, keyCount, hasAlarmNote },
+  proFields: {
+    ownerReference: row.ownerReference,
+    keyCount: row.keyCount,
+    hasAlarmNote: row.hasAlarmNote,
+  },
 });
 
 /** A time, a label and an id: each sort reads the parts that it orders by. */

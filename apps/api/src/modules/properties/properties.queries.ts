@@ -1,4 +1,4 @@
-import { properties, PROPERTY_WORDS } from '@latchway/db/schema/properties';
+import { properties } from '@latchway/db/schema/properties';
 import { id, storableText } from '@latchway/shared/contracts/fields';
 import type { Property } from '@latchway/shared/contracts/properties';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
@@ -6,12 +6,14 @@ import { z } from 'zod';
 import type { Database } from '../../infra/database/database.ts';
 import { firstOfEach, hasWords } from '../../infra/database/listing.ts';
 
+const { searchText, ...plainColumns } = getTableColumns(properties);
+
 export const PROPERTY_COLUMNS = {
-  ...getTableColumns(properties),
+  ...plainColumns,
   keyCount: sql<number>`(select count(*)::int from keys where property_id = properties.id)`,
 };
 
-type PropertyRow = typeof properties.$inferSelect & { keyCount: number };
+type PropertyRow = Omit<typeof properties.$inferSelect, 'searchText'> & { keyCount: number };
 
 export const toProperty = (row: PropertyRow): Property => ({
   ...row,
@@ -34,7 +36,7 @@ export function selectProperties(
   const branches = tenantIds.map((tenantId) =>
     and(
       eq(properties.tenantId, tenantId),
-      ...hasWords(PROPERTY_WORDS, search),
+      ...hasWords(searchText, search),
       after && sql`(${properties.name}, ${properties.id}) > (${after[0]}, ${after[1]})`,
     ),
   );
