@@ -51,7 +51,7 @@ export const keys = pgTable(
     keyCount: integer('key_count'),
     sealedAlarmNote: text('sealed_alarm_note'),
     createdAt: createdAt(),
-    // A trigger keeps these two: the label in natural order, and every searchable word.
+    // A trigger keeps these two: label and property in natural order, and every searchable word.
     sortLabel: text('sort_label').notNull().default(''),
     searchText: text('search_text').notNull().default(''),
   },

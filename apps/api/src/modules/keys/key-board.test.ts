@@ -81,6 +81,24 @@ test('overdue keys come first, and numbers in labels sort as numbers', async () 
   expect(await labels({ sort: 'moved', limit: 2 })).toEqual(['cellar', 'Flat 10']);
 });
 
+test('keys with one label follow the order of their properties', async () => {
+  const host = await server.signUp();
+  const rows = [
+    { label: 'Back door', property: '10 Mill Lane' },
+    { label: 'Back door', property: '9 Mill Lane' },
+    { label: 'Back', property: 'Yard' },
+    { label: 'Back door', property: '2 Mill Lane' },
+  ];
+  await host.http('POST', '/import', { rows });
+  const { items } = await host.call(listKeys, { sort: 'label' });
+  expect(items.map((key) => key.propertyName)).toEqual([
+    'Yard',
+    '2 Mill Lane',
+    '9 Mill Lane',
+    '10 Mill Lane',
+  ]);
+});
+
 test('filters narrow the board', async () => {
   expect(await labels({ overdue: true })).toEqual(['Flat 10']);
   expect(await labels({ status: 'out', overdue: false })).toEqual(['cellar']);
