@@ -16,6 +16,7 @@ import { PropertiesService } from '../properties/properties.service.ts';
 import { KeysService } from './keys.service.ts';
 
 type Changes = InputOf<typeof updateKey>;
+type MoveListener = (propertyIds: [from: string, to: string]) => Promise<void>;
 
 /** Leaves "not given" as it is, and turns "emptied" into null. */
 const orNull = (text: string | null | undefined) => (text === '' ? null : text);
@@ -23,6 +24,8 @@ const orNull = (text: string | null | undefined) => (text === '' ? null : text);
 /** Changes what a key is. Where it is belongs to fobs and bookings. */
 @Injectable()
 export class KeyEditsService {
+  private readonly moveListeners: MoveListener[] = [];
+
   constructor(
     private readonly db: Database,
     private readonly events: EventsService,
@@ -59,6 +62,11 @@ export class KeyEditsService {
     return this.keys.get(found(rows).id);
   }
 
+  /** `listener` runs in the transaction that has moved a key to another property. */
+  onMoved(listener: MoveListener): void {
+    this.moveListeners.push(listener);
+  }
+
   async update(caller: Caller, { id, ...changes }: Changes): Promise<Key> {
     const current = await this.lock(id);
     const { label = current.label, personal } = changes;
@@ -84,6 +92,8 @@ export class KeyEditsService {
         orgId: home.orgId,
       })
       .where(eq(keys.id, id));
+    if (home.id !== current.propertyId)
+      for (const listener of this.moveListeners) await listener([current.propertyId, home.id]);
     return this.keys.get(id);
   }
 

@@ -23,7 +23,6 @@ import {
 } from './properties.queries.ts';
 
 type NewProperty = InputOf<typeof createProperty>;
-type RemovalListener = (propertyId: string) => Promise<void>;
 
 const UNLOCATED = { lat: null, lng: null, timezone: null, precision: null };
 
@@ -33,8 +32,6 @@ const tenantFor = ({ orgId, userId }: Caller, personal?: boolean): string =>
 
 @Injectable()
 export class PropertiesService {
-  private readonly removalListeners: RemovalListener[] = [];
-
   constructor(
     private readonly db: Database,
     private readonly places: PlacesService,
@@ -94,11 +91,6 @@ export class PropertiesService {
     return this.get(id);
   }
 
-  /** `listener` runs in the deleting transaction, while the property is still there. */
-  beforeRemoval(listener: RemovalListener): void {
-    this.removalListeners.push(listener);
-  }
-
   async remove(caller: Caller, id: string): Promise<void> {
     // Counted after the lock, to see a key that was being added meanwhile.
     found(await this.select(id).for('update'));
@@ -106,7 +98,6 @@ export class PropertiesService {
     if (!mayDelete(caller.roles, property))
       throw new Refusal(403, 'forbidden', 'keys:managersDelete');
     if (property.keyCount > 0) throw new Refusal(409, 'property_has_keys', 'keys:propertyHasKeys');
-    for (const listener of this.removalListeners) await listener(id);
     await this.db.orm.delete(properties).where(eq(properties.id, id));
   }
 

@@ -7,14 +7,14 @@ import { Database } from '../../infra/database/database.ts';
 import { Jobs } from '../../infra/jobs/jobs.ts';
 import { Log } from '../../infra/log.ts';
 import { EventsService, type RecordedEvent } from '../events/events.service.ts';
-import { PropertiesService } from '../properties/properties.service.ts';
+import { KeyEditsService } from '../keys/key-edits.service.ts';
 import { Rentals } from './rentals.ts';
 import { StaySettler } from './stay-settler.ts';
 
 /** Stays hold guests' details, so they don't outlive their use by long. */
 const KEPT_AFTER_CHECK_OUT = 90 * DAY;
 
-// A code that has stopped working, a booking that has begun to take codes again, or a key that has moved.
+// A code that has stopped working, or a booking that has begun to take codes again.
 const DRIFTED = {
   text: `
     select s.property_id as id from stays s
@@ -26,16 +26,10 @@ const DRIFTED = {
     select s.property_id from stays s
     join keys k on k.property_id = s.property_id
     join bookings b on b.key_id = k.id and b.ended_at is null and b.stopped_at is null
-    where s.step = 'needs_booking' and s.check_out > $1
-    union
-    select s.property_id from stays s
-    join store_codes c on c.id = s.code_id and c.status = 'active'
-    join bookings b on b.id = c.booking_id
-    join keys k on k.id = b.key_id and k.property_id <> s.property_id
-    where s.step in ('share', 'scheduled', 'sent', 'undelivered', 'needs_booking') and s.check_out > $1`,
+    where s.step = 'needs_booking' and s.check_out > $1`,
 };
 
-/** Settles stays when time passes or a booking changes, with no word from any source. */
+/** Settles stays when time passes, a booking changes or a key moves, with no word from any source. */
 @Injectable()
 export class StayUpkeep {
   private readonly awaitingKey;
@@ -48,7 +42,7 @@ export class StayUpkeep {
     private readonly settler: StaySettler,
     events: EventsService,
     jobs: Jobs,
-    properties: PropertiesService,
+    keyEdits: KeyEditsService,
   ) {
     this.awaitingKey = db.orm
       .select({ id: stays.propertyId })
@@ -58,8 +52,10 @@ export class StayUpkeep {
       .limit(1)
       .prepare('stay_awaiting_key');
     events.onRecorded((recorded) => this.onReserved(recorded));
-    // Its keys have moved away, and its stays are about to go, so their codes must go first.
-    properties.beforeRemoval((id) => this.settle(id));
+    keyEdits.onMoved(async (propertyIds) => {
+      // In one order, so that two opposite moves don't wait for each other.
+      for (const id of propertyIds.toSorted()) await this.settle(id);
+    });
     jobs.every('tell-guests', '* * * * *', () => this.tellGuests());
     jobs.every('recheck-stays', '*/5 * * * *', () => this.recheck());
     jobs.every('forget-stays', '37 3 * * *', () => this.forgetOld());

@@ -1,9 +1,9 @@
 import { Module } from '@nestjs/common';
 import { CodesModule } from '../codes/codes.module.ts';
 import { EventsModule } from '../events/events.module.ts';
-import { ReservationsService } from './reservations.service.ts';
-import { PropertiesModule } from '../properties/properties.module.ts';
+import { KeysModule } from '../keys/keys.module.ts';
 import { Rentals } from './rentals.ts';
+import { ReservationsService } from './reservations.service.ts';
 import { StayAlerts } from './stay-alerts.ts';
 import { StaySettler } from './stay-settler.ts';
 import { StayUpkeep } from './stay-upkeep.ts';
@@ -12,7 +12,7 @@ import { StaysController } from './stays.controller.ts';
 import { StaysService } from './stays.service.ts';
 
 @Module({
-  imports: [CodesModule, EventsModule, PropertiesModule],
+  imports: [CodesModule, EventsModule, KeysModule],
   controllers: [StaysController],
   providers: [
     StaysService,

@@ -240,9 +240,8 @@ it('takes a guest’s code away when its key turns out to be another property’
   const other = await rental.host.call(createProperty, { name: 'Next door', address: 'Tokyo' });
   await rental.host.call(updateKey, { id: rental.keyId, propertyId: other.id });
 
-  const mail = await guestMail();
   expect((await rental.release(code!.code)).body.code).toBe('code_revoked');
-  expect(mail).toContainEqual(expect.stringContaining('no longer works'));
+  expect(await guestMail()).toContainEqual(expect.stringContaining('no longer works'));
   expect(await rental.stays()).toMatchObject([{ step: 'needs_booking' }]);
 });
 
