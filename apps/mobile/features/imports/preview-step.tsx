@@ -71,7 +71,9 @@ export function PreviewStep({ fileName, records, columns, onBack, onFinished }: 
         compact={isDesk}
         label={t('preview.confirm')}
         disabled={!draft.isChecked || count === 0}
-        onPress={() => run.start({ rows: draft.ready, personal, fileName })}
+        onPress={() =>
+          run.start({ rows: draft.ready, checkedAt: draft.checkedAt, personal, fileName })
+        }
       />
     </>
   );

@@ -66,6 +66,7 @@ export function useImportDraft(fromFile: KeyRecord[], personal: boolean) {
     rows,
     ready,
     existingCount: answer?.existingRows.length ?? 0,
+    checkedAt: answer?.checkedAt,
     skipsExisting,
     setSkipsExisting,
     isChecked: check.isSuccess,

@@ -36,8 +36,7 @@ export function useImportRun() {
       let { sent, result } = progress;
       while (sent < request.rows.length) {
         const rows = request.rows.slice(sent, sent + PART_SIZE);
-        // The preview has shown which rows are keys already, and the person has chosen.
-        const part = { ...request, rows, importId: result.importId, allowRepeats: true };
+        const part = { ...request, rows, importId: result.importId };
         result = combine(result, await send(importKeys, part, { timeoutMs: IMPORT_TIMEOUT_MS }));
         sent += rows.length;
         setProgress({ sent, result });

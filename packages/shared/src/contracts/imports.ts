@@ -54,6 +54,7 @@ export const checkImport = defineCall({
     errors: z.array(rowError),
     /** Rows that match a key you have by label, property and address, and name no other fob. */
     existingRows: z.array(z.number()),
+    checkedAt: instant,
   }),
 });
 
@@ -67,6 +68,8 @@ export const importKeys = defineCall({
     fileName: optionalLine(255).optional(),
     /** Also creates the rows that are keys already. Otherwise each is a row error. */
     allowRepeats: z.boolean().optional(),
+    /** From a check whose findings you have acted on: only keys that others added since count. */
+    checkedAt: instant.optional(),
     /** Adds to an earlier import of yours, so that a file sent in parts is undone as one. */
     importId: id.nullish(),
   }),

@@ -1,24 +1,34 @@
 import type { InputOf, OutputOf } from '@latchway/shared/contracts/call';
-import type { checkImport, RowError } from '@latchway/shared/contracts/imports';
+import type { checkImport, importKeys, RowError } from '@latchway/shared/contracts/imports';
 import type { Translate } from '@latchway/shared/contracts/validation';
 import { findExistingRows } from '@latchway/shared/rules/existing-rows';
 import { checkImportRows, identityOf, type KeyRow } from '@latchway/shared/rules/import-rows';
 import { Injectable } from '@nestjs/common';
+import { Clock } from '../../infra/clock.ts';
 import { Database } from '../../infra/database/database.ts';
 import type { Caller } from '../../infra/http/caller.ts';
-import { KEYS_BY_FOB, KEYS_OF_PROPERTIES, TENANT_PROPERTIES } from './imports.queries.ts';
+import {
+  KEYS_BY_FOB,
+  KEYS_OF_PROPERTIES,
+  LOCK_TENANT,
+  TENANT_PROPERTIES,
+} from './imports.queries.ts';
 
 export interface Place {
   id: string;
   name: string;
   address: string;
 }
+type Since = Pick<InputOf<typeof importKeys>, 'checkedAt' | 'importId'>;
 type SavedKey = Pick<KeyRow, 'label' | 'hook' | 'fobUid'> & { propertyId: string };
 
 /** Compares rows with what is saved. Changes nothing. */
 @Injectable()
 export class ImportChecksService {
-  constructor(private readonly db: Database) {}
+  constructor(
+    private readonly db: Database,
+    private readonly clock: Clock,
+  ) {}
 
   async check(
     caller: Caller,
@@ -26,8 +36,11 @@ export class ImportChecksService {
     t: Translate,
   ): Promise<OutputOf<typeof checkImport>> {
     const { keys: rows, errors } = checkImportRows(input.rows, t);
-    const places = await this.placesOf(tenantOf(caller, input));
+    const tenantId = tenantOf(caller, input);
+    await this.db.query(LOCK_TENANT, [tenantId]);
+    const places = await this.placesOf(tenantId);
     return {
+      checkedAt: this.clock.now().toISOString(),
       errors: inRowOrder(errors, await this.fobErrors(caller, rows, t)),
       existingRows: [...(await this.existing(places, rows, t))].map(({ row }) => row),
     };
@@ -38,7 +51,12 @@ export class ImportChecksService {
   }
 
   /** The rows that are keys of these properties already. */
-  async existing(places: Place[], rows: KeyRow[], t: Translate): Promise<Set<KeyRow>> {
+  async existing(
+    places: Place[],
+    rows: KeyRow[],
+    t: Translate,
+    { checkedAt, importId }: Since = {},
+  ): Promise<Set<KeyRow>> {
     // A name that only repeats the address is the same place as that address with no name.
     const placeKey = (name: string, address: string) =>
       identityOf(address.startsWith(name) ? t('sheets:unassigned') : name, address);
@@ -48,7 +66,11 @@ export class ImportChecksService {
         .filter(({ name, address }) => named.has(placeKey(name, address)))
         .map((place) => [place.id, place]),
     );
-    const saved = await this.db.query<SavedKey>(KEYS_OF_PROPERTIES, [[...placeById.keys()]]);
+    const saved = await this.db.query<SavedKey>(KEYS_OF_PROPERTIES, [
+      [...placeById.keys()],
+      checkedAt ?? null,
+      importId ?? null,
+    ]);
     const keys = saved.rows.map((key) => {
       const { name, address } = placeById.get(key.propertyId)!;
       return { ...key, identity: identityOf(key.label, placeKey(name, address)) };

@@ -8,6 +8,7 @@ import type { Translate } from '@latchway/shared/contracts/validation';
 import { checkImportRows, identityOf, type KeyRow } from '@latchway/shared/rules/import-rows';
 import { Injectable } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
+import { Clock } from '../../infra/clock.ts';
 import { Database } from '../../infra/database/database.ts';
 import { insertRows } from '../../infra/database/insert-rows.ts';
 import type { Caller } from '../../infra/http/caller.ts';
@@ -32,6 +33,7 @@ type PlacedRow = KeyRow & { id: string; propertyId: string };
 export class ImportsService {
   constructor(
     private readonly db: Database,
+    private readonly clock: Clock,
     private readonly checks: ImportChecksService,
     private readonly history: ImportHistoryService,
     private readonly places: PlacesService,
@@ -50,7 +52,7 @@ export class ImportsService {
     const places = await this.checks.placesOf(tenantId);
     const repeats = input.allowRepeats
       ? new Set<KeyRow>()
-      : await this.checks.existing(places, rows, t);
+      : await this.checks.existing(places, rows, t, input);
     const { placed, newProperties } = this.matchProperties(
       places,
       rows.filter((row) => !repeats.has(row)),
@@ -132,11 +134,14 @@ export class ImportsService {
   ): Promise<Set<string>> {
     if (placed.length === 0) return new Set();
     const isPro = caller.orgId !== null;
+    // Read under the tenant's lock, so that it is later than any check that missed these keys.
+    const createdAt = this.clock.now();
     // Racing imports claim UIDs in the same order, so neither waits for the other in a circle.
     const rows = placed.toSorted(byFobUid).map((row) => ({
       id: row.id,
       tenantId,
       orgId: tenantId === caller.orgId ? tenantId : null,
+      createdAt,
       propertyId: row.propertyId,
       label: row.label,
       description: row.description ?? '',

@@ -192,6 +192,23 @@ test('rows sent again are refused as keys already, unless repeats are asked for'
   });
 });
 
+test('two confirmations of one checked file, in parts, make each key once', async () => {
+  const manager = await server.signUp('office');
+  const garage = { label: 'Garage', property: 'Mill House' };
+  await manager.call(importKeys, { rows: [garage] });
+  const parts = [[garage, { label: 'Shed' }], [garage]];
+  const { checkedAt } = await manager.call(checkImport, { rows: parts.flat() });
+
+  const confirm = async () => {
+    let importId = null;
+    for (const rows of parts)
+      ({ importId } = await manager.call(importKeys, { rows, checkedAt, importId }));
+  };
+  await Promise.all([confirm(), confirm()]);
+  const labels = (await keysOf(manager)).map(({ label }) => label);
+  expect(labels.sort()).toEqual(['Garage', 'Garage', 'Garage', 'Shed']);
+});
+
 describe('undo', () => {
   async function imported() {
     const manager = await server.signUp('office');
