@@ -43,7 +43,8 @@ export async function serve(
   });
   await app.init();
   await jobs.prepare();
-  if (config.isLocal) await app.get(Samples).load();
+  const samples = app.get(Samples);
+  await (config.isLocal ? samples.load() : samples.retire());
   await streams.start();
 
   const http = app.getHttpServer();

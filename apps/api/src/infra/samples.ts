@@ -1,29 +1,52 @@
 import { loadedSamples } from '@latchway/db/schema/system';
 import { Injectable } from '@nestjs/common';
+import { and, eq } from 'drizzle-orm';
 import { Database } from './database/database.ts';
 
-/** Sample data for local use. Each set loads once in a database's life. */
+/** Both steps run as the system, in a transaction, after those of sets with a lower `order`. */
+interface SampleSet {
+  name: string;
+  order: number;
+  load(): Promise<unknown>;
+  /** Makes the set harmless in a local database that has gone live. */
+  retire(): Promise<unknown>;
+}
+
+/** Sample data for local use. Each set loads once, and retires once, in a database's life. */
 @Injectable()
 export class Samples {
-  private readonly sets: { name: string; order: number; load: () => Promise<unknown> }[] = [];
+  private readonly sets: SampleSet[] = [];
 
   constructor(private readonly db: Database) {}
 
-  /** `load` runs as the system, in a transaction, after the sets with a lower `order`. */
-  add(name: string, order: number, load: () => Promise<unknown>): void {
-    this.sets.push({ name, order, load });
+  add(set: SampleSet): void {
+    this.sets.push(set);
   }
 
-  async load(): Promise<void> {
-    for (const { name, load } of this.sets.toSorted((a, b) => a.order - b.order)) {
+  load(): Promise<void> {
+    return this.once('load', (name) =>
+      this.db.orm.insert(loadedSamples).values({ name }).onConflictDoNothing().returning(),
+    );
+  }
+
+  retire(): Promise<void> {
+    return this.once('retire', (name) =>
+      this.db.orm
+        .update(loadedSamples)
+        .set({ isRetired: true })
+        .where(and(eq(loadedSamples.name, name), eq(loadedSamples.isRetired, false)))
+        .returning(),
+    );
+  }
+
+  private async once(
+    step: 'load' | 'retire',
+    claim: (name: string) => Promise<unknown[]>,
+  ): Promise<void> {
+    for (const set of this.sets.toSorted((a, b) => a.order - b.order)) {
       await this.db.inBackground(() =>
         this.db.transaction(async () => {
-          const claimed = await this.db.orm
-            .insert(loadedSamples)
-            .values({ name })
-            .onConflictDoNothing()
-            .returning();
-          if (claimed.length > 0) await load();
+          if ((await claim(set.name)).length > 0) await set[step]();
         }),
       );
     }

@@ -46,6 +46,8 @@ export const bookings = pgTable(
     endedAt: moment('ended_at'),
     /** The collection code that took the keys, while they are out. */
     heldByCodeId: uuid('held_by_code_id'),
+    /** Whether its collectors last heard that their codes are off. */
+    codesWithdrawn: boolean('codes_withdrawn').notNull().default(false),
   },
   (table) => [
     uniqueIndex('bookings_one_live_a_key')
@@ -62,6 +64,9 @@ export const bookings = pgTable(
     index('bookings_to_lapse')
       .on(sql`least(case when status = 'reserved' then expires_at end, plan_ends_at)`)
       .where(sql`ended_at is null and status <> 'stored'`),
+    index('bookings_by_plan_end')
+      .on(table.codesWithdrawn, table.planEndsAt)
+      .where(sql`status = 'stored' and stopped_at is null`),
     check('bookings_stored_keys_hold_a_slot', sql`status <> 'stored' or ended_at is null`),
     tenantAccess(),
   ],
@@ -87,6 +92,11 @@ export const storeCodes = pgTable(
     recipientName: text('recipient_name').notNull().default(''),
     recipientPhone: text('recipient_phone'),
     recipientEmail: text('recipient_email'),
+    /** The addresses that it went to, kept here because messages are forgotten sooner. */
+    sentTo: text('sent_to')
+      .array()
+      .notNull()
+      .default(sql`'{}'`),
     language: text('language').$type<Language>().notNull().default('en'),
     reusable: boolean('reusable').notNull().default(false),
     usesLeft: integer('uses_left'),

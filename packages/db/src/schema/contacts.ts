@@ -15,9 +15,15 @@ export const contacts = pgTable(
     phone: text('phone'),
     email: text('email'),
     createdAt: createdAt(),
+    searchText: text('search_text').generatedAlwaysAs(
+      sql`search_fold(' ' || name || ' ' || coalesce(email, '') || ' ' || coalesce(phone, ''))`,
+    ),
   },
   (table) => [
     index('contacts_by_name').on(table.tenantId, sql`lower(name)`, table.id),
+    index('contacts_search')
+      .using('gin', table.tenantId, table.searchText.op('gin_trgm_ops'))
+      .with({ gin_pending_list_limit: 128 }),
     tenantAccess(),
   ],
 );

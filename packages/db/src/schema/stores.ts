@@ -2,6 +2,7 @@ import type { OpeningHours } from '@latchway/shared/contracts/hours';
 import type { StoreKind, StoreStatus } from '@latchway/shared/contracts/vocabulary';
 import { sql } from 'drizzle-orm';
 import {
+  bigint,
   boolean,
   check,
   customType,
@@ -47,6 +48,9 @@ export const stores = pgTable(
     accessNotes: text('access_notes').notNull().default(''),
     capacity: integer('capacity').notNull(),
     used: integer('used').notNull().default(0),
+    isNearlyFull: boolean('is_nearly_full')
+      .notNull()
+      .generatedAlwaysAs(sql`status <> 'closed' and used >= capacity * 0.8`),
     isSample: boolean('is_sample').notNull().default(false),
     createdAt: createdAt(),
   },
@@ -58,11 +62,34 @@ export const stores = pgTable(
     index('stores_not_open')
       .on(table.status, table.name, table.id)
       .where(sql`status <> 'open'`),
+    index('stores_nearly_full')
+      .on(table.name, table.id)
+      .where(sql`is_nearly_full`),
     index('stores_search')
       .using('gin', sql`${STORE_WORDS} gin_trgm_ops`)
       .with({ gin_pending_list_limit: 128 }),
     check('stores_within_capacity', sql`used between 0 and capacity`),
     readAccess('anyone', sql`true`),
+    fullAccess('admin', hasRole('admin')),
+  ],
+);
+
+/**
+ * Kept by a trigger on `stores`, leaving out closed ones. A country's counts are the sum of its rows:
+ * a writer that finds them all locked adds another, so that bookings never wait for each other.
+ */
+export const storeCounts = pgTable(
+  'store_counts',
+  {
+    id: primaryId(),
+    country: text('country').notNull(),
+    stores: integer('stores').notNull(),
+    nearlyFull: integer('nearly_full').notNull(),
+    capacity: bigint('capacity', { mode: 'number' }).notNull(),
+    used: integer('used').notNull(),
+  },
+  (table) => [
+    index('store_counts_by_country').on(table.country),
     fullAccess('admin', hasRole('admin')),
   ],
 );

@@ -28,4 +28,5 @@ export const dataKeys = pgTable('data_keys', {
 
 export const loadedSamples = pgTable('loaded_samples', {
   name: text('name').primaryKey(),
+  isRetired: boolean('is_retired').notNull().default(false),
 }).enableRLS();

@@ -1,5 +1,4 @@
 import { keys } from '@latchway/db/schema/keys';
-import { orgs } from '@latchway/db/schema/orgs';
 import { storePartners } from '@latchway/db/schema/stores';
 import { users } from '@latchway/db/schema/users';
 import type { User } from '@latchway/shared/contracts/auth';
@@ -9,7 +8,6 @@ import { eq } from 'drizzle-orm';
 import { Clock } from '../../infra/clock.ts';
 import { Database } from '../../infra/database/database.ts';
 import { found } from '../../infra/http/refusal.ts';
-import { Samples } from '../../infra/samples.ts';
 
 /** A name to start with: `ana.silva@` gives Ana Silva. */
 function nameFrom(email: string): string {
@@ -26,10 +24,7 @@ export class UsersService {
   constructor(
     private readonly db: Database,
     private readonly clock: Clock,
-    samples: Samples,
-  ) {
-    samples.add('accounts', 0, () => this.addSampleAccounts());
-  }
+  ) {}
 
   async get(id: string): Promise<User> {
     const user = found(await this.db.orm.select().from(users).where(eq(users.id, id)));
@@ -58,20 +53,5 @@ export class UsersService {
   async rename(id: string, name: string): Promise<void> {
     await this.db.orm.update(users).set({ name }).where(eq(users.id, id));
     await this.db.orm.update(keys).set({ holderName: name }).where(eq(keys.holderId, id));
-  }
-
-  private async addSampleAccounts(): Promise<void> {
-    const office = found(
-      await this.db.orm.insert(orgs).values({ name: 'Sample Lettings' }).returning(),
-    );
-    const roles = ['host', 'manager', 'staff', 'partner', 'support', 'admin'] as const;
-    await this.db.orm.insert(users).values(
-      roles.map((role) => ({
-        email: `${role}@example.com`,
-        name: `Sample ${role}`,
-        roles: [role],
-        orgId: role === 'manager' || role === 'staff' ? office.id : null,
-      })),
-    );
   }
 }

@@ -1,5 +1,10 @@
 import type { KeyEventType, KeyStatus } from '@latchway/shared/contracts/vocabulary';
-import { earnsCredit, moveBooking, type BookingMove } from '@latchway/shared/rules/booking';
+import {
+  earnsCredit,
+  moveBooking,
+  takesCodes,
+  type BookingMove,
+} from '@latchway/shared/rules/booking';
 import { Injectable } from '@nestjs/common';
 import { Database } from '../../infra/database/database.ts';
 import type { Actor } from '../../infra/http/caller.ts';
@@ -26,7 +31,8 @@ const EFFECTS: Record<BookingMove, { event: KeyEventType; key?: KeyStatus }> = {
 
 const SAVE = {
   name: 'save_booking',
-  text: 'update bookings set status = $2, stopped_at = $3, ended_at = $4, held_by_code_id = $5 where id = $1',
+  text: `update bookings set status = $2, stopped_at = $3, ended_at = $4, held_by_code_id = $5,
+    codes_withdrawn = $6 where id = $1`,
 };
 
 const PLACE_KEY = {
@@ -47,8 +53,6 @@ const RETIRE_CODES = {
 };
 
 const FREE_SLOT = { name: 'free_slot', text: 'update stores set used = used - 1 where id = $1' };
-
-const hasCodesOn = ({ stoppedAt, endedAt }: BookingRow): boolean => !stoppedAt && !endedAt;
 
 interface Circumstances {
   actor: Actor;
@@ -79,7 +83,13 @@ export class BookingMoves {
     const { booking: before, key, store } = record;
     const change = moveBooking(before, move, now);
     if (!change) throw new Refusal(409, 'not_allowed_now', 'bookings:notAllowedNow');
-    const booking: BookingRow = { ...before, ...change, heldByCodeId: takenBy?.id ?? null };
+    const codesWithdrawn = !takesCodes({ ...before, ...change }, now);
+    const booking: BookingRow = {
+      ...before,
+      ...change,
+      codesWithdrawn,
+      heldByCodeId: takenBy?.id ?? null,
+    };
     const { event, key: keyStatus } = EFFECTS[move];
     const holder =
       keyStatus === 'in_store'
@@ -87,12 +97,11 @@ export class BookingMoves {
         : [null, null, takenBy?.recipientName ?? null];
 
     await this.db.asSystem(async () => {
-      const areOn = hasCodesOn(booking);
-      if (areOn !== hasCodesOn(before))
-        await this.notices.tellCollectors({ record, areOn, takenBy });
+      if (codesWithdrawn !== before.codesWithdrawn)
+        await this.notices.tellCollectors({ record, areOn: !codesWithdrawn, takenBy });
       const { id, status, stoppedAt, endedAt, heldByCodeId, paymentId } = booking;
       await Promise.all([
-        this.db.query(SAVE, [id, status, stoppedAt, endedAt, heldByCodeId]),
+        this.db.query(SAVE, [id, status, stoppedAt, endedAt, heldByCodeId, codesWithdrawn]),
         keyStatus
           ? this.db.query(PLACE_KEY, [key.id, keyStatus, ...holder, now])
           : this.db.query(UNRESERVE_KEY, [key.id]),

@@ -37,7 +37,7 @@ export class BookingNoticesService {
     private readonly notifier: Notifier,
   ) {}
 
-  /** `listener` runs as the system, in the move's transaction, before any code is retired. */
+  /** `listener` runs as the system, with the booking locked, before any code is retired. */
   onCodesSwitched(listener: SwitchListener): void {
     this.listeners.push(listener);
   }

@@ -8,6 +8,7 @@ import { BookingRecordsService } from './booking-records.service.ts';
 import { BookingsController } from './bookings.controller.ts';
 import { BookingsService } from './bookings.service.ts';
 import { HandoverService } from './handover.service.ts';
+import { PlanChanges } from './plan-changes.ts';
 import { ReservationsService } from './reservations.service.ts';
 import { StoreCodesService } from './store-codes.service.ts';
 import { TakeOvers } from './take-overs.ts';
@@ -24,7 +25,7 @@ const services = [
 @Module({
   imports: [EventsModule, PlansModule],
   controllers: [BookingsController],
-  providers: [...services, BookingExpiry, BookingMoves, TakeOvers],
+  providers: [PlanChanges, ...services, BookingExpiry, BookingMoves, TakeOvers],
   exports: services,
 })
 export class BookingsModule {}

@@ -63,6 +63,7 @@ export class StoreCodesService {
         recipientName: '',
         recipientPhone: null,
         recipientEmail: null,
+        sentTo: [],
         language: 'en',
         reusable: false,
         usesLeft: fields.reusable ? null : 1,

@@ -1,11 +1,14 @@
+import { storeCodes } from '@latchway/db/schema/bookings';
 import { CODE_CHANNELS, type CodeChannel } from '@latchway/shared/contracts/codes';
 import { withPlainPunctuation } from '@latchway/shared/rules/chase-template';
 import { nextValidMoment } from '@latchway/shared/rules/codes';
 import { openingStateAt } from '@latchway/shared/rules/hours';
 import { Injectable } from '@nestjs/common';
+import { and, arrayContains, eq, not, sql } from 'drizzle-orm';
 import { Clock } from '../../infra/clock.ts';
 import { Config } from '../../infra/config/config.ts';
-import { Outbox } from '../../infra/messages/outbox.ts';
+import { Database } from '../../infra/database/database.ts';
+import { Outbox, type MessageRow } from '../../infra/messages/outbox.ts';
 import { storeClock } from '../../infra/text/store-clock.ts';
 import { textIn } from '../../infra/text/text.ts';
 import type { CodeRecord, CodeRow } from '../bookings/booking-records.service.ts';
@@ -16,10 +19,18 @@ type News = 'letIn' | 'keysBack';
 export const addressOf = (code: CodeRow, channel: CodeChannel): string | null =>
   channel === 'sms' ? code.recipientPhone : code.recipientEmail;
 
+/** The recorded addresses that the code has gone to. */
+const reached = (code: CodeRow) =>
+  CODE_CHANNELS.flatMap((channel) => {
+    const to = addressOf(code, channel);
+    return to && code.sentTo.includes(to) ? { channel, to } : [];
+  });
+
 /** What a collector is told, in their language. It names the store, never the key or its property. */
 @Injectable()
 export class CodeMessages {
   constructor(
+    private readonly db: Database,
     private readonly clock: Clock,
     private readonly config: Config,
     private readonly outbox: Outbox,
@@ -49,31 +60,17 @@ export class CodeMessages {
   }
 
   async send(record: CodeRecord, channel: CodeChannel, to: string, news?: News): Promise<void> {
-    const { code, store } = record;
-    const envelope = { to, tenantId: code.tenantId, aboutId: code.id };
-    if (channel === 'sms') {
-      await this.outbox.sms([{ ...envelope, text: withPlainPunctuation(this.text(record, news)) }]);
-      return;
-    }
-    const t = textIn(code.language);
-    const [headline] = this.headline(record, news);
-    await this.outbox.email([
-      {
-        ...envelope,
-        language: code.language,
-        subject: headline ?? t('codes:message.subject', { store: store.name }),
-        code: code.code,
-        paragraphs: [
-          t('codes:message.greeting', { name: code.recipientName }),
-          ...this.details(record, news),
-        ],
-        action: { label: t('codes:message.openPass'), url: this.passUrl(record) },
-      },
-    ]);
+    const [message] = await this.queue(record, channel, to, news);
+    if (message?.status === 'held') return;
+    const { id, sentTo } = storeCodes;
+    await this.db.orm
+      .update(storeCodes)
+      .set({ sentTo: sql`array_append(${sentTo}, ${to})` })
+      .where(and(eq(id, record.code.id), not(arrayContains(sentTo, [to]))));
   }
 
   async sendAgain(record: CodeRecord): Promise<void> {
-    for (const { channel, to } of await this.reached(record)) await this.send(record, channel, to);
+    for (const { channel, to } of reached(record.code)) await this.send(record, channel, to);
   }
 
   /** It has no pass link, since a code is also revoked for having reached the wrong person. */
@@ -86,7 +83,7 @@ export class CodeMessages {
       t('codes:message.askHost'),
       t('codes:message.help', { phone: this.config.supportPhone }),
     ];
-    for (const { channel, to } of await this.reached(record)) {
+    for (const { channel, to } of reached(code)) {
       const envelope = { to, tenantId: code.tenantId, aboutId: code.id };
       await (channel === 'sms'
         ? this.outbox.sms([{ ...envelope, text: withPlainPunctuation(paragraphs.join('\n')) }])
@@ -94,16 +91,33 @@ export class CodeMessages {
     }
   }
 
-  /** The recorded addresses that the code has gone to. */
-  private async reached({ code }: CodeRecord) {
-    const deliveries = await this.outbox.deliveriesAbout([code.id], code.language);
-    return CODE_CHANNELS.flatMap(
-      (channel) =>
-        deliveries.find(
-          ({ to, status }) =>
-            to === addressOf(code, channel) && (status === 'sent' || status === 'waiting'),
-        ) ?? [],
-    );
+  private queue(
+    record: CodeRecord,
+    channel: CodeChannel,
+    to: string,
+    news?: News,
+  ): Promise<MessageRow[]> {
+    const { code, store } = record;
+    const envelope = { to, tenantId: code.tenantId, aboutId: code.id };
+    if (channel === 'sms')
+      return this.outbox.sms([
+        { ...envelope, text: withPlainPunctuation(this.text(record, news)) },
+      ]);
+    const t = textIn(code.language);
+    const [headline] = this.headline(record, news);
+    return this.outbox.email([
+      {
+        ...envelope,
+        language: code.language,
+        subject: headline ?? t('codes:message.subject', { store: store.name }),
+        code: code.code,
+        paragraphs: [
+          t('codes:message.greeting', { name: code.recipientName }),
+          ...this.details(record, news),
+        ],
+        action: { label: t('codes:message.openPass'), url: this.passUrl(record) },
+      },
+    ]);
   }
 
   private headline({ code, store }: CodeRecord, news?: News): string[] {

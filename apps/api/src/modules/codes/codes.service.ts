@@ -93,8 +93,7 @@ export class CodesService {
     const now = this.clock.now();
     const revoked = await this.save(record, { status: 'revoked', retiredAt: now });
     await this.log(revoked, 'code_revoked', actor);
-    // The collectors of a stopped booking have heard already.
-    if (codeStatus(record.code, now) === 'active' && !record.booking.stoppedAt)
+    if (codeStatus(record.code, now) === 'active' && !record.booking.codesWithdrawn)
       await this.messages.withdraw(revoked);
     return this.describe(revoked, language);
   }

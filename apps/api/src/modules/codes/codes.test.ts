@@ -14,6 +14,7 @@ import {
 } from '@latchway/shared/contracts/codes';
 import { releaseKeys } from '@latchway/shared/contracts/counter';
 import { everyDay } from '@latchway/shared/contracts/hours';
+import { cancelPlan } from '@latchway/shared/contracts/plans';
 import { afterAll, afterEach, beforeAll, expect, it, vi } from 'vitest';
 import { addCode, openShop, PROPERTY_ADDRESS, reserve, storeKeys } from '../../../test/bookings.ts';
 import { startServer, type TestServer } from '../../../test/harness.ts';
@@ -260,4 +261,24 @@ it('tells the other collectors when one takes the keys for good', async () => {
   await shop.partner.call(releaseKeys, { storeId: shop.storeId, code });
   expect(await withdrawalsTo('first@example.org')).toEqual([]);
   expect(await withdrawalsTo('second@example.org')).toHaveLength(1);
+});
+
+it('tells a collector when the plan ends and resumes, however long ago the code was sent', async () => {
+  const { host, shop, booking } = await stay();
+  const cleaner = 'long-standing@example.org';
+  const { passUrl } = await addCode(host, booking, { recipientEmail: cleaner, reusable: true });
+  server.clock.advance(40 * DAY);
+  await server.runJobs();
+  expect(await mailTo(cleaner)).toEqual([]);
+
+  await host.call(cancelPlan);
+  server.clock.advance(8 * DAY);
+  await server.runJobs();
+  await server.runJobs();
+  expect(await withdrawalsTo(cleaner)).toHaveLength(1);
+
+  await reserve(host, shop);
+  await server.runJobs();
+  await server.runJobs();
+  expect((await mailTo(cleaner)).filter((body) => body.includes(passUrl))).toHaveLength(1);
 });

@@ -54,6 +54,7 @@ test('search takes names, emails and numbers as people type them, and pages by n
     (await manager.call(listContacts, input)).items.map(({ name }) => name);
 
   expect(await names({ q: 'plumb PAT' })).toEqual(['Pat Plumber']);
+  expect(await names({ q: 'Zoë' })).toEqual(['zoe 100%']);
   expect(await names({ q: 'pipes@' })).toEqual(['Pat Plumber']);
   expect(await names({ q: '07400 123' })).toEqual(['zoe 100%']);
   expect(await names({ q: '%' })).toEqual(['zoe 100%']);

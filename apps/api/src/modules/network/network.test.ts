@@ -206,3 +206,18 @@ it('prices a country in its own currency once that has a price', async () => {
     400,
   );
 });
+
+it('counts occupancy as the stores stand, after bookings made at once, an edit and a closure', async () => {
+  const shops = await Promise.all([1, 2, 3].map(() => openShop(server, { country: 'IS' })));
+  await Promise.all(shops.map(async (shop) => reserve(await server.signUp(), shop)));
+  await admin.call(updateStore, { id: shops[0].storeId, capacity: 1, country: 'NO' });
+  await admin.call(updateStore, { id: shops[1].storeId, status: 'closed' });
+
+  const { items } = await admin.call(getOccupancy);
+  expect(items).toContainEqual({ country: 'NO', stores: 1, nearlyFull: 1, capacity: 1, used: 1 });
+  expect(items.toSorted((a, b) => a.country.localeCompare(b.country))).toEqual(
+    await server.sql(`select country, count(*)::int as stores, sum(capacity)::int as capacity,
+      sum(used)::int as used, count(*) filter (where used >= capacity * 0.8)::int as "nearlyFull"
+      from stores where status <> 'closed' group by country order by country`),
+  );
+});

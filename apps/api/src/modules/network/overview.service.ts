@@ -1,17 +1,16 @@
-import { STORE_WORDS, stores } from '@latchway/db/schema/stores';
+import { STORE_WORDS, storeCounts, stores } from '@latchway/db/schema/stores';
 import type { InputOf } from '@latchway/shared/contracts/call';
 import { id, optionalLine, type Page } from '@latchway/shared/contracts/fields';
 import type { CountryOccupancy, listAllStores } from '@latchway/shared/contracts/network';
 import type { Store } from '@latchway/shared/contracts/stores';
 import { Injectable } from '@nestjs/common';
-import { and, count, eq, ne, or, sql, sum } from 'drizzle-orm';
+import { and, eq, gt, or, sql, sum } from 'drizzle-orm';
 import { z } from 'zod';
 import { Database } from '../../infra/database/database.ts';
 import { hasWords } from '../../infra/database/listing.ts';
 import { readCursor, toPage } from '../../infra/database/paging.ts';
 import { StoresService } from '../stores/stores.service.ts';
 
-const IS_NEARLY_FULL = sql`(${stores.status} <> 'closed' and ${stores.used} >= ${stores.capacity} * 0.8)`;
 const nameAndId = z.tuple([optionalLine(80), id]);
 
 @Injectable()
@@ -36,7 +35,7 @@ export class OverviewService {
         and(
           q ? or(and(...hasWords(STORE_WORDS, q)), eq(stores.country, q)) : undefined,
           status && eq(stores.status, status),
-          nearlyFull ? IS_NEARLY_FULL : undefined,
+          nearlyFull ? eq(stores.isNearlyFull, true) : undefined,
           after && sql`(${stores.name}, ${stores.id}) > (${after[0]}, ${after[1]})`,
         ),
       )
@@ -55,15 +54,15 @@ export class OverviewService {
   async occupancy(): Promise<CountryOccupancy[]> {
     const countries = await this.db.orm
       .select({
-        country: stores.country,
-        stores: count(),
-        nearlyFull: sql`count(*) filter (where ${IS_NEARLY_FULL})`.mapWith(Number),
-        capacity: sum(stores.capacity).mapWith(Number),
-        used: sum(stores.used).mapWith(Number),
+        country: storeCounts.country,
+        stores: sum(storeCounts.stores).mapWith(Number),
+        nearlyFull: sum(storeCounts.nearlyFull).mapWith(Number),
+        capacity: sum(storeCounts.capacity).mapWith(Number),
+        used: sum(storeCounts.used).mapWith(Number),
       })
-      .from(stores)
-      .where(ne(stores.status, 'closed'))
-      .groupBy(stores.country);
+      .from(storeCounts)
+      .groupBy(storeCounts.country)
+      .having(gt(sum(storeCounts.stores), 0));
     const share = ({ used, capacity }: CountryOccupancy) => used / Math.max(1, capacity);
     return countries.sort(
       (a, b) => share(b) - share(a) || b.stores - a.stores || a.country.localeCompare(b.country),

@@ -94,7 +94,13 @@ export class SampleStores {
     private readonly clock: Clock,
     samples: Samples,
   ) {
-    samples.add('stores', 20, () => this.load());
+    samples.add({
+      name: 'stores',
+      order: 20,
+      load: () => this.load(),
+      retire: () =>
+        db.orm.update(stores).set({ status: 'closed' }).where(eq(stores.isSample, true)),
+    });
   }
 
   private async load(): Promise<void> {

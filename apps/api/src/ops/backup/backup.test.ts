@@ -8,8 +8,9 @@ import { migrate } from '@latchway/db/migrate';
 import { ServerEngine } from '@latchway/db/server-engine';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { createPostgresDatabase } from '../../../test/database.ts';
-import { Client, onPostgres, startServer } from '../../../test/harness.ts';
+import { Client, onPostgres, PRODUCTION, startServer } from '../../../test/harness.ts';
 import { furnishOffice, openShop, post } from '../../../test/world.ts';
+import { Samples } from '../../infra/samples.ts';
 import { listTables } from './format.ts';
 import { restoreBackup } from './restore-backup.ts';
 import { writeBackup } from './write-backup.ts';
@@ -65,6 +66,22 @@ test('an embedded database comes back whole, and carries on under a new secret',
   await expect(startServer({ engine, env: { APP_SECRET: 'y'.repeat(32) } })).rejects.toThrow(
     'APP_SECRET',
   );
+  await server.stop();
+});
+
+test('a local database that goes live keeps its real stores, and loses its sample ones and its sessions', async () => {
+  const engine = await emptyEngine();
+  await restoreBackup(engine, file);
+  const server = await startServer({ engine, env: PRODUCTION });
+  expect(await server.sql(`select id from stores where status <> 'closed'`)).toEqual([
+    { id: shop.store.id },
+  ]);
+  expect(await server.sql(`select from users where roles && '{admin,support}'`)).toEqual([]);
+  expect((await new Client(server.url, office.owner.token).http('GET', '/keys')).status).toBe(401);
+
+  await server.sql(`update stores set status = 'open' where is_sample`);
+  await server.app.get(Samples).retire();
+  expect(await server.sql(`select from stores where status = 'closed'`)).toEqual([]);
   await server.stop();
 });
 
