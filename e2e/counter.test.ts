@@ -134,3 +134,26 @@ it('takes a desk’s keyboard, and keeps the code through a lost connection', as
   await tap(counter, 'Try again');
   await see(counter, 'Accept drop-off');
 });
+
+it('still releases one-time keys when the page reloads before Confirm is answered', async () => {
+  const [host, shop] = await newcomers();
+  const booking = await storeKeys(host, shop, 'single');
+  const { code } = await addCode(host, booking);
+  const counter = await openWindow(server, '/counter', { as: shop.partner });
+  await keyIn(counter, code);
+  await counter.route('**/partner/release', (route) => route.fetch(), { times: 1 });
+  await tap(counter, 'Confirm');
+  await expect
+    .poll(async () => (await host.call(getBooking, { id: booking.id })).status)
+    .toBe('collected');
+
+  await counter.reload();
+  await keyIn(counter, code);
+  await screenshot(counter, 'counter-unanswered-phone');
+  await tap(counter, 'Confirm');
+  await see(counter, 'Keys released');
+
+  await counter.reload();
+  await keyIn(counter, code);
+  await see(counter, 'This code has already been used');
+});

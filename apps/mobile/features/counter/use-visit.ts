@@ -8,30 +8,22 @@ import {
   type Handover,
   type RefusalFacts,
 } from '@latchway/shared/contracts/counter';
+import { randomUUID } from 'expo-crypto';
 import * as Haptics from 'expo-haptics';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { ApiError, refreshQueries, send } from '@/lib/api';
 import { t } from '@/lib/text';
+import { findUnanswered, noteAnswered, noteAsked, type Question } from './unanswered';
 
 const CODE_LENGTH = 6;
 /** These are no verdict on the visitor's code, so the keypad stays up for another go. */
 const RETYPE = ['code_unknown', 'entry_locked', 'invalid_input'];
-/** Within the time for which `send` takes the same request as a retry. */
-const IN_DOUBT_MS = 10 * 60_000;
-
-interface Question {
-  name: 'confirm';
-  code: string;
-  handover: Handover;
-  bySlot?: boolean;
-  /** Why the last Confirm had no answer. */
-  problem?: string;
-}
 
 export type Step =
   /** `unsent` is a code that never reached the server, kept for another try. */
   | { name: 'entry'; problem?: string; unsent?: string }
-  | Question
+  /** `problem` is why the last Confirm had no answer. */
+  | ({ name: 'confirm'; problem?: string } & Question)
   | { name: 'refused'; code: string; reason: string; facts?: RefusalFacts }
   | { name: 'done'; handover: Handover };
 
@@ -55,9 +47,6 @@ export function useVisit(storeId: string, token?: string) {
   const [busy, setBusy] = useState(false);
   // An answer that arrives after a reset belongs to someone who has left, and is dropped.
   const visitNumber = useRef(0);
-  // A Confirm with no answer may have spent its code. Looking the code up afresh would then turn
-  // its owner away with the keys still here, so entering it again takes up the same question.
-  const inDoubt = useRef(new Map<string, { question: Question; until: number }>());
 
   const reset = useCallback(() => {
     visitNumber.current++;
@@ -65,6 +54,7 @@ export function useVisit(storeId: string, token?: string) {
     setBusy(false);
     setStep({ name: 'entry' });
   }, []);
+  useEffect(() => reset, [reset]);
 
   /** Gives the answer, unless the visit has moved on or the screen now shows what went wrong. */
   async function ask(
@@ -82,7 +72,7 @@ export function useVisit(storeId: string, token?: string) {
     if (failed) buzz('Error');
     if (failed && answer.isUnsettled) return setStep(unanswered(answer.reason));
 
-    inDoubt.current.delete(code);
+    noteAnswered(storeId, code);
     // A reusable code must not stay on show for whoever is next in the queue.
     setDigits('');
     if (!failed) return answer;
@@ -98,17 +88,17 @@ export function useVisit(storeId: string, token?: string) {
     if (busy) return;
     const code = enteredCode.safeParse(text).data;
     if (!code) return setStep({ name: 'entry', problem: t('counter:entry.notOurs') });
-    const earlier = inDoubt.current.get(code);
-    if (earlier && Date.now() < earlier.until) {
+    const earlier = findUnanswered(storeId, code);
+    if (earlier) {
       setDigits('');
-      return setStep(earlier.question);
+      return setStep({ ...earlier, name: 'confirm', problem: t('core:noConnection') });
     }
     const handover = await ask(code, send(lookUpCode, { storeId, code }, { token }), (problem) => ({
       name: 'entry',
       problem,
       unsent: code,
     }));
-    if (handover) setStep({ name: 'confirm', code, handover });
+    if (handover) setStep({ name: 'confirm', code, handover, idempotencyKey: randomUUID() });
   }
 
   function type(value: string) {
@@ -127,20 +117,19 @@ export function useVisit(storeId: string, token?: string) {
       code: step.code,
       handover: way.handover,
       bySlot: way.by === 'slot',
+      idempotencyKey: randomUUID(),
     });
   }
 
   async function confirm() {
     if (busy || step.name !== 'confirm') return;
-    const { code, handover: asked, bySlot } = step;
+    const { code, handover: asked, bySlot, idempotencyKey } = step;
+    const options = { token, idempotencyKey };
+    noteAsked(storeId, step);
     const request = bySlot
-      ? send(acceptReturnBySlot, { storeId, slot: asked.slot }, { token })
-      : send(keysComeIn(asked) ? acceptKeys : releaseKeys, { storeId, code }, { token });
-    const handover = await ask(code, request, (problem) => {
-      const question = { ...step, problem };
-      inDoubt.current.set(code, { question, until: Date.now() + IN_DOUBT_MS });
-      return question;
-    });
+      ? send(acceptReturnBySlot, { storeId, slot: asked.slot }, options)
+      : send(keysComeIn(asked) ? acceptKeys : releaseKeys, { storeId, code }, options);
+    const handover = await ask(code, request, (problem) => ({ ...step, problem }));
     if (!handover) return;
     buzz('Success');
     setStep({ name: 'done', handover });
