@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import { formatStoreTime, formatWallClock } from './time';
+import { formatRelative, formatStoreTime, formatWallClock } from './time';
 
 test('a store’s time is shown by its own clock, and marked only where ours differs', () => {
   // No zone has this offset, so the viewer's always differs.
@@ -10,4 +10,14 @@ test('a store’s time is shown by its own clock, and marked only where ours dif
 test('a wall-clock time that some zones skip is shown as written', () => {
   expect(formatWallClock('2021-03-28T01:30', 'time')).toBe('01:30');
   expect(formatWallClock('2021-03-14T02:30', 'time')).toBe('02:30');
+});
+
+test('a moment that has only just passed is "just now", even on a clock that is a little slow', () => {
+  const offsets = [-300, -20, 1, 20].map((seconds) => Date.now() + seconds * 1000);
+  expect(offsets.map(formatRelative)).toEqual([
+    '5 minutes ago',
+    'just now',
+    'just now',
+    'in a few seconds',
+  ]);
 });

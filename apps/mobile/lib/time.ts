@@ -9,6 +9,8 @@ dayjs.extend(utc);
 type Moment = string | number | Date;
 type Style = 'date' | 'time' | 'dateTime';
 
+/** A device's clock is often a little behind the server's. */
+const CLOCK_SKEW_SECONDS = 2;
 const WALL_CLOCK_LENGTH = 'YYYY-MM-DDTHH:mm'.length;
 
 function format(moment: Dayjs, style: Style): string {
@@ -21,8 +23,13 @@ function format(moment: Dayjs, style: Style): string {
 export const formatDate = (moment: Moment): string => format(dayjs(moment), 'date');
 export const formatTime = (moment: Moment): string => format(dayjs(moment), 'time');
 export const formatDateTime = (moment: Moment): string => format(dayjs(moment), 'dateTime');
-/** "5 minutes ago", "in 2 days". */
-export const formatRelative = (moment: Moment): string => dayjs(moment).fromNow();
+/** "just now", "5 minutes ago", "in 2 days". */
+export function formatRelative(moment: Moment): string {
+  const secondsAgo = dayjs().diff(moment, 'second');
+  return secondsAgo >= -CLOCK_SKEW_SECONDS && secondsAgo < 45
+    ? t('core:justNow')
+    : dayjs(moment).fromNow();
+}
 
 /** The `YYYY-MM-DDTHH:mm` that clocks show where a time with an offset was written. */
 export const wallClockOf = (withOffset: string): string => withOffset.slice(0, WALL_CLOCK_LENGTH);
