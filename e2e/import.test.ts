@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { startServer, type Client, type TestServer } from '@latchway/api/test/harness';
+import { importKeys } from '@latchway/shared/contracts/imports';
 import { listKeys } from '@latchway/shared/contracts/keys';
 import type { Page } from 'playwright-core';
 import { afterAll, beforeAll, expect, test } from 'vitest';
@@ -138,6 +139,23 @@ test('unknown columns are mapped by hand, a row is fixed in place, and a second 
   await tap(page, 'Confirm');
   await see(page, '1 key created');
   expect((await keysOf(manager)).map(({ label }) => label)).toEqual(['Cellar', 'Front', 'Loft']);
+});
+
+test('keys that a colleague adds after the preview are not made twice', async () => {
+  const manager = await server.signUp('office');
+  const page = await openWindow(server, '/import', { as: manager });
+  await choose(page, 'keys.csv', 'Label,Property\nGarage,Mill\nGarage,Mill\nLoft,Mill\n');
+  await tap(page, 'Preview');
+  await see(page, /3 keys will be created/);
+  await manager.call(importKeys, { rows: [{ label: 'Garage', property: 'Mill' }] });
+  await tap(page, 'Confirm');
+  await see(page, 'Someone has just added some of these keys');
+  await screenshot(page, 'import-overtaken-phone');
+  await tap(page, 'Try again');
+  await see(page, /2 keys will be created/);
+  await tap(page, 'Confirm');
+  await see(page, '2 keys created');
+  expect((await keysOf(manager)).map(({ label }) => label)).toEqual(['Garage', 'Garage', 'Loft']);
 });
 
 test('a list of bare addresses names its properties, and is known when it comes again', async () => {

@@ -40,7 +40,10 @@ export function PreviewStep({ fileName, records, columns, onBack, onFinished }: 
   const [filter, setFilter] = useState<DraftRow['state'] | 'all'>('all');
   const [editing, setEditing] = useState<DraftRow | null>(null);
   const draft = useImportDraft(records, personal);
-  const run = useImportRun();
+  const run = useImportRun(() => {
+    draft.setSkipsExisting(true);
+    draft.recheck();
+  });
   const fields = fieldsOf(KEY_COLUMNS).filter(
     (field) => MAIN_FIELDS.includes(field) || field in columns,
   );

@@ -1,6 +1,7 @@
 import type { OutputOf, RequestOf } from '@latchway/shared/contracts/call';
 import { importKeys } from '@latchway/shared/contracts/imports';
 import { useMutation } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { refreshQueries, send } from '@/lib/api';
 import { IMPORT_TIMEOUT_MS } from './use-import-draft';
@@ -19,6 +20,8 @@ const NOTHING_YET: Result = {
   errors: [],
 };
 
+const notStarted = () => ({ runId: randomUUID(), sent: 0, result: NOTHING_YET });
+
 const combine = (before: Result, part: Result): Result => ({
   importId: part.importId,
   created: before.created + part.created,
@@ -27,28 +30,40 @@ const combine = (before: Result, part: Result): Result => ({
   errors: [...before.errors, ...part.errors],
 });
 
-/** Sends the rows in parts. After a failure, `resume` carries on from the part that failed. */
-export function useImportRun() {
-  const [progress, setProgress] = useState({ sent: 0, result: NOTHING_YET });
+/**
+ * Sends the rows in parts. After a failure, `resume` carries on from the part that failed, or calls
+ * `checkAgain` if someone else has added some of the keys meanwhile.
+ */
+export function useImportRun(checkAgain: () => void) {
+  const [progress, setProgress] = useState(notStarted);
 
   const run = useMutation({
     mutationFn: async (request: Request) => {
+      const { runId } = progress;
       let { sent, result } = progress;
       while (sent < request.rows.length) {
         const rows = request.rows.slice(sent, sent + PART_SIZE);
         const part = { ...request, rows, importId: result.importId };
-        result = combine(result, await send(importKeys, part, { timeoutMs: IMPORT_TIMEOUT_MS }));
+        const options = { timeoutMs: IMPORT_TIMEOUT_MS, idempotencyKey: `${runId}:${sent}` };
+        result = combine(result, await send(importKeys, part, options));
         sent += rows.length;
-        setProgress({ sent, result });
+        setProgress({ runId, sent, result });
       }
       return result;
     },
     onSettled: () => void refreshQueries(),
   });
 
+  function resume() {
+    if (run.error?.code !== 'import_overtaken') return run.mutate(run.variables!);
+    run.reset();
+    setProgress(notStarted());
+    checkAgain();
+  }
+
   return {
     start: run.mutate,
-    resume: () => run.variables && run.mutate(run.variables),
+    resume,
     hasStarted: !run.isIdle,
     error: run.error,
     sent: progress.sent,

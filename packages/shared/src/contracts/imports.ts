@@ -68,7 +68,7 @@ export const importKeys = defineCall({
     fileName: optionalLine(255).optional(),
     /** Also creates the rows that are keys already. Otherwise each is a row error. */
     allowRepeats: z.boolean().optional(),
-    /** From a check whose findings you have acted on: only keys that others added since count. */
+    /** From a check whose findings you have acted on. Refused if others have added these keys since. */
     checkedAt: instant.optional(),
     /** Adds to an earlier import of yours, so that a file sent in parts is undone as one. */
     importId: id.nullish(),

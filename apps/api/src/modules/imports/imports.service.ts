@@ -12,6 +12,7 @@ import { Clock } from '../../infra/clock.ts';
 import { Database } from '../../infra/database/database.ts';
 import { insertRows } from '../../infra/database/insert-rows.ts';
 import type { Caller } from '../../infra/http/caller.ts';
+import { Refusal } from '../../infra/http/refusal.ts';
 import { Secrets } from '../../infra/security/secrets.ts';
 import { PlacesService } from '../places/places.service.ts';
 import {
@@ -53,6 +54,9 @@ export class ImportsService {
     const repeats = input.allowRepeats
       ? new Set<KeyRow>()
       : await this.checks.existing(places, rows, t, input);
+    // Which rows are left depends on the whole file, and this may be only a part of it.
+    if (input.checkedAt && repeats.size > 0)
+      throw new Refusal(409, 'import_overtaken', 'imports:errors.overtaken');
     const { placed, newProperties } = this.matchProperties(
       places,
       rows.filter((row) => !repeats.has(row)),

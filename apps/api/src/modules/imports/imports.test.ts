@@ -204,7 +204,8 @@ test('two confirmations of one checked file, in parts, make each key once', asyn
     for (const rows of parts)
       ({ importId } = await manager.call(importKeys, { rows, checkedAt, importId }));
   };
-  await Promise.all([confirm(), confirm()]);
+  const failures = await Promise.all([confirm(), confirm()].map((run) => run.catch(String)));
+  expect(failures.filter(Boolean)).toEqual([expect.stringContaining('import_overtaken')]);
   const labels = (await keysOf(manager)).map(({ label }) => label);
   expect(labels.sort()).toEqual(['Garage', 'Garage', 'Garage', 'Shed']);
 });
