@@ -10,6 +10,7 @@ CREATE TABLE "store_counts" (
 ALTER TABLE "store_counts" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 ALTER TABLE "bookings" ADD COLUMN "codes_withdrawn" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "store_codes" ADD COLUMN "sent_to" text[] DEFAULT '{}' NOT NULL;--> statement-breakpoint
+ALTER TABLE "store_codes" ADD COLUMN "is_withdrawn" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "contacts" ADD COLUMN "search_text" text GENERATED ALWAYS AS (search_fold(' ' || name || ' ' || coalesce(email, '') || ' ' || coalesce(phone, ''))) STORED;--> statement-breakpoint
 ALTER TABLE "stores" ADD COLUMN "is_nearly_full" boolean GENERATED ALWAYS AS (status <> 'closed' and used >= capacity * 0.8) STORED NOT NULL;--> statement-breakpoint
 ALTER TABLE "loaded_samples" ADD COLUMN "is_retired" boolean DEFAULT false NOT NULL;--> statement-breakpoint
@@ -59,3 +60,6 @@ UPDATE store_codes SET sent_to = reached.addresses
 FROM (SELECT about_id, array_agg(DISTINCT recipient) AS addresses FROM messages
   WHERE status IN ('sent', 'waiting') GROUP BY about_id) AS reached
 WHERE store_codes.id = reached.about_id;
+
+UPDATE store_codes SET is_withdrawn = true
+WHERE sent_to <> '{}' AND booking_id IN (SELECT id FROM bookings WHERE codes_withdrawn);

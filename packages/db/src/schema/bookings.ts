@@ -46,7 +46,7 @@ export const bookings = pgTable(
     endedAt: moment('ended_at'),
     /** The collection code that took the keys, while they are out. */
     heldByCodeId: uuid('held_by_code_id'),
-    /** Whether its collectors last heard that their codes are off. */
+    /** Whether its codes were off when its collectors were last told. */
     codesWithdrawn: boolean('codes_withdrawn').notNull().default(false),
   },
   (table) => [
@@ -97,6 +97,8 @@ export const storeCodes = pgTable(
       .array()
       .notNull()
       .default(sql`'{}'`),
+    /** Whether its collector last heard that it no longer works. */
+    isWithdrawn: boolean('is_withdrawn').notNull().default(false),
     language: text('language').$type<Language>().notNull().default('en'),
     reusable: boolean('reusable').notNull().default(false),
     usesLeft: integer('uses_left'),

@@ -64,6 +64,7 @@ export class StoreCodesService {
         recipientPhone: null,
         recipientEmail: null,
         sentTo: [],
+        isWithdrawn: false,
         language: 'en',
         reusable: false,
         usesLeft: fields.reusable ? null : 1,

@@ -4,7 +4,7 @@ import { withPlainPunctuation } from '@latchway/shared/rules/chase-template';
 import { nextValidMoment } from '@latchway/shared/rules/codes';
 import { openingStateAt } from '@latchway/shared/rules/hours';
 import { Injectable } from '@nestjs/common';
-import { and, arrayContains, eq, not, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { Clock } from '../../infra/clock.ts';
 import { Config } from '../../infra/config/config.ts';
 import { Database } from '../../infra/database/database.ts';
@@ -62,20 +62,27 @@ export class CodeMessages {
   async send(record: CodeRecord, channel: CodeChannel, to: string, news?: News): Promise<void> {
     const [message] = await this.queue(record, channel, to, news);
     if (message?.status === 'held') return;
-    const { id, sentTo } = storeCodes;
+    const sentTo = sql`array_append(array_remove(${storeCodes.sentTo}, ${to}), ${to})`;
     await this.db.orm
       .update(storeCodes)
-      .set({ sentTo: sql`array_append(${sentTo}, ${to})` })
-      .where(and(eq(id, record.code.id), not(arrayContains(sentTo, [to]))));
+      .set({ sentTo, isWithdrawn: false })
+      .where(eq(storeCodes.id, record.code.id));
   }
 
+  /** Undoes a withdrawal. */
   async sendAgain(record: CodeRecord): Promise<void> {
+    if (!record.code.isWithdrawn) return;
     for (const { channel, to } of reached(record.code)) await this.send(record, channel, to);
   }
 
   /** It has no pass link, since a code is also revoked for having reached the wrong person. */
   async withdraw(record: CodeRecord): Promise<void> {
     const { code, store } = record;
+    if (code.isWithdrawn || reached(code).length === 0) return;
+    await this.db.orm
+      .update(storeCodes)
+      .set({ isWithdrawn: true })
+      .where(eq(storeCodes.id, code.id));
     const t = textIn(code.language);
     const subject = t('codes:message.withdrawn', { code: code.code, store: store.name });
     const paragraphs = [

@@ -93,8 +93,7 @@ export class CodesService {
     const now = this.clock.now();
     const revoked = await this.save(record, { status: 'revoked', retiredAt: now });
     await this.log(revoked, 'code_revoked', actor);
-    if (codeStatus(record.code, now) === 'active' && !record.booking.codesWithdrawn)
-      await this.messages.withdraw(revoked);
+    if (codeStatus(record.code, now) === 'active') await this.messages.withdraw(revoked);
     return this.describe(revoked, language);
   }
 

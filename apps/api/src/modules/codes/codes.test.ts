@@ -278,7 +278,12 @@ it('tells a collector when the plan ends and resumes, however long ago the code 
   expect(await withdrawalsTo(cleaner)).toHaveLength(1);
 
   await reserve(host, shop);
+  const [fresh, mistaken] = ['fresh@example.org', 'mistaken@example.org'];
+  await addCode(host, booking, { recipientEmail: fresh });
+  await host.call(revokeCollectionCode, await addCode(host, booking, { recipientEmail: mistaken }));
   await server.runJobs();
   await server.runJobs();
+  expect(await mailTo(fresh)).toHaveLength(1);
+  expect(await withdrawalsTo(mistaken)).toHaveLength(1);
   expect((await mailTo(cleaner)).filter((body) => body.includes(passUrl))).toHaveLength(1);
 });
