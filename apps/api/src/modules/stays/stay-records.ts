@@ -1,7 +1,7 @@
 import { bookings, storeCodes } from '@latchway/db/schema/bookings';
 import { keys } from '@latchway/db/schema/keys';
 import { reservations, stays } from '@latchway/db/schema/stays';
-import { hasLapsed } from '@latchway/shared/rules/booking';
+import { hasLapsed, isLive } from '@latchway/shared/rules/booking';
 import type { StayCode } from '@latchway/shared/rules/stays';
 import { eq, inArray, type SQL } from 'drizzle-orm';
 import type { Database } from '../../infra/database/database.ts';
@@ -51,7 +51,7 @@ export async function readStays(
     const connected = all.filter(({ isOrphan }) => !isOrphan);
     return {
       ...stay,
-      code: code && { ...code, keyHasMoved: keyPropertyId !== stay.propertyId },
+      code: code && { ...code, keyHasMoved: isLive(booking!) && keyPropertyId !== stay.propertyId },
       reservations: connected.length > 0 ? connected : all,
     };
   });

@@ -138,6 +138,9 @@ export class StaySettler {
       await this.codes.revoke(actor, stay.code!.id);
       stay.code = stay.toldAt = null;
     }
+    // A used code stays used, but a let-in on it must not open another property's keys.
+    if (stay.code?.status === 'used' && stay.code.keyHasMoved)
+      await this.codes.revoke(actor, stay.code.id);
     if (move === 'create' || move === 'replace') {
       const { id } = await this.codes.create(actor, {
         ...codeFields(stay),

@@ -1,6 +1,11 @@
 import { cancelBooking, restartBooking } from '@latchway/shared/contracts/bookings';
 import type { RequestOf } from '@latchway/shared/contracts/call';
 import { getCollectionCode, revokeCollectionCode } from '@latchway/shared/contracts/codes';
+import {
+  acceptReturnBySlot,
+  letGuestIn,
+  listRefusedGuests,
+} from '@latchway/shared/contracts/counter';
 import { createKey, updateKey } from '@latchway/shared/contracts/keys';
 import { createProperty, deleteProperty } from '@latchway/shared/contracts/properties';
 import {
@@ -252,4 +257,18 @@ it('leaves no guest a code when the key is moved and their property deleted', as
   await rental.host.call(updateKey, { id: rental.keyId, propertyId: other.id });
   await rental.host.call(deleteProperty, { id: rental.propertyId });
   expect((await rental.release(code!.code)).body.code).toBe('code_revoked');
+});
+
+it('takes back a let-in on a used code when its key is moved', async () => {
+  const { host, partner, storeId, keyId } = rental;
+  const { slot } = await rental.storeKey();
+  const { code } = (await put({ arrival: dayIn(-1) })).code!;
+  await rental.release(code);
+  await partner.call(acceptReturnBySlot, { storeId, slot });
+  await rental.release(code);
+  await host.call(letGuestIn, { id: (await host.call(listRefusedGuests)).items[0]!.id });
+
+  const other = await host.call(createProperty, { name: 'Next door', address: 'Tokyo' });
+  await host.call(updateKey, { id: keyId, propertyId: other.id });
+  expect((await rental.release(code)).body.code).toBe('code_used');
 });
