@@ -147,13 +147,16 @@ it('still releases one-time keys when the page reloads before Confirm is answere
     .poll(async () => (await host.call(getBooking, { id: booking.id })).status)
     .toBe('collected');
 
+  const otherTab = await counter.context().newPage();
+  await otherTab.goto('/counter');
+  await see(otherTab, 'Enter code');
   await counter.reload();
   await keyIn(counter, code);
+  await see(counter, 'Release keys');
   await screenshot(counter, 'counter-unanswered-phone');
   await tap(counter, 'Confirm');
   await see(counter, 'Keys released');
 
-  await counter.reload();
-  await keyIn(counter, code);
-  await see(counter, 'This code has already been used');
+  await keyIn(otherTab, code);
+  await see(otherTab, 'This code has already been used');
 });

@@ -41,7 +41,7 @@ export class InfraModule {
       { provide: Database, useValue: db },
       { provide: Log, useValue: log },
       { provide: Secrets, useValue: secrets },
-      ...[Courier, Credentials, Jobs, Limits, Live, Notifier, Outbox, Samples],
+      ...[Courier, Credentials, Idempotency, Jobs, Limits, Live, Notifier, Outbox, Samples],
     ];
     return {
       module: InfraModule,
@@ -50,7 +50,7 @@ export class InfraModule {
       controllers: [HealthController, LiveController],
       providers: [
         ...shared,
-        ...[Idempotency, Metrics, SendingCaps, Streams, Upkeep],
+        ...[Metrics, SendingCaps, Streams, Upkeep],
         { provide: APP_INTERCEPTOR, useClass: CallInterceptor },
         { provide: APP_FILTER, useClass: ErrorFilter },
       ],

@@ -1,8 +1,11 @@
 import type { Handover } from '@latchway/shared/contracts/counter';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { useSession } from '@/lib/session';
 
+// A Confirm with no answer may have spent its code. Looking the code up afresh would then turn its
+// owner away with the keys still here, so its question outlives a reload or a restart.
+
+const STORAGE_KEY = 'latchway.unanswered';
 const KEPT_MS = 10 * 60_000;
 
 export interface Question {
@@ -13,34 +16,33 @@ export interface Question {
   idempotencyKey: string;
 }
 
-interface Unanswered {
-  storeId: string;
-  question: Question;
-  until: number;
+type Unanswered = Record<string, { question: Question; until: number } | undefined>;
+
+/** Read afresh each time, since a browser's tabs share it. */
+async function read(): Promise<Unanswered> {
+  const saved: Unanswered = JSON.parse((await AsyncStorage.getItem(STORAGE_KEY)) ?? '{}');
+  return Object.fromEntries(Object.entries(saved).filter(([, entry]) => Date.now() < entry!.until));
 }
 
-// A Confirm with no answer may have spent its code. Looking the code up afresh would then turn its
-// owner away with the keys still here, so the question outlives a reload or a restart.
-const saved = create(
-  persist<{ confirms: Unanswered[] }>(() => ({ confirms: [] }), {
-    name: 'latchway.unanswered',
-    storage: createJSONStorage(() => AsyncStorage),
-    onRehydrateStorage: () => () => save(current()),
-  }),
-);
+/** Full storage must not stop a handover. */
+const write = (storeId: string, code: string, entry: Unanswered[string]): Promise<void> =>
+  read()
+    .then((all) =>
+      AsyncStorage.setItem(STORAGE_KEY, JSON.stringify({ ...all, [storeId + code]: entry })),
+    )
+    .catch(() => {});
 
-const current = (): Unanswered[] =>
-  saved.getState().confirms.filter(({ until }) => Date.now() < until);
-const save = (confirms: Unanswered[]): void => void saved.setState({ confirms });
+export const findUnanswered = async (
+  storeId: string,
+  code: string,
+): Promise<Question | undefined> => (await read())[storeId + code]?.question;
 
-const isFor = (entry: Unanswered, storeId: string, code: string): boolean =>
-  entry.storeId === storeId && entry.question.code === code;
+export const noteAsked = (storeId: string, question: Question): Promise<void> =>
+  write(storeId, question.code, { question, until: Date.now() + KEPT_MS });
 
-export const findUnanswered = (storeId: string, code: string): Question | undefined =>
-  current().find((entry) => isFor(entry, storeId, code))?.question;
+export const noteAnswered = (storeId: string, code: string): Promise<void> =>
+  write(storeId, code, undefined);
 
-export const noteAsked = (storeId: string, question: Question): void =>
-  save([...current(), { storeId, question, until: Date.now() + KEPT_MS }]);
-
-export const noteAnswered = (storeId: string, code: string): void =>
-  save(current().filter((entry) => !isFor(entry, storeId, code)));
+useSession.subscribe(({ hasLeft, token }) => {
+  if (hasLeft && !token) void AsyncStorage.removeItem(STORAGE_KEY);
+});

@@ -72,7 +72,7 @@ export function useVisit(storeId: string, token?: string) {
     if (failed) buzz('Error');
     if (failed && answer.isUnsettled) return setStep(unanswered(answer.reason));
 
-    noteAnswered(storeId, code);
+    void noteAnswered(storeId, code);
     // A reusable code must not stay on show for whoever is next in the queue.
     setDigits('');
     if (!failed) return answer;
@@ -88,7 +88,7 @@ export function useVisit(storeId: string, token?: string) {
     if (busy) return;
     const code = enteredCode.safeParse(text).data;
     if (!code) return setStep({ name: 'entry', problem: t('counter:entry.notOurs') });
-    const earlier = findUnanswered(storeId, code);
+    const earlier = await findUnanswered(storeId, code);
     if (earlier) {
       setDigits('');
       return setStep({ ...earlier, name: 'confirm', problem: t('core:noConnection') });
@@ -125,10 +125,11 @@ export function useVisit(storeId: string, token?: string) {
     if (busy || step.name !== 'confirm') return;
     const { code, handover: asked, bySlot, idempotencyKey } = step;
     const options = { token, idempotencyKey };
-    noteAsked(storeId, step);
-    const request = bySlot
-      ? send(acceptReturnBySlot, { storeId, slot: asked.slot }, options)
-      : send(keysComeIn(asked) ? acceptKeys : releaseKeys, { storeId, code }, options);
+    const request = noteAsked(storeId, step).then(() =>
+      bySlot
+        ? send(acceptReturnBySlot, { storeId, slot: asked.slot }, options)
+        : send(keysComeIn(asked) ? acceptKeys : releaseKeys, { storeId, code }, options),
+    );
     const handover = await ask(code, request, (problem) => ({ ...step, problem }));
     if (!handover) return;
     buzz('Success');

@@ -56,7 +56,7 @@ export class CallInterceptor implements NestInterceptor {
       return this.db.transaction(() =>
         call.method === 'GET' || route.isPage
           ? handle().catch(keepRefusal)
-          : this.idempotency.once(request, () => this.write(request, handle)),
+          : this.idempotency.once(call, request, () => this.write(request, handle)),
       );
     });
     if (answer instanceof Refusal) throw answer;

@@ -1,4 +1,5 @@
 import { idempotencyKeys } from '@latchway/db/schema/system';
+import type { Call, InputOf } from '@latchway/shared/contracts/call';
 import { Injectable } from '@nestjs/common';
 import { lt } from 'drizzle-orm';
 import { Clock, DAY } from '../clock.ts';
@@ -26,6 +27,8 @@ const RELEASE = { text: `delete from idempotency_keys ${OURS}` };
 /** Runs a write once for each `Idempotency-Key`, in the same transaction as the write. */
 @Injectable()
 export class Idempotency {
+  private readonly guards = new Map<Call, (request: CallRequest) => Promise<void>>();
+
   constructor(
     private readonly db: Database,
     private readonly secrets: Secrets,
@@ -39,8 +42,13 @@ export class Idempotency {
     });
   }
 
+  /** For an answer that people act on, and so can go stale. `check` refuses by throwing. */
+  guardRepeats<C extends Call>(call: C, check: (input: InputOf<C>) => Promise<void>): void {
+    this.guards.set(call, ({ input }) => check(input as InputOf<C>));
+  }
+
   /** `write` gives its answer, or a refusal that commits. */
-  async once(request: CallRequest, write: () => Promise<unknown>): Promise<unknown> {
+  async once(call: Call, request: CallRequest, write: () => Promise<unknown>): Promise<unknown> {
     const key = request.get('idempotency-key');
     if (!key) return write();
     if (key.length > 200) throw new Refusal(400, 'invalid_input', 'errors:idempotencyKeyTooLong');
@@ -53,7 +61,11 @@ export class Idempotency {
     const { rowCount } = await this.db.asSystem(() =>
       this.db.query(CLAIM, [...id, fingerprint, this.clock.now()]),
     );
-    if (rowCount === 0) return this.recall(id, fingerprint);
+    if (rowCount === 0) {
+      const first = await this.recall(id, fingerprint);
+      await this.guards.get(call)?.(request);
+      return first;
+    }
 
     const answer = await write();
     await this.db.asSystem(() =>

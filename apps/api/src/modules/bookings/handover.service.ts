@@ -86,6 +86,22 @@ export class HandoverService {
     });
   }
 
+  /** Whether a release already made with this entry may still hand the keys over. */
+  async releaseStands(storeId: string, entry: string): Promise<boolean> {
+    const found = await this.find(storeId, entry);
+    if (!found) return false;
+    const { booking, code } = found;
+    const tookThem = code.kind === 'retrieval' || booking.heldByCodeId === code.id;
+    if (!tookThem || code.status === 'revoked') return false;
+    const othersInSlot = and(
+      eq(bookings.storeId, storeId),
+      eq(bookings.slot, booking.slot),
+      isLiveBooking,
+      eq(bookings.status, 'stored'),
+    );
+    return (await this.db.asSystem(() => this.db.orm.$count(bookings, othersInSlot))) === 0;
+  }
+
   /** For keys handed in with only their tag. Null unless that slot's keys are out. */
   returnBySlot(storeId: string, slot: number, actor: Actor): Promise<Handover | null> {
     return this.asSystem(async () => {

@@ -1,4 +1,4 @@
-import { isTypedCode, type Handover } from '@latchway/shared/contracts/counter';
+import { isTypedCode, releaseKeys, type Handover } from '@latchway/shared/contracts/counter';
 import type { Language } from '@latchway/shared/contracts/vocabulary';
 import { decideEntry, type EntryDecision, type EntrySide } from '@latchway/shared/rules/entry';
 import { lockEnd, triesLeft } from '@latchway/shared/rules/lockout';
@@ -6,6 +6,7 @@ import { Injectable } from '@nestjs/common';
 import { Clock } from '../../infra/clock.ts';
 import { Database } from '../../infra/database/database.ts';
 import type { Actor, Caller } from '../../infra/http/caller.ts';
+import { Idempotency } from '../../infra/http/idempotency.ts';
 import { Refusal } from '../../infra/http/refusal.ts';
 import { HandoverService, type Found } from '../bookings/handover.service.ts';
 import { describeHandover, describeRefusal } from './describe.ts';
@@ -32,7 +33,14 @@ export class CounterService {
     private readonly handovers: HandoverService,
     private readonly lockouts: LockoutsService,
     private readonly refusals: RefusalsService,
-  ) {}
+    idempotency: Idempotency,
+  ) {
+    // Whoever repeats a Confirm still has the keys, and hands them over on its answer.
+    idempotency.guardRepeats(releaseKeys, async ({ storeId, code }) => {
+      if (!(await handovers.releaseStands(storeId, code)))
+        throw new Refusal(409, 'release_outdated', 'counter:reasons.release_outdated');
+    });
+  }
 
   /** `any` only looks the code up; the other sides act on it. */
   present(

@@ -167,6 +167,23 @@ describe('a collection', () => {
     ]);
   });
 
+  it.each(['revoked', 'taken back', 'replaced in their slot'])(
+    'does not repeat a release once the code or keys were %s',
+    async (change) => {
+      const isWeekly = change !== 'replaced in their slot';
+      const booking = await storeKeys(host, shop, isWeekly ? 'weekly' : 'single');
+      const { id, code } = await addCode(host, booking, { reusable: isWeekly });
+      const confirm = () => enter(releaseKeys, code, { 'idempotency-key': booking.id });
+      await confirm();
+      expect((await confirm()).status).toBe(200);
+
+      if (change === 'revoked') await host.call(revokeCollectionCode, { id });
+      else if (isWeekly) await enter(acceptKeys, code);
+      else await storeKeys(await server.signUp(), shop);
+      expect((await confirm()).body.code).toBe('release_outdated');
+    },
+  );
+
   it('hands the keys to their owner for the retrieval code, but not for a revoked one', async () => {
     const { id } = await storeKeys(host, shop);
     const leaked = await host.call(issueRetrievalCode, { id });
