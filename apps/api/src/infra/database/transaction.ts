@@ -30,8 +30,8 @@ export class Transaction {
       ]);
       return result;
     } catch (error) {
-      this.failure ??= error;
-      throw error;
+      // Statements sent behind a failed one fail too, and must not hide its cause.
+      throw (this.failure ??= error);
     }
   }
 

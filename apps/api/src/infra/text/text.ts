@@ -2,7 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { basename, dirname, join } from 'node:path';
 import type { Translate } from '@latchway/shared/contracts/validation';
-import { LANGUAGES, type Language } from '@latchway/shared/contracts/vocabulary';
+import type { Language } from '@latchway/shared/contracts/vocabulary';
 import { createInstance } from 'i18next';
 
 const LOCALES = dirname(
@@ -27,13 +27,12 @@ for (const file of files.sort((a, b) => a.length - b.length)) {
   i18next.addResourceBundle(file.slice(0, 2), basename(file, '.json'), texts, true, true);
 }
 
-const translators = new Map(LANGUAGES.map((language) => [language, i18next.getFixedT(language)]));
-
 /** Keys are `namespace:key`. */
 export const textIn =
   (language: Language): Translate =>
   (key, values) =>
-    translators.get(language)!(key, {
+    i18next.t(key, {
+      lng: language,
       replace: values,
       count: values?.['count'] as number | undefined,
     });

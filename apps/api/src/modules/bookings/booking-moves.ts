@@ -100,6 +100,8 @@ export class BookingMoves {
       if (codesWithdrawn !== before.codesWithdrawn)
         await this.notices.tellCollectors({ record, areOn: !codesWithdrawn, takenBy });
       const { id, status, stoppedAt, endedAt, heldByCodeId, paymentId } = booking;
+      // Keys that came straight back never passed through the store.
+      const party = move === 'have_keys' ? null : store;
       await Promise.all([
         this.db.query(SAVE, [id, status, stoppedAt, endedAt, heldByCodeId, codesWithdrawn]),
         keyStatus
@@ -108,11 +110,9 @@ export class BookingMoves {
         endedAt &&
           this.db.query(RETIRE_CODES, [id, status === 'cancelled' ? 'revoked' : 'expired', now]),
         endedAt && this.db.query(FREE_SLOT, [store.id]),
+        this.events.record([{ key, type: event, actor, party, bookingId: id, note, at: now }]),
       ]);
       if (paymentId && earnsCredit(before, change)) await this.payments.returnToCredit(paymentId);
-      // Keys that came straight back never passed through the store.
-      const party = move === 'have_keys' ? null : store;
-      await this.events.record([{ key, type: event, actor, party, bookingId: id, note, at: now }]);
     });
     this.live.changed(store.id);
     return { ...record, booking };

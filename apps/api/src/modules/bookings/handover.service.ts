@@ -176,20 +176,23 @@ export class HandoverService {
       this.codes.spend(code),
     ]);
     const { recipientType, recipientName, language } = code;
-    const returnCode = moved.booking.endedAt
-      ? null
-      : await this.codes.issue(moved.booking, {
-          kind: 'return',
-          issuedForCodeId: code.id,
-          recipientType,
-          recipientName,
-          language,
-        });
-    await this.notices.tell(moved, {
-      kind: 'collect',
-      wording: returnCode ? 'collect' : 'collect_last',
-      name: recipientName,
-    });
+    const isLast = moved.booking.endedAt !== null;
+    const [returnCode] = await Promise.all([
+      isLast
+        ? null
+        : this.codes.issue(moved.booking, {
+            kind: 'return',
+            issuedForCodeId: code.id,
+            recipientType,
+            recipientName,
+            language,
+          }),
+      this.notices.tell(moved, {
+        kind: 'collect',
+        wording: isLast ? 'collect_last' : 'collect',
+        name: recipientName,
+      }),
+    ]);
     return { found: moved, action: 'release', returnCode: returnCode?.code ?? null };
   }
 
