@@ -1,9 +1,13 @@
+import { inPlainLetters } from '@latchway/shared/rules/plain-letters';
+
 /** Case, accents, apostrophes and the colons of a UID don't matter. */
 export const fold = (text: string): string =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f'’:]/g, '')
-    .toLowerCase();
+  inPlainLetters(
+    text
+      .normalize('NFD')
+      .replace(/[\u0300-\u036f'’:]/g, '')
+      .toLowerCase(),
+  );
 
 /** The items whose folded text has every word of the query. */
 export function searchLocally<Item>(

@@ -1,30 +1,15 @@
-/** Letters that Unicode does not decompose into a base letter and an accent. */
-const PLAIN_LETTERS: Record<string, string> = {
-  ß: 'ss',
-  æ: 'ae',
-  œ: 'oe',
-  ø: 'o',
-  ł: 'l',
-  đ: 'd',
-  ð: 'd',
-  þ: 'th',
-  ı: 'i',
-  ħ: 'h',
-  ς: 'σ',
-};
-const SPECIAL_LETTER = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
+import { inPlainLetters } from '@latchway/shared/rules/plain-letters';
 
 /** Lower case, with no accents, apostrophes, full-width forms or typographic dashes. */
 export function fold(text: string): string {
   const lower = text.toLowerCase();
   if (/^[ -&(-_a-~]*$/.test(lower)) return lower;
-  return lower
+  const bare = lower
     .normalize('NFKD')
     .replace(/[\p{M}\p{Cf}'’‘`ʻʼ]/gu, '')
     .normalize('NFC')
-    .toLowerCase()
-    .replace(SPECIAL_LETTER, (letter) => PLAIN_LETTERS[letter]!)
-    .replace(/[\p{Pd}−]/gu, '-');
+    .toLowerCase();
+  return inPlainLetters(bare).replace(/[\p{Pd}−]/gu, '-');
 }
 
 const UNSPACED = String.raw`\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{sc=Hangul}\p{sc=Thai}`;

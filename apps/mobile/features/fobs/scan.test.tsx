@@ -137,17 +137,17 @@ test('the queue outlives a lost answer and a sign-out, and belongs to one person
 
 test('without NFC it says why, and search has Out and In', async () => {
   const { person, addKey, becomes } = await openOffice();
-  const [key] = [await addKey('Café door'), await addKey('Garage')];
+  const [key] = [await addKey('Café Straße'), await addKey('Garage')];
   // iOS has no switch for NFC.
   Object.assign(radio, Platform.OS === 'ios' ? { isSupported: false } : { isEnabled: false });
   await renderApp('/scan', person);
   await screen.findByText(Platform.OS === 'ios' ? 'This device has no NFC' : 'NFC is switched off');
 
-  fireEvent.changeText(await screen.findByLabelText('Search keys'), 'cafe');
+  fireEvent.changeText(await screen.findByLabelText('Search keys'), 'cafe strasse');
   await waitFor(() => expect(screen.queryByText('Garage')).not.toBeOnTheScreen());
-  fireEvent.press(screen.getByLabelText('Book out to me: Café door'));
+  fireEvent.press(screen.getByLabelText('Book out to me: Café Straße'));
   await becomes(key, { status: 'out' });
-  fireEvent.press(await screen.findByLabelText('Book in: Café door'));
+  fireEvent.press(await screen.findByLabelText('Book in: Café Straße'));
   await becomes(key, { status: 'in_office' });
 });
 
