@@ -2,10 +2,14 @@
 -- A space follows each separator, so that "12" starts a word in "A-12".
 CREATE OR REPLACE FUNCTION search_fold(words text) RETURNS text LANGUAGE sql IMMUTABLE PARALLEL SAFE
   RETURN regexp_replace(
-    replace(replace(replace(replace(
-      translate(lower(regexp_replace(normalize(words, NFKD), '[\u0300-\u036f]', '', 'g')),
-        'ẞÆŒÞØøŁłĐđÐðıĦħς', 'ßæœþoollddddihhσ'),
-      'ß', 'ss'), 'æ', 'ae'), 'œ', 'oe'), 'þ', 'th'),
+    -- Most text is ASCII, and translate() is slow.
+    CASE WHEN octet_length(words) = length(words) THEN lower(words) ELSE
+      replace(replace(replace(replace(
+        translate(lower(regexp_replace(normalize(words, NFKD), '[\u0300-\u036f]', '', 'g')),
+          'ẞÆŒÞØøŁłĐđÐðıĦħςΑΒΓΔΕΖΗΘΙΚΛΜΝΞΟΠΡΣΤΥΦΧΨΩАБВГДЕЖЗИКЛМНОПРСТУФХЦЧШЩЪЫЬЭЮЯЂЄЅІЈЉЊЋЏ',
+          'ßæœþoollddddihhσαβγδεζηθικλμνξοπρστυφχψωабвгдежзиклмнопрстуфхцчшщъыьэюяђєѕіјљњћџ'),
+        'ß', 'ss'), 'æ', 'ae'), 'œ', 'oe'), 'þ', 'th')
+    END,
     '[-/#(]', '\& ', 'g');
 
 UPDATE keys SET label = label WHERE search_text <> search_fold(search_text);

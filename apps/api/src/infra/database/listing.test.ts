@@ -20,6 +20,7 @@ test.each([
   ['hauptstrasse', 'Hauptstraße', 'Hauptstrand'],
   ['Hauptstraße', 'HAUPTSTRASSE', 'Hauptstrand'],
   ['lodz', 'Łódź', 'Lodge'],
+  ['київ', 'КИЇВ', 'Львів'],
   [plain, special, 'Barn'],
   [plain, special.toUpperCase(), 'Barn'],
   ['12', 'Block A-12', 'Block A-112'],
