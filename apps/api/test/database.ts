@@ -39,7 +39,8 @@ async function snapshot() {
   return new Blob([await readFile(file)]);
 }
 
+export const emptyEngine = async () =>
+  onPostgres ? new ServerEngine(await createPostgresDatabase()) : EmbeddedEngine.inMemory();
+
 export const openTestEngine = async () =>
-  onPostgres
-    ? new ServerEngine(await createPostgresDatabase())
-    : EmbeddedEngine.inMemory(await snapshot());
+  onPostgres ? emptyEngine() : EmbeddedEngine.inMemory(await snapshot());

@@ -1,11 +1,9 @@
-import { EmbeddedEngine } from '@latchway/db/embedded-engine';
 import { applyMigrations, inTransaction } from '@latchway/db/migrate';
-import { ServerEngine } from '@latchway/db/server-engine';
 import { createProperty, listProperties } from '@latchway/shared/contracts/properties';
 import { PLAIN_LETTERS } from '@latchway/shared/rules/plain-letters';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { createPostgresDatabase } from '../../../test/database.ts';
-import { onPostgres, startServer } from '../../../test/harness.ts';
+import { emptyEngine } from '../../../test/database.ts';
+import { startServer } from '../../../test/harness.ts';
 
 let server;
 beforeAll(async () => {
@@ -34,9 +32,7 @@ test.each([
 });
 
 test('an upgrade folds the words that are already stored', async () => {
-  const engine = onPostgres
-    ? new ServerEngine(await createPostgresDatabase())
-    : await EmbeddedEngine.inMemory();
+  const engine = await emptyEngine();
   const { rows } = await inTransaction(engine, async (connection) => {
     await applyMigrations(connection, 9);
     await connection.script(`

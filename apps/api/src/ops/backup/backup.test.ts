@@ -7,7 +7,7 @@ import { withConnection } from '@latchway/db/engine';
 import { migrate } from '@latchway/db/migrate';
 import { ServerEngine } from '@latchway/db/server-engine';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { createPostgresDatabase } from '../../../test/database.ts';
+import { createPostgresDatabase, emptyEngine } from '../../../test/database.ts';
 import { Client, onPostgres, PRODUCTION, startServer } from '../../../test/harness.ts';
 import { furnishOffice, openShop, post } from '../../../test/world.ts';
 import { Samples } from '../../infra/samples.ts';
@@ -16,9 +16,6 @@ import { restoreBackup } from './restore-backup.ts';
 import { writeBackup } from './write-backup.ts';
 
 const RELEASED = join(import.meta.dirname, '../../../test/released-backups');
-
-const emptyEngine = async () =>
-  onPostgres ? new ServerEngine(await createPostgresDatabase()) : EmbeddedEngine.inMemory();
 
 const contentsOf = (engine) =>
   withConnection(engine, async (connection) => {
